@@ -1,0 +1,74 @@
+const MISSING_IN_HERMES = ['Buffer', 'crypto', 'Iterator', 'structuredClone', 'TextDecoder'];
+const DOM_GLOBALS = ['document', 'indexedDB', 'localStorage', 'location', 'navigator', 'window'];
+const NETWORK_GLOBALS = ['EventSource', 'fetch', 'WebSocket', 'XMLHttpRequest'];
+const MISSING_INTL_APIS = ['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'];
+
+const NATIVE_SERVICE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@react-native-async-storage/*',
+  '@react-native-documents/*',
+  '@sayem314/*',
+  'react-native-bootsplash',
+  'react-native-localize',
+  'react-native-nitro-sqlite',
+  'react-native-share',
+  'react-native-sound',
+];
+
+const UI_LAYERS = ['screens', 'components', 'contexts', 'drafts', 'theme'];
+
+function restrictImports(files, directories, libraries = NATIVE_SERVICE_LIBRARIES) {
+  const group = [...['dev', 'test', ...directories].map(name => `**/${name}/**`), ...libraries];
+  const message = 'See the import rules in docs/architecture.md.';
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+  };
+}
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['android/', 'ios/', 'dist/', 'test-results/'],
+  overrides: [
+    {
+      files: ['*.ts', '*.mts', '*.tsx'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error', 'no-undef': 'off' },
+    },
+    {
+      files: ['{src,dev}/**/*.{ts,mts,tsx}'],
+      rules: {
+        '@typescript-eslint/consistent-type-imports': 'error',
+        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      },
+    },
+    {
+      files: ['src/**', 'index.js'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...MISSING_IN_HERMES.map(name => ({ name, message: 'Hermes does not implement it.' })),
+          ...DOM_GLOBALS.map(name => ({ name, message: 'Phones have no DOM.' })),
+          ...NETWORK_GLOBALS.map(name => ({ name, message: 'Setmark does not use the network.' })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...[
+            { property: 'toSorted' },
+            { object: 'Object', property: 'groupBy' },
+            { object: 'Map', property: 'groupBy' },
+            ...MISSING_INTL_APIS.map(property => ({ object: 'Intl', property })),
+          ].map(entry => ({ ...entry, message: 'Hermes does not implement it.' })),
+        ],
+      },
+    },
+    restrictImports(['src/**'], []),
+    restrictImports(['src/{components,contexts,drafts,theme}/**'], ['screens']),
+    restrictImports(['src/services/**'], UI_LAYERS),
+    restrictImports(['src/services/phone/**'], UI_LAYERS, []),
+    restrictImports(['src/{model,spreadsheet}/**'], [...UI_LAYERS, 'services']),
+    { files: ['test/**'], env: { jest: true, node: true } },
+  ],
+};

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { idSchema, indexSchema, timestampSchema } from './commonSchemas';
+import type { ScoreCounts } from './score';
+import { countCodePoints, createRequiredTextSchema, truncateText } from './text';
+
+export const SETLIST_NAME_MAX_LENGTH = 60;
+
+/** The values are stored in the database and in backups; changing one needs a migration. */
+export const SETLIST_COLORS = {
+  red: '#E85D5D',
+  orange: '#DB7420',
+  gold: '#B38A00',
+  green: '#3DA35A',
+  teal: '#2A9FA3',
+  blue: '#3F8CF0',
+  indigo: '#7F82F2',
+  purple: '#B06EE8',
+  pink: '#E35FA6',
+  slate: '#82909C',
+} as const;
+
+export type SetlistColorName = keyof typeof SETLIST_COLORS;
+export type SetlistColor = (typeof SETLIST_COLORS)[SetlistColorName];
+
+export const SETLIST_COLOR_NAMES = Object.keys(SETLIST_COLORS) as SetlistColorName[];
+
+export const setlistFieldsSchema = z.object({
+  name: createRequiredTextSchema(SETLIST_NAME_MAX_LENGTH),
+  color: z.enum(SETLIST_COLORS),
+});
+
+export const setlistSchema = setlistFieldsSchema.extend({
+  id: idSchema,
+  position: indexSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
+export type Setlist = z.infer<typeof setlistSchema>;
+
+export interface SetlistOverview extends Setlist {
+  songCount: number;
+  scoreCounts: ScoreCounts;
+}
+
+/** Returns the palette colour for a new setlist in a library of `setlistCount` setlists. */
+export function getRotationColor(setlistCount: number): SetlistColor {
+  const colors = Object.values(SETLIST_COLORS);
+  return colors[setlistCount % colors.length]!;
+}
+
+/** Returns "name suffix", with `name` truncated so that the result is a valid setlist name. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const maxNameLength = SETLIST_NAME_MAX_LENGTH - countCodePoints(` ${suffix}`);
+  return `${truncateText(name, maxNameLength)} ${suffix}`;
+}

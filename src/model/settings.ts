@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+export const LANGUAGES = ['en', 'es', 'de', 'fr', 'pt'] as const;
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const MIN_BEATS_PER_BAR = 1;
+export const MAX_BEATS_PER_BAR = 12;
+export const COUNT_IN_BAR_COUNTS = [1, 2, 4] as const;
+export const PLAY_TEXT_SIZES = [28, 36, 44] as const;
+
+/** Each field falls back to its default independently of the others. */
+export const settingsSchema = z.object({
+  /** Null follows the device language. */
+  language: z.enum(LANGUAGES).nullable().catch(null),
+  theme: z.enum(THEME_SETTINGS).catch('system'),
+  metronomeVolume: z.number().min(0).max(1).catch(0.8),
+  accentFirstBeat: z.boolean().catch(true),
+  beatsPerBar: z.int().min(MIN_BEATS_PER_BAR).max(MAX_BEATS_PER_BAR).catch(4),
+  /** Null keeps the metronome running until it is stopped. */
+  countInBars: z.literal(COUNT_IN_BAR_COUNTS).nullable().catch(null),
+  playTextSize: z.literal(PLAY_TEXT_SIZES).catch(28),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type Language = (typeof LANGUAGES)[number];
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** Returns the first supported language among BCP 47 `localeTags`, or English. */
+export function matchLanguage(localeTags: readonly string[]): Language {
+  for (const localeTag of localeTags) {
+    const languageCode = localeTag.toLowerCase().split(/[-_]/)[0];
+    const language = LANGUAGES.find(candidate => candidate === languageCode);
+    if (language) {
+      return language;
+    }
+  }
+  return 'en';
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { idSchema, indexSchema, timestampSchema } from './commonSchemas';
+import { scoreSchema } from './score';
+import { createRequiredTextSchema, createTextSchema, type FieldErrorCode } from './text';
+
+export const MIN_BPM = 20;
+export const MAX_BPM = 300;
+
+/** In code points. */
+export const SONG_TEXT_MAX_LENGTHS = {
+  title: 120,
+  artist: 120,
+  startChord: 12,
+  key: 12,
+  hint: 500,
+  notes: 4000,
+} as const;
+
+export const bpmSchema = z
+  .int('invalidBpm' satisfies FieldErrorCode)
+  .min(MIN_BPM)
+  .max(MAX_BPM)
+  .nullable();
+
+const BPM_TEXT_PATTERN = /^(\d+)(?:[.,]0*)?\s*(?:bpm)?$/i;
+
+/** Parses "120", "120.0", "120,0" and "120 bpm" to 120, and empty text to null. */
+export const bpmTextSchema = z
+  .string()
+  .trim()
+  .transform(text => (text === '' ? null : Number(BPM_TEXT_PATTERN.exec(text)?.[1])))
+  .pipe(bpmSchema);
+
+export const songFieldsSchema = z.object({
+  title: createRequiredTextSchema(SONG_TEXT_MAX_LENGTHS.title),
+  artist: createTextSchema(SONG_TEXT_MAX_LENGTHS.artist),
+  startChord: createTextSchema(SONG_TEXT_MAX_LENGTHS.startChord),
+  key: createTextSchema(SONG_TEXT_MAX_LENGTHS.key),
+  bpm: bpmSchema,
+  hint: createTextSchema(SONG_TEXT_MAX_LENGTHS.hint),
+  notes: createTextSchema(SONG_TEXT_MAX_LENGTHS.notes),
+});
+
+/** Parses song fields that are all text, as in a form or a spreadsheet row. */
+export const songInputSchema = songFieldsSchema.extend({ bpm: bpmTextSchema });
+
+export const songSchema = songFieldsSchema.extend({
+  id: idSchema,
+  setlistId: idSchema,
+  position: indexSchema,
+  lastScore: scoreSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+
+export type SongFields = z.infer<typeof songFieldsSchema>;
+export type SongInput = z.input<typeof songInputSchema>;
+export type Song = z.infer<typeof songSchema>;
+
+/** The columns that lists and play orders need. Omits the long text fields. */
+export type SongListItem = Pick<
+  Song,
+  'id' | 'setlistId' | 'title' | 'artist' | 'key' | 'bpm' | 'lastScore'
+>;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+/**
+ * Returns text in its stored form: LF line endings and no outer whitespace. NUL characters and
+ * unpaired surrogates are removed or replaced, because SQLite and XLSX cannot round-trip them.
+ */
+export function normalizeText(text: string): string {
+  return text.toWellFormed().replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
+}
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function isWithinLength(text: string, maxCodePoints: number): boolean {
+  // UTF-16 length is an upper bound on the code point count, and needs no iteration.
+  return text.length <= maxCodePoints || countCodePoints(text) <= maxCodePoints;
+}
+
+// Approximates a grapheme cluster, since Hermes has no Intl.Segmenter: a flag, or a base code
+// point with its combining marks, skin tones, tag characters and zero-width-joined code points.
+const GRAPHEME_PATTERN =
+  /[\u{1F1E6}-\u{1F1FF}]{2}|[^](?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D[^])*/gu;
+
+/** Returns the longest prefix of whole graphemes that has at most `maxCodePoints` code points. */
+export function truncateText(text: string, maxCodePoints: number): string {
+  if (isWithinLength(text, maxCodePoints)) {
+    return text;
+  }
+  let prefix = '';
+  let codePointCount = 0;
+  for (const [grapheme] of text.matchAll(GRAPHEME_PATTERN)) {
+    codePointCount += countCodePoints(grapheme);
+    if (codePointCount > maxCodePoints) {
+      break;
+    }
+    prefix += grapheme;
+  }
+  return prefix.trimEnd();
+}
+
+export function getFirstGrapheme(text: string): string {
+  return text.match(GRAPHEME_PATTERN)?.[0] ?? '';
+}
+
+/** Lowercases `text` and removes its diacritics, for comparisons that ignore both. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The `message` of every issue that a field schema reports. Also a translation key. */
+export type FieldErrorCode = 'required' | 'tooLong' | 'invalidBpm';
+
+export function createTextSchema(maxCodePoints: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine(text => isWithinLength(text, maxCodePoints), {
+      error: 'tooLong' satisfies FieldErrorCode,
+      params: { maxLength: maxCodePoints },
+    });
+}
+
+export function createRequiredTextSchema(maxCodePoints: number): z.ZodString {
+  return createTextSchema(maxCodePoints).min(1, 'required' satisfies FieldErrorCode);
+}

@@ -1,0 +1,26 @@
+import type { Clicker } from './clicker/clicker';
+import type { FileDirectory, FileExchange } from './files';
+import type { SqlDriver } from './store/sqlDriver';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Device {
+  /** Returns the user's preferred BCP 47 locale tags, most preferred first. */
+  getLocaleTags(): string[];
+  setKeepAwake(isEnabled: boolean): void;
+  hideSplashScreen(): void;
+}
+
+/** Every platform dependency of the app. The entry point passes them to <App>. */
+export interface Services {
+  sqlDriver: SqlDriver;
+  settingsStorage: KeyValueStorage;
+  clicker: Clicker;
+  fileExchange: FileExchange;
+  /** Holds the automatic backups. Must not be a cache directory. */
+  snapshotDirectory: FileDirectory;
+  device: Device;
+}
