@@ -1,0 +1,5 @@
+import app from './app.json';
+import help from './help.json';
+import spreadsheet from './spreadsheet.json';
+
+export const fr = { app, help, spreadsheet };
