@@ -1,0 +1,26 @@
+import { createHardModeOrder } from './hardMode';
+import { isWeakScore } from './score';
+import type { SessionMode } from './session';
+import { shuffleItems } from './shuffle';
+import type { SongListItem } from './song';
+
+type OrderSongs = (songs: readonly SongListItem[], random: () => number) => readonly SongListItem[];
+
+const ORDER_BY_MODE: Record<SessionMode, OrderSongs> = {
+  inOrder: songs => songs,
+  shuffle: shuffleItems,
+  hard: createHardModeOrder,
+  retry: songs => songs.filter(song => isWeakScore(song.lastScore)),
+};
+
+/**
+ * Returns the song ids of a new session. `songs` is in set order, and `random` returns a number in
+ * [0, 1), like `Math.random`.
+ */
+export function createPlayOrder(
+  songs: readonly SongListItem[],
+  mode: SessionMode,
+  random: () => number,
+): string[] {
+  return ORDER_BY_MODE[mode](songs, random).map(song => song.id);
+}
