@@ -5,13 +5,24 @@ const TRANSFORMED_PACKAGES = [
   '@dr.pogodin',
   '@sayem314',
   '@exodus',
+  'nitro-core',
 ];
 
+function createProject(platform, testDirectory) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    // Sets Platform.OS and selects *.ios.js or *.android.js files, as Metro does.
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  // Every test runs as iOS. The tests in test/phone also run as Android.
+  projects: [createProject('ios', 'test'), createProject('android', 'test/phone')],
   testTimeout: 60_000,
 };
