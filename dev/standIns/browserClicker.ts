@@ -1,0 +1,78 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+
+import accentDataUrl from '../../assets/sounds/click_accent.wav?inline';
+import plainDataUrl from '../../assets/sounds/click_plain.wav?inline';
+import type { AudioPlayer } from '../../src/services/clicker/audioPlayer';
+import type { Clicker } from '../../src/services/clicker/clicker';
+import type { ClickKind } from '../../src/services/clicker/clickSamples';
+import { createClicker } from '../../src/services/clicker/createClicker';
+import { SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
+import { createMemoryDirectory } from './memoryDirectory';
+
+const SAMPLE_DATA_URLS: Record<ClickKind, string> = { plain: plainDataUrl, accent: accentDataUrl };
+
+async function readSampleFile(kind: ClickKind): Promise<Uint8Array> {
+  const [, base64 = ''] = SAMPLE_DATA_URLS[kind].split(',');
+  return fromBase64(base64);
+}
+
+// The source node holds the only reference to the decoded track, so that `release` frees it.
+function createWebAudioPlayer(source: AudioBufferSourceNode, durationSeconds: number): AudioPlayer {
+  const { context } = source;
+  const gainNode = new GainNode(context);
+  let startedAtSeconds: number | null = null;
+
+  return {
+    play({ volume, isLooping }) {
+      return new Promise(resolve => {
+        gainNode.gain.value = volume;
+        source.loop = isLooping;
+        source.onended = () => resolve();
+        source.connect(gainNode).connect(context.destination);
+        source.start();
+        startedAtSeconds = context.currentTime;
+      });
+    },
+
+    async getStatus() {
+      if (startedAtSeconds === null) {
+        return { positionMs: 0, isPlaying: false };
+      }
+      const elapsedSeconds = context.currentTime - startedAtSeconds;
+      return {
+        positionMs: (elapsedSeconds % durationSeconds) * 1000,
+        isPlaying: context.state === 'running' && (source.loop || elapsedSeconds < durationSeconds),
+      };
+    },
+
+    release() {
+      if (startedAtSeconds !== null) {
+        source.stop();
+      }
+      source.buffer = null;
+      source.onended = null;
+      source.disconnect();
+      gainNode.disconnect();
+    },
+  };
+}
+
+/** The app's own Clicker, with its tracks kept in memory and played through Web Audio. */
+export function createBrowserClicker(): Clicker {
+  const trackDirectory = createMemoryDirectory();
+  let context: AudioContext | undefined;
+
+  async function loadPlayer(trackName: string): Promise<AudioPlayer> {
+    // Created on first use: browsers allow audio output only after a user gesture.
+    context ??= new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+    await context.resume();
+    const wavFile = await trackDirectory.readFile(trackName);
+    // decodeAudioData detaches its argument, so it receives a copy.
+    const buffer = await context.decodeAudioData(wavFile.slice().buffer);
+    const source = context.createBufferSource();
+    source.buffer = buffer;
+    return createWebAudioPlayer(source, buffer.duration);
+  }
+
+  return createClicker({ trackDirectory, readSampleFile, loadPlayer });
+}
