@@ -1,0 +1,21 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import BootSplash from 'react-native-bootsplash';
+import { getLocales } from 'react-native-localize';
+
+import type { Device } from '../services';
+
+export const phoneDevice: Device = {
+  getLocaleTags: () => getLocales().map(locale => locale.languageTag),
+
+  setKeepAwake(isEnabled) {
+    if (isEnabled) {
+      activateKeepAwake();
+    } else {
+      deactivateKeepAwake();
+    }
+  },
+
+  hideSplashScreen() {
+    BootSplash.hide({ fade: true });
+  },
+};

@@ -1,0 +1,23 @@
+import { fakeDevice } from './nativeFakes/device';
+
+import { phoneDevice } from '../../src/services/phone/phoneDevice';
+
+test('returns the locale tags in order of preference', () => {
+  fakeDevice.localeTags = ['pt-BR', 'de-CH'];
+
+  expect(phoneDevice.getLocaleTags()).toEqual(['pt-BR', 'de-CH']);
+});
+
+test.each([true, false])('sets keep-awake to %p', isEnabled => {
+  fakeDevice.isKeepAwakeActive = !isEnabled;
+
+  phoneDevice.setKeepAwake(isEnabled);
+
+  expect(fakeDevice.isKeepAwakeActive).toBe(isEnabled);
+});
+
+test('hides the splash screen', () => {
+  phoneDevice.hideSplashScreen();
+
+  expect(fakeDevice.isSplashVisible).toBe(false);
+});

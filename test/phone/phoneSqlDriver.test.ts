@@ -1,0 +1,181 @@
+import { fakeFileSystem } from './nativeFakes/fileSystem';
+import { fakeSqlite } from './nativeFakes/sqlite';
+
+import { phoneSqlDriver } from '../../src/services/phone/phoneSqlDriver';
+
+const { DocumentDirectoryPath } = fakeFileSystem.constants;
+const DATABASE_NAME = 'setmark.sqlite';
+const DATABASE_PATH = `${DocumentDirectoryPath}/${DATABASE_NAME}`;
+const DAMAGED_CONTENT = 'not a database '.repeat(100);
+
+async function openWithOneSong() {
+  const connection = await phoneSqlDriver.openConnection();
+  connection.execute('CREATE TABLE songs (title TEXT)');
+  connection.execute("INSERT INTO songs VALUES ('Blue Road')");
+  return connection;
+}
+
+function beginInsert(connection) {
+  connection.execute('BEGIN IMMEDIATE');
+  connection.execute("INSERT INTO songs VALUES ('Encore')");
+}
+
+function listTitles(connection) {
+  return connection.execute('SELECT title FROM songs').map(row => row.title);
+}
+
+describe('execute', () => {
+  test.each([null, 0, 96, 0.8, '', 'Canção 🎸', `'; "x"`])('round-trips %p', async value => {
+    const connection = await phoneSqlDriver.openConnection();
+
+    expect(connection.execute('SELECT ? AS value', [value])).toEqual([{ value }]);
+  });
+
+  test('runs only the first statement of a string', async () => {
+    const connection = await openWithOneSong();
+
+    connection.execute('SELECT 1; DELETE FROM songs');
+
+    expect(listTitles(connection)).toEqual(['Blue Road']);
+  });
+
+  test('stays usable after a statement throws', async () => {
+    const connection = await openWithOneSong();
+
+    expect(() => connection.execute('SELECT * FROM missing')).toThrow('no such table');
+    expect(listTitles(connection)).toEqual(['Blue Road']);
+  });
+});
+
+describe('commitTransaction', () => {
+  test('persists the transaction for the next connection', async () => {
+    const connection = await openWithOneSong();
+    beginInsert(connection);
+
+    await connection.commitTransaction();
+    connection.close();
+
+    expect(listTitles(await phoneSqlDriver.openConnection())).toEqual(['Blue Road', 'Encore']);
+  });
+
+  test('rejects when COMMIT fails and lets the caller roll back', async () => {
+    const connection = await openWithOneSong();
+    beginInsert(connection);
+    fakeSqlite.failNextStatement(/^COMMIT/, 'database or disk is full');
+
+    await expect(connection.commitTransaction()).rejects.toThrow('database or disk is full');
+    connection.execute('ROLLBACK');
+
+    expect(listTitles(connection)).toEqual(['Blue Road']);
+  });
+});
+
+describe('openConnection', () => {
+  test('sets synchronous to EXTRA and enables fullfsync', async () => {
+    const connection = await phoneSqlDriver.openConnection();
+
+    expect(connection.execute('PRAGMA synchronous')).toEqual([{ synchronous: 3 }]);
+    expect(connection.execute('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
+  });
+
+  test('closes a native handle that a JavaScript reload left in a transaction', async () => {
+    (await openWithOneSong()).close();
+    fakeSqlite.nativeModule.open(DATABASE_NAME);
+    beginInsert({ execute: sql => fakeSqlite.nativeModule.execute(DATABASE_NAME, sql) });
+
+    expect(listTitles(await phoneSqlDriver.openConnection())).toEqual(['Blue Road']);
+  });
+
+  test('invalidates the previous connection', async () => {
+    const previousConnection = await openWithOneSong();
+
+    await phoneSqlDriver.openConnection();
+
+    expect(() => listTitles(previousConnection)).toThrow('is closed');
+  });
+
+  test('returns a connection that a late close of the previous one does not affect', async () => {
+    const previousConnection = await openWithOneSong();
+    const connection = await phoneSqlDriver.openConnection();
+
+    previousConnection.close();
+
+    expect(listTitles(connection)).toEqual(['Blue Road']);
+  });
+
+  test('closes the handle when a PRAGMA fails', async () => {
+    fakeSqlite.failNextStatement(/^PRAGMA fullfsync/);
+
+    await expect(phoneSqlDriver.openConnection()).rejects.toThrow('disk I/O error');
+
+    expect(fakeSqlite.getOpenHandleCount()).toBe(0);
+  });
+
+  test('succeeds on a retry after the native open failed', async () => {
+    (await openWithOneSong()).close();
+    jest.spyOn(fakeSqlite.nativeModule, 'open').mockImplementationOnce(() => {
+      throw new Error('unable to open database file');
+    });
+
+    await expect(phoneSqlDriver.openConnection()).rejects.toThrow('unable to open');
+
+    expect(listTitles(await phoneSqlDriver.openConnection())).toEqual(['Blue Road']);
+  });
+
+  test('rejects a damaged file without modifying it', async () => {
+    fakeFileSystem.addFile(DATABASE_PATH, DAMAGED_CONTENT);
+
+    await expect(phoneSqlDriver.openConnection()).rejects.toThrow('file is not a database');
+
+    expect(fakeFileSystem.readFile(DATABASE_PATH).toString()).toBe(DAMAGED_CONTENT);
+  });
+
+  test('does not write to a valid file, which a newer version may own', async () => {
+    (await openWithOneSong()).close();
+    const expectedBytes = fakeFileSystem.readFile(DATABASE_PATH);
+
+    (await phoneSqlDriver.openConnection()).close();
+
+    expect(fakeFileSystem.readFile(DATABASE_PATH)).toEqual(expectedBytes);
+  });
+});
+
+describe('archiveDatabase', () => {
+  const ARCHIVE_PATH = `${DocumentDirectoryPath}/setmark-damaged-2026-03-14T20-05-09-250Z.sqlite`;
+
+  beforeEach(() => {
+    jest.useFakeTimers({ now: new Date('2026-03-14T20:05:09.250Z') });
+    fakeFileSystem.addFile(DATABASE_PATH, DAMAGED_CONTENT);
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('keeps the damaged bytes under a dated name', async () => {
+    await phoneSqlDriver.archiveDatabase();
+
+    expect(fakeFileSystem.readFile(ARCHIVE_PATH).toString()).toBe(DAMAGED_CONTENT);
+  });
+
+  test.each(['-journal', '-wal', '-shm'])('moves the %s file with the database', async suffix => {
+    fakeFileSystem.addFile(`${DATABASE_PATH}${suffix}`, 'pages');
+
+    await phoneSqlDriver.archiveDatabase();
+
+    expect(fakeFileSystem.listFilePaths()).toEqual([ARCHIVE_PATH, `${ARCHIVE_PATH}${suffix}`]);
+  });
+
+  test('makes the next connection open an empty database', async () => {
+    await phoneSqlDriver.archiveDatabase();
+    const connection = await phoneSqlDriver.openConnection();
+
+    expect(connection.execute('SELECT name FROM sqlite_schema')).toEqual([]);
+  });
+
+  test('leaves the database in place when its journal cannot be moved', async () => {
+    fakeFileSystem.addFile(`${DATABASE_PATH}-journal`, 'pages');
+    jest.spyOn(fakeFileSystem.nativeModule, 'moveFile').mockRejectedValueOnce(new Error('EIO'));
+
+    await expect(phoneSqlDriver.archiveDatabase()).rejects.toThrow('EIO');
+
+    expect(fakeFileSystem.listFilePaths()).toEqual([DATABASE_PATH, `${DATABASE_PATH}-journal`]);
+  });
+});
