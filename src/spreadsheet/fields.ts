@@ -1,0 +1,20 @@
+import { songFieldsSchema, type SongFields } from '../model/song';
+
+export type SongField = keyof SongFields;
+export type ColumnField = 'setlist' | SongField;
+
+export const SONG_FIELDS: readonly SongField[] = songFieldsSchema.keyof().options;
+
+/** The header row of an exported file, in column order. The same in every language. */
+export const EXPORT_HEADERS: Record<ColumnField, string> = {
+  setlist: 'Setlist',
+  title: 'Title',
+  artist: 'Artist',
+  startChord: 'StartChord',
+  key: 'Key',
+  bpm: 'BPM',
+  hint: 'Hint',
+  notes: 'Notes',
+};
+
+export const COLUMN_FIELDS = Object.keys(EXPORT_HEADERS) as readonly ColumnField[];

@@ -1,0 +1,98 @@
+import type { TFunction } from 'i18next';
+
+import { truncateText } from '../model/text';
+import type { SpreadsheetError } from './errors';
+import type { ColumnField } from './fields';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_FILE_BYTE_COUNT,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_BYTE_COUNT,
+} from './limits';
+import type { ImportMode } from './plan';
+import type { IgnoredReason, Preview } from './preview';
+import type { Problem } from './problems';
+
+type Translate = TFunction<'spreadsheet'>;
+
+export interface Notice {
+  title: string;
+  /** The cause, or what to do next. */
+  detail: string;
+}
+
+const MAX_EXCERPT_LENGTH = 30;
+
+/** In the order in which they best explain a file with no songs. */
+const EMPTY_PREVIEW_REASONS: readonly IgnoredReason[] = ['noSongs', 'noTitleColumn', 'hidden'];
+
+function createExcerpt(text: string): string {
+  const line = text.replace(/\s+/g, ' ');
+  const excerpt = truncateText(line, MAX_EXCERPT_LENGTH);
+  return excerpt === line ? line : `${excerpt}…`;
+}
+
+export function formatField(t: Translate, field: ColumnField): string {
+  return t(`fields.${field}`);
+}
+
+/** `mode` matters for an invalid cell: an update keeps the stored value instead of emptying it. */
+export function formatProblem(t: Translate, problem: Problem, mode: ImportMode = 'create'): string {
+  const message = formatRowProblem(t, problem, mode);
+  const { sheetName } = problem;
+  return sheetName === null ? message : t('problemInSheet', { sheetName, message });
+}
+
+function formatRowProblem(t: Translate, problem: Problem, mode: ImportMode): string {
+  const row = problem.rowNumber;
+  switch (problem.code) {
+    case 'invalidCell':
+      return t(mode === 'update' ? 'problems.invalidCellInUpdate' : 'problems.invalidCell', {
+        row,
+        field: formatField(t, problem.field),
+        text: createExcerpt(problem.text),
+      });
+    case 'truncated':
+      return t('problems.truncated', {
+        row,
+        field: formatField(t, problem.field),
+        maxLength: problem.maxLength,
+      });
+    case 'duplicateColumn':
+      return t('problems.duplicateColumn', {
+        row,
+        letter: problem.letter,
+        text: createExcerpt(problem.text),
+      });
+    default:
+      return t(`problems.${problem.code}`, { row });
+  }
+}
+
+export function formatRefusal(
+  t: Translate,
+  { code, rowNumber }: Pick<SpreadsheetError, 'code' | 'rowNumber'>,
+): Notice {
+  const isUnreadable = code === 'unreadable' || code === 'unclosedQuote';
+  return {
+    title: t(isUnreadable ? 'unreadableTitle' : 'tooLargeTitle'),
+    detail: t(`refusals.${code}`, {
+      row: rowNumber,
+      maxRowCount: MAX_ROW_COUNT,
+      maxFileMegabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
+      maxUnpackedMegabytes: MAX_UNPACKED_BYTE_COUNT / BYTES_PER_MEGABYTE,
+    }),
+  };
+}
+
+/** Explains a `preview` whose `songCount` is 0. */
+export function formatEmptyPreview(t: Translate, { sheets }: Preview): Notice {
+  const reason = EMPTY_PREVIEW_REASONS.find(candidate =>
+    sheets.some(sheet => sheet.ignoredReason === candidate),
+  );
+  return { title: t('emptyPreviewTitle'), detail: t(`emptyPreview.${reason ?? 'empty'}`) };
+}
+
+export function formatIgnoredSheet(t: Translate, sheetName: string, reason: IgnoredReason): string {
+  return t(`ignoredSheets.${reason}`, { sheetName });
+}

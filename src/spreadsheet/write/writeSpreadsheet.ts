@@ -1,0 +1,96 @@
+import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
+
+import type { SongFields } from '../../model/song';
+import { COLUMN_FIELDS, EXPORT_HEADERS, type ColumnField } from '../fields';
+import { deduplicateNames } from '../names';
+
+// This module evaluates SheetJS, so the app loads it with `import()`.
+
+export interface ExportSet {
+  name: string;
+  songs: readonly SongFields[];
+}
+
+export interface WorkbookFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export interface ExportResult {
+  /** Null when no set has a song. */
+  file: WorkbookFile | null;
+  /** The sets that the file omits: a set exists there only through its songs' rows. */
+  emptySetNames: string[];
+}
+
+const SHEET_NAME = 'Setlists';
+const TEMPLATE_FILE_NAME = 'setlists-template.xlsx';
+/** Excel's Text format, which keeps "=1+1" and "3/4" as text when the cell is edited. */
+const TEXT_FORMAT = '@';
+
+/** In characters. */
+const COLUMN_WIDTHS: Record<ColumnField, number> = {
+  setlist: 22,
+  title: 34,
+  artist: 26,
+  startChord: 12,
+  key: 10,
+  bpm: 7,
+  hint: 36,
+  notes: 60,
+};
+
+function createTextCell(text: string): CellObject {
+  if (text === '') {
+    return { t: 'z', z: TEXT_FORMAT };
+  }
+  // Readers decode "_x000D_" to a character, and SheetJS does not escape its underscore.
+  return { t: 's', v: text.replace(/_(?=x[\da-f]{4})/gi, '_x005F_'), z: TEXT_FORMAT };
+}
+
+function createSongRow(setName: string, song: SongFields): CellObject[] {
+  return COLUMN_FIELDS.map(field => {
+    if (field === 'bpm') {
+      return song.bpm === null ? { t: 'z' } : { t: 'n', v: song.bpm };
+    }
+    return createTextCell(field === 'setlist' ? setName : song[field]);
+  });
+}
+
+function writeWorkbook(songRows: readonly CellObject[][]): Uint8Array {
+  const headerRow = COLUMN_FIELDS.map(field => createTextCell(EXPORT_HEADERS[field]));
+  const sheet: WorkSheet = {
+    '!data': [headerRow, ...songRows],
+    '!ref': utils.encode_range({ r: 0, c: 0 }, { r: songRows.length, c: headerRow.length - 1 }),
+    '!cols': COLUMN_FIELDS.map(field => ({ wch: COLUMN_WIDTHS[field] })),
+  };
+  const buffer: ArrayBuffer = write(utils.book_new(sheet, SHEET_NAME), {
+    type: 'array',
+    bookType: 'xlsx',
+    // Without shared strings, SheetJS reads a literal "&amp;" back as "&".
+    bookSST: true,
+    compression: true,
+  });
+  return new Uint8Array(buffer);
+}
+
+function formatLocalDate(date: Date): string {
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map(part => String(part).padStart(2, '0'))
+    .join('-');
+}
+
+/** `sets` is in library order, which decides the numbers of sets that share a name. */
+export function writeSetlists(sets: readonly ExportSet[], now: Date): ExportResult {
+  const filledSets = deduplicateNames(sets.filter(set => set.songs.length > 0));
+  const songRows = filledSets.flatMap(set => set.songs.map(song => createSongRow(set.name, song)));
+  const name = `setlists-${formatLocalDate(now)}.xlsx`;
+  return {
+    file: songRows.length > 0 ? { name, bytes: writeWorkbook(songRows) } : null,
+    emptySetNames: sets.filter(set => set.songs.length === 0).map(set => set.name),
+  };
+}
+
+export function writeTemplate(): WorkbookFile {
+  return { name: TEMPLATE_FILE_NAME, bytes: writeWorkbook([]) };
+}
