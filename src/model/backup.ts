@@ -1,0 +1,71 @@
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { z } from 'zod';
+
+import { timestampSchema } from './commonSchemas';
+import { librarySchema } from './library';
+import { settingsSchema } from './settings';
+
+export const MAX_BACKUP_MEGABYTES = 200;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+
+const BACKUP_FORMAT = 'setmark-backup';
+const BACKUP_VERSION = 1;
+const HEADER_BYTE_COUNT = 256;
+
+const backupHeaderSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().positive(),
+});
+
+const backupSchema = z.object({
+  createdAt: timestampSchema,
+  settings: settingsSchema,
+  library: librarySchema,
+});
+
+export type Backup = z.infer<typeof backupSchema>;
+
+export type BackupErrorCode = 'foreign' | 'damaged' | 'newer';
+
+export class BackupError extends Error {
+  readonly code: BackupErrorCode;
+
+  constructor(code: BackupErrorCode, cause?: unknown) {
+    super(`Backup rejected with code "${code}"`, { cause });
+    this.code = code;
+  }
+}
+
+export function serializeBackup(backup: Backup): Uint8Array {
+  return utf8fromString(
+    JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...backup }),
+  );
+}
+
+/** Distinguishes a truncated or corrupted backup from a file of another type. */
+function hasFormatMarker(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT)).includes(BACKUP_FORMAT);
+}
+
+function parseVersionedJson(bytes: Uint8Array): { version: number; json: unknown } {
+  try {
+    // trimStart removes the byte order mark that a text editor may add.
+    const json: unknown = JSON.parse(utf8toString(bytes).trimStart());
+    return { version: backupHeaderSchema.parse(json).version, json };
+  } catch (error) {
+    throw new BackupError(hasFormatMarker(bytes) ? 'damaged' : 'foreign', error);
+  }
+}
+
+/** Validates the whole file. Throws BackupError. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  const { version, json } = parseVersionedJson(bytes);
+  if (version > BACKUP_VERSION) {
+    throw new BackupError('newer');
+  }
+  const result = backupSchema.safeParse(json);
+  if (!result.success) {
+    throw new BackupError('damaged', result.error);
+  }
+  return result.data;
+}

@@ -1,0 +1,16 @@
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../model/settings';
+import type { KeyValueStorage } from './services';
+
+export const SETTINGS_KEY = 'settings';
+
+export async function loadSettings(storage: KeyValueStorage): Promise<Settings> {
+  try {
+    return settingsSchema.parse(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'));
+  } catch {
+    return DEFAULT_SETTINGS;
+  }
+}
+
+export function saveSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {
+  return storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+}

@@ -1,0 +1,61 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { serializeBackup } from '../model/backup';
+import type { Settings } from '../model/settings';
+import type { FileDirectory } from './files';
+import type { Store } from './store/store';
+
+export const MAX_SNAPSHOT_COUNT = 5;
+
+// The sequence number orders the files, because the device clock can move backwards.
+const FILE_NAME_PATTERN = /^snapshot-(\d+)-(\d+)\.json$/;
+
+/** A backup that the app writes automatically before it overwrites data. */
+export interface Snapshot {
+  fileName: string;
+  sequenceNumber: number;
+  createdAtMs: number;
+}
+
+export function createBackupBytes(store: Store, settings: Settings): Uint8Array {
+  const createdAt = new Date().toISOString();
+  return serializeBackup({ createdAt, settings, library: store.readLibrary() });
+}
+
+/** Returns the snapshots, newest first. */
+export async function listSnapshots(directory: FileDirectory): Promise<Snapshot[]> {
+  const files = await directory.listFiles();
+  return files
+    .map(file => FILE_NAME_PATTERN.exec(file.name))
+    .filter(match => match !== null)
+    .map(([fileName, sequenceNumber, createdAtMs]) => ({
+      fileName,
+      sequenceNumber: Number(sequenceNumber),
+      createdAtMs: Number(createdAtMs),
+    }))
+    .sort((a, b) => b.sequenceNumber - a.sequenceNumber);
+}
+
+/**
+ * Saves `backupBytes` as a snapshot, then calls `overwriteData`. Old snapshots are pruned only
+ * after it succeeds, so that failed attempts cannot evict the snapshot being restored.
+ */
+export async function runWithSnapshot(
+  directory: FileDirectory,
+  backupBytes: Uint8Array,
+  overwriteData: () => Promise<void>,
+): Promise<void> {
+  const olderSnapshots = await listSnapshots(directory);
+  const sequenceNumber = (olderSnapshots[0]?.sequenceNumber ?? 0) + 1;
+  const fileName = `snapshot-${sequenceNumber}-${Date.now()}.json`;
+  await directory.writeFile(fileName, [toBase64(backupBytes)]);
+  try {
+    await overwriteData();
+  } catch (error) {
+    await directory.deleteFile(fileName);
+    throw error;
+  }
+  // A failed delete is not a failed write; the next call retries it.
+  const expiredSnapshots = olderSnapshots.slice(MAX_SNAPSHOT_COUNT - 1);
+  await Promise.allSettled(expiredSnapshots.map(expired => directory.deleteFile(expired.fileName)));
+}
