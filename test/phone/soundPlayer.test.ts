@@ -1,0 +1,97 @@
+import { fakeFileSystem } from './nativeFakes/fileSystem';
+import { fakeSound } from './nativeFakes/sound';
+
+import { BYTES_PER_FRAME, createWavHeader, SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
+import { loadSoundPlayer } from '../../src/services/phone/soundPlayer';
+
+const TRACK_PATH = `${fakeFileSystem.constants.CachesDirectoryPath}/track.wav`;
+const TRACK_DURATION_MS = 2000;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  const data = Buffer.alloc((TRACK_DURATION_MS / 1000) * SAMPLE_RATE_HZ * BYTES_PER_FRAME);
+  fakeFileSystem.addFile(TRACK_PATH, Buffer.concat([createWavHeader(data.length), data]));
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+function loadPlayer(path = TRACK_PATH) {
+  const load = loadSoundPlayer(path);
+  jest.advanceTimersByTime(fakeSound.loadDurationMs);
+  return load;
+}
+
+test('loads the file at the given path', async () => {
+  await loadPlayer();
+
+  expect(fakeSound.listPlayers()).toMatchObject([{ path: TRACK_PATH, isPlaying: false }]);
+});
+
+test('selects the Playback category, which ignores the silent switch', async () => {
+  await loadPlayer();
+
+  expect(fakeSound.getCategory()).toBe('Playback');
+});
+
+test('rejects when the file is missing', async () => {
+  await expect(loadPlayer('/missing.wav')).rejects.toThrow('/missing.wav');
+});
+
+test.each([0, 0.35, 1])('plays at volume %d', async volume => {
+  const player = await loadPlayer();
+
+  player.play({ volume, isLooping: true });
+
+  expect(fakeSound.listPlayers()).toMatchObject([{ volume, isPlaying: true }]);
+});
+
+test('reports the position within a looping track', async () => {
+  const player = await loadPlayer();
+
+  player.play({ volume: 1, isLooping: true });
+  jest.advanceTimersByTime(3 * TRACK_DURATION_MS + 250);
+
+  expect(await player.getStatus()).toEqual({ positionMs: 250, isPlaying: true });
+});
+
+test('reports an interrupted player as not playing', async () => {
+  const player = await loadPlayer();
+  player.play({ volume: 1, isLooping: true });
+
+  fakeSound.beginInterruption();
+
+  expect(await player.getStatus()).toMatchObject({ isPlaying: false });
+});
+
+test('play resolves at the end of a track that does not loop', async () => {
+  const player = await loadPlayer();
+
+  const completion = player.play({ volume: 1, isLooping: false });
+  jest.advanceTimersByTime(TRACK_DURATION_MS);
+
+  await expect(completion).resolves.toBeUndefined();
+});
+
+test.each([
+  { isLooping: false, failAfterMs: TRACK_DURATION_MS / 2 },
+  { isLooping: true, failAfterMs: TRACK_DURATION_MS * 2 },
+])('play rejects on a playback error: %j', async ({ isLooping, failAfterMs }) => {
+  const player = await loadPlayer();
+  const completion = player.play({ volume: 1, isLooping });
+  jest.advanceTimersByTime(failAfterMs);
+
+  fakeSound.failPlayback();
+
+  await expect(completion).rejects.toThrow(`failed after ${failAfterMs} ms`);
+});
+
+test('release frees the native player', async () => {
+  const player = await loadPlayer();
+  player.play({ volume: 1, isLooping: true });
+
+  player.release();
+
+  expect(fakeSound.listPlayers()).toEqual([]);
+});
