@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#000000</color>
+    <color name="accent">#6FB7B9</color>
+</resources>
