@@ -4,7 +4,7 @@ import { basename, resolve } from 'node:path';
 
 import { createI18n } from '../../src/locales/createI18n';
 import { SpreadsheetError } from '../../src/spreadsheet/errors';
-import { detectLayout } from '../../src/spreadsheet/layout';
+import { detectLayouts } from '../../src/spreadsheet/layout';
 import { MAX_FILE_BYTE_COUNT } from '../../src/spreadsheet/limits';
 import {
   formatEmptyPreview,
@@ -23,7 +23,7 @@ function readPreview(path: string): Preview {
     throw new SpreadsheetError('fileTooLarge');
   }
   const spreadsheet = readSpreadsheet(basename(path), readFileSync(path));
-  return createPreview(spreadsheet, spreadsheet.tables.map(detectLayout), t('fallbackSetName'));
+  return createPreview(spreadsheet, detectLayouts(spreadsheet.tables), t('fallbackSetName'));
 }
 
 function printPreview(preview: Preview): void {

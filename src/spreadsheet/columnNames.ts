@@ -76,8 +76,8 @@ export const COLUMN_NAMES: readonly ColumnNames[] = [
     field: 'setlist',
     common: `setlist, setlists, set, sets, setlist title, set title, playlist,
       Setliste, lista de canciones, bloque, bloco`,
-    ambiguous: `list, gig, show, concert, Liste, Block, Auftritt, Konzert, Programm, lista,
-      repertorio, tanda, concierto, répertoire, programme`,
+    ambiguous: `set number, set no, list, gig, show, concert, Set-Nr, Liste, Block, Auftritt, Konzert,
+      Programm, lista, repertorio, tanda, concierto, répertoire, programme`,
   },
 ];
 

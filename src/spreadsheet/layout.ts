@@ -1,5 +1,6 @@
 import { COLUMN_FIELDS, type ColumnField } from './fields';
-import { findHeader } from './findHeader';
+import { findHeader, type Header } from './findHeader';
+import { MATCH_RANKS } from './matchHeader';
 import { listIndexes, type Table, type TableRow } from './table';
 
 /** How one table is read. */
@@ -29,14 +30,31 @@ function getColumnLetter(columnIndex: number): string {
   return prefix + ALPHABET[columnIndex % ALPHABET.length];
 }
 
-/** A hidden sheet gets no columns, so it is left out unless the user assigns some. */
-export function detectLayout(table: Table): Layout {
-  const header = findHeader(table.rows);
-  const matches = header && !table.isHidden ? header.matches : [];
-  return {
-    headerRowNumber: header?.row.rowNumber ?? null,
-    columnIndexes: Object.fromEntries(matches.map(match => [match.field, match.columnIndex])),
-  };
+/** False for a header such as "Name, Phone, Notes", which could as well list people or gear. */
+function isSongHeader(header: Header | undefined): boolean {
+  return (header?.matches ?? []).some(({ field, rank }) =>
+    field === 'title' ? rank !== MATCH_RANKS.ambiguous : field !== 'notes',
+  );
+}
+
+/**
+ * Returns a layout for each table. Two kinds of sheet get no columns, and are left out unless the
+ * user assigns some: a hidden one, and one that may not list songs beside one that clearly does.
+ */
+export function detectLayouts(tables: readonly Table[]): Layout[] {
+  const headers = tables.map(table => findHeader(table.rows));
+  const hasSongSheet = tables.some(
+    (table, index) => !table.isHidden && isSongHeader(headers[index]),
+  );
+  return tables.map((table, index) => {
+    const header = headers[index];
+    const isRead = !table.isHidden && (isSongHeader(header) || !hasSongSheet);
+    const matches = header && isRead ? header.matches : [];
+    return {
+      headerRowNumber: header?.row.rowNumber ?? null,
+      columnIndexes: Object.fromEntries(matches.map(match => [match.field, match.columnIndex])),
+    };
+  });
 }
 
 /** Moves `field` to the column, replacing the column's previous field. Null leaves it out. */

@@ -41,14 +41,23 @@ function getUniformity(rows: readonly TableRow[]): number {
 }
 
 /** Prefers the delimiter that gives the best header, then one that splits most rows evenly. */
+function scoreDelimiter(sample: string, delimiter: string): number {
+  const rows = parseDelimitedText(sample, delimiter);
+  const header = findHeader(rows);
+  if (header?.row.lineCellCount === 1) {
+    // With the wrong delimiter, the line "Track,Name" would pass for the one header "Track Name".
+    return DELIMITERS.some(other => header.row.cells[0]!.includes(other)) ? 0 : header.score;
+  }
+  const uniformity = getUniformity(rows);
+  // Header scores are integers, so half of the uniformity only breaks ties between them.
+  return (header?.score ?? 0) + (uniformity > 0.5 ? uniformity / 2 : 0);
+}
+
 function detectDelimiter(sample: string): string {
-  const candidates = DELIMITERS.map(delimiter => {
-    const rows = parseDelimitedText(sample, delimiter);
-    const uniformity = getUniformity(rows);
-    // Header scores are integers, so half of the uniformity only breaks ties between them.
-    const score = (findHeader(rows)?.score ?? 0) + (uniformity > 0.5 ? uniformity / 2 : 0);
-    return { delimiter, score };
-  });
+  const candidates = DELIMITERS.map(delimiter => ({
+    delimiter,
+    score: scoreDelimiter(sample, delimiter),
+  }));
   return candidates.reduce((left, right) => (right.score > left.score ? right : left)).delimiter;
 }
 

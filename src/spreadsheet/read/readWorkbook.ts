@@ -1,5 +1,4 @@
 import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
-import { zipSync } from 'fflate';
 import { read } from 'xlsx';
 
 import type { Table } from '../table';
@@ -7,22 +6,25 @@ import { enforceRowLimit } from './rowLimit';
 import { readSheetRows } from './sheetRows';
 import { unzipWorkbook } from './unzipWorkbook';
 import { countFilledXmlRows, rewriteUnsupportedXml } from './workbookXml';
+import { zipUncompressed } from './zipUncompressed';
 
 /**
  * Returns an uncompressed copy of the workbook that is within the limits. SheetJS must not get the
  * original: its inflater has no size limit, and can loop forever on damaged data.
  */
 function repackWorkbook(bytes: Uint8Array): Uint8Array {
-  const parts: Record<string, Uint8Array> = {};
+  const parts = unzipWorkbook(bytes);
   const filledRowCounts: number[] = [];
-  for (const [path, content] of unzipWorkbook(bytes)) {
+  for (const [path, content] of parts) {
     const xml = isomorphicDecode(content);
     const rewrittenXml = rewriteUnsupportedXml(xml);
-    parts[path] = rewrittenXml === xml ? content : isomorphicEncode(rewrittenXml);
+    if (rewrittenXml !== xml) {
+      parts.set(path, isomorphicEncode(rewrittenXml));
+    }
     filledRowCounts.push(countFilledXmlRows(xml));
   }
   enforceRowLimit(filledRowCounts);
-  return zipSync(parts, { level: 0 });
+  return zipUncompressed(parts);
 }
 
 export function readWorkbook(bytes: Uint8Array): Table[] {
@@ -31,9 +33,11 @@ export function readWorkbook(bytes: Uint8Array): Table[] {
     dense: true,
     cellFormula: false,
     cellHTML: false,
-    // Replaces the short date format, which depends on the locale of whoever opens the file.
-    dateNF: 'yyyy-mm-dd',
+    // Most cells are text, so `readSheetRows` formats only the others.
+    cellText: false,
+    cellNF: true,
   });
+  const date1904 = workbook.Workbook?.WBProps?.date1904;
   return workbook.SheetNames.map((sheetName, index) => {
     const sheet = workbook.Sheets[sheetName];
     // SheetJS omits a sheet that it fails to parse.
@@ -42,6 +46,10 @@ export function readWorkbook(bytes: Uint8Array): Table[] {
     }
     const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);
     // The cells of a chart sheet are a copy of the values that it plots.
-    return { sheetName, isHidden, rows: sheet['!type'] === 'chart' ? [] : readSheetRows(sheet) };
+    return {
+      sheetName,
+      isHidden,
+      rows: sheet['!type'] === 'chart' ? [] : readSheetRows(sheet, date1904),
+    };
   });
 }

@@ -1,17 +1,33 @@
-import type { CellObject, Range, WorkSheet } from 'xlsx';
+import { SSF, utils, type CellObject, type Range, type WorkSheet } from 'xlsx';
 
 import { listIndexes, type TableRow } from '../table';
 
-function getCellText(cell: CellObject): string {
-  // `w` is the text that the spreadsheet shows for a number, a date or an error.
-  return String((cell.t === 's' ? cell.v : (cell.w ?? cell.v)) ?? '');
+/** Replaces Excel's short date format, which depends on the locale of whoever opens the file. */
+const SHORT_DATE_FORMAT = 'yyyy-mm-dd';
+/** For errors such as #SPILL!, which SheetJS has no text for. */
+const UNKNOWN_ERROR_TEXT = '#ERROR';
+
+/** Returns the text that the spreadsheet shows. */
+function getCellText(cell: CellObject, date1904: boolean): string {
+  if (cell.t === 's') {
+    return String(cell.v ?? '');
+  }
+  if (cell.t !== 'n') {
+    return utils.format_cell(cell) ?? UNKNOWN_ERROR_TEXT;
+  }
+  try {
+    return SSF.format(cell.z ?? 'General', cell.v, { date1904, dateNF: SHORT_DATE_FORMAT });
+  } catch {
+    // SSF throws on some valid formats, such as the German date format "dd.mm.yyyy".
+    return SSF.format(SSF.is_date(cell.z) ? SHORT_DATE_FORMAT : 'General', cell.v, { date1904 });
+  }
 }
 
-function readRow(sheetCells: readonly CellObject[], rowIndex: number): TableRow {
+function readRow(sheetCells: readonly CellObject[], rowIndex: number, date1904: boolean): TableRow {
   const row: TableRow = { rowNumber: rowIndex + 1, cells: [] };
   for (const columnIndex of listIndexes(sheetCells)) {
     const cell = sheetCells[columnIndex]!;
-    const text = getCellText(cell);
+    const text = getCellText(cell, date1904);
     if (text.trim() !== '') {
       row.cells[columnIndex] = text;
       if (cell.t === 'e') {
@@ -32,12 +48,15 @@ function fillMergedCells(rowsByIndex: readonly TableRow[], { s: start, e: end }:
   }
 }
 
-/** Returns the filled rows of a sheet that SheetJS read with the `dense` option. */
-export function readSheetRows(sheet: WorkSheet): TableRow[] {
+/**
+ * Returns the filled rows of a sheet that SheetJS read with the `dense` option. `date1904` is true
+ * for a workbook that counts dates from 1904.
+ */
+export function readSheetRows(sheet: WorkSheet, date1904 = false): TableRow[] {
   const sheetRows: CellObject[][] = sheet['!data'] ?? [];
   const rowsByIndex: TableRow[] = [];
   for (const rowIndex of listIndexes(sheetRows)) {
-    const row = readRow(sheetRows[rowIndex]!, rowIndex);
+    const row = readRow(sheetRows[rowIndex]!, rowIndex, date1904);
     if (row.cells.length > 0) {
       rowsByIndex[rowIndex] = row;
     }

@@ -1,7 +1,9 @@
+import { unzipSync, zipSync } from 'fflate';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
 
 import type { SongFields } from '../../model/song';
 import { COLUMN_FIELDS, EXPORT_HEADERS, type ColumnField } from '../fields';
+import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { deduplicateNames } from '../names';
 
 // This module evaluates SheetJS, so the app loads it with `import()`.
@@ -64,14 +66,15 @@ function writeWorkbook(songRows: readonly CellObject[][]): Uint8Array {
     '!ref': utils.encode_range({ r: 0, c: 0 }, { r: songRows.length, c: headerRow.length - 1 }),
     '!cols': COLUMN_FIELDS.map(field => ({ wch: COLUMN_WIDTHS[field] })),
   };
-  const buffer: ArrayBuffer = write(utils.book_new(sheet, SHEET_NAME), {
-    type: 'array',
+  const bytes: Uint8Array = write(utils.book_new(sheet, SHEET_NAME), {
+    type: 'buffer',
     bookType: 'xlsx',
     // Without shared strings, SheetJS reads a literal "&amp;" back as "&".
     bookSST: true,
-    compression: true,
   });
-  return new Uint8Array(buffer);
+  // Compression doubles the time, so only a file that would be too large to import gets it.
+  // SheetJS's own `compression` writes a damaged file when non-Latin text does not compress.
+  return bytes.length > MAX_FILE_BYTE_COUNT ? zipSync(unzipSync(bytes), { level: 1 }) : bytes;
 }
 
 function formatLocalDate(date: Date): string {
