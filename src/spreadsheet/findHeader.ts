@@ -26,6 +26,10 @@ function isContradicted({ field, rank }: HeaderMatch, values: readonly string[])
   if (field === 'bpm') {
     return rank < MATCH_RANKS.exported && isMajority(DURATION_PATTERN);
   }
+  // "1979" is a title, but 1, 2, 3 under "Song" is a running number.
+  if (field === 'title' && rank === MATCH_RANKS.common) {
+    return values.length > 1 && values.every((value, index) => Number(value) === index + 1);
+  }
   return field !== 'setlist' && rank < MATCH_RANKS.common && isMajority(ORDINAL_PATTERN);
 }
 

@@ -27,13 +27,18 @@ function parseNameList(names: string): string[] {
   return names.split(',').map(getHeaderKey);
 }
 
+/** Adds the form with "name" appended, because "ARTISTNAME" cannot be split into words. */
+function listNameKeys(names: string): string[] {
+  return parseNameList(names).flatMap(key => [key, `${key}name`]);
+}
+
 function indexColumnNames(): Map<string, HeaderMatch> {
   const matches = new Map<string, HeaderMatch>();
   for (const { field, common, ambiguous } of COLUMN_NAMES) {
-    for (const key of parseNameList(ambiguous)) {
+    for (const key of listNameKeys(ambiguous)) {
       matches.set(key, { field, rank: MATCH_RANKS.ambiguous });
     }
-    for (const key of parseNameList(common)) {
+    for (const key of listNameKeys(common)) {
       matches.set(key, { field, rank: MATCH_RANKS.common });
     }
     matches.set(getHeaderKey(EXPORT_HEADERS[field]), { field, rank: MATCH_RANKS.exported });

@@ -3,12 +3,7 @@ import type { TFunction } from 'i18next';
 import { truncateText } from '../model/text';
 import type { SpreadsheetError } from './errors';
 import type { ColumnField } from './fields';
-import {
-  BYTES_PER_MEGABYTE,
-  MAX_FILE_BYTE_COUNT,
-  MAX_ROW_COUNT,
-  MAX_UNPACKED_BYTE_COUNT,
-} from './limits';
+import { LIMIT_VALUES } from './limits';
 import type { ImportMode } from './plan';
 import type { IgnoredReason, Preview } from './preview';
 import type { Problem } from './problems';
@@ -26,7 +21,8 @@ const MAX_EXCERPT_LENGTH = 30;
 /** In the order in which they best explain a file with no songs. */
 const EMPTY_PREVIEW_REASONS: readonly IgnoredReason[] = ['noSongs', 'noTitleColumn', 'hidden'];
 
-function createExcerpt(text: string): string {
+/** Returns cell text as one short line. */
+export function createExcerpt(text: string): string {
   const line = text.replace(/\s+/g, ' ');
   const excerpt = truncateText(line, MAX_EXCERPT_LENGTH);
   return excerpt === line ? line : `${excerpt}…`;
@@ -76,12 +72,7 @@ export function formatRefusal(
   const isUnreadable = code === 'unreadable' || code === 'unclosedQuote';
   return {
     title: t(isUnreadable ? 'unreadableTitle' : 'tooLargeTitle'),
-    detail: t(`refusals.${code}`, {
-      row: rowNumber,
-      maxRowCount: MAX_ROW_COUNT,
-      maxFileMegabytes: MAX_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
-      maxUnpackedMegabytes: MAX_UNPACKED_BYTE_COUNT / BYTES_PER_MEGABYTE,
-    }),
+    detail: t(`refusals.${code}`, { ...LIMIT_VALUES, row: rowNumber }),
   };
 }
 

@@ -3,7 +3,12 @@ import { isWithinLength, normalizeText } from '../model/text';
 import { splitRows, type Layout } from './layout';
 import { parseSong, type ParsedSong } from './parseSong';
 import type { ProblemDetail, ProblemReporter } from './problems';
-import { createRepeatedHeaderTest, hasTooManyCells, listRowWarnings } from './rowChecks';
+import {
+  createRepeatedHeaderTest,
+  hasTooManyCells,
+  isNumberedSetHeading,
+  listRowWarnings,
+} from './rowChecks';
 import { listIndexes, type Table, type TableRow } from './table';
 
 export interface TableSong {
@@ -52,6 +57,10 @@ export function parseTable(
       return;
     }
     if (isSetHeading(row, rows[index + 1], layout)) {
+      return;
+    }
+    if (row.cells[titleIndex] !== undefined && isNumberedSetHeading(row)) {
+      reportProblem({ code: 'numberedSetHeading' });
       return;
     }
     const song = parseSong(row, layout, reportProblem);

@@ -3,6 +3,7 @@ import type { ColumnField } from './fields';
 export type ProblemDetail =
   | { code: 'missingTitle' }
   | { code: 'tooManyCells' }
+  | { code: 'numberedSetHeading' }
   | { code: 'possiblySplitCell' }
   | { code: 'possibleHeader' }
   | { code: 'duplicateColumn'; letter: string; text: string }
@@ -20,11 +21,17 @@ export type Problem = ProblemDetail & {
 
 export type ProblemReporter = (detail: ProblemDetail) => void;
 
+const ERROR_CODES: readonly ProblemDetail['code'][] = [
+  'missingTitle',
+  'tooManyCells',
+  'numberedSetHeading',
+];
+
 export function createProblem(
   sheetName: string | null,
   rowNumber: number,
   detail: ProblemDetail,
 ): Problem {
-  const isError = detail.code === 'missingTitle' || detail.code === 'tooManyCells';
+  const isError = ERROR_CODES.includes(detail.code);
   return { ...detail, sheetName, rowNumber, level: isError ? 'error' : 'warning' };
 }

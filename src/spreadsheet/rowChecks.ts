@@ -1,8 +1,8 @@
 import { resemblesHeader } from './findHeader';
 import type { Layout } from './layout';
-import { getHeaderKey, isColumnName } from './matchHeader';
+import { getHeaderKey, isColumnName, MATCH_RANKS, matchHeader } from './matchHeader';
 import type { ProblemDetail } from './problems';
-import type { TableRow } from './table';
+import { listIndexes, type TableRow } from './table';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
@@ -26,6 +26,16 @@ export function createRepeatedHeaderTest(
 /** True for a CSV row that has a filled cell beyond the end of the header line. */
 export function hasTooManyCells(row: TableRow, headerRow: TableRow | undefined): boolean {
   return row.cells.length > (headerRow?.lineCellCount ?? Infinity);
+}
+
+/** True for a row whose only text is like "Set 2" or "2. Set". */
+export function isNumberedSetHeading({ cells }: TableRow): boolean {
+  const text = cells.at(-1)!;
+  if (!/\d/.test(text) || listIndexes(cells).length > 1) {
+    return false;
+  }
+  const match = matchHeader(text.replace(/\d+(?:st|nd|rd|th)?/i, ''));
+  return match?.field === 'setlist' && match.rank >= MATCH_RANKS.common;
 }
 
 function hasLeadingSpace(row: TableRow): boolean {

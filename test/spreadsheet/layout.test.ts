@@ -29,6 +29,7 @@ describe('matchHeader', () => {
     ['Artist Name(s)', 'artist'],
     ['Original artist', 'artist'],
     ['Writer', 'artist'],
+    ['ARTISTNAME', 'artist'],
     ['Start-Chord:', 'startChord'],
     ['Song key', 'key'],
     ['Tempo (BPM)', 'bpm'],
@@ -73,6 +74,7 @@ describe('detectLayouts', () => {
     ['BPM beats Tempo', 'Song,Tempo,BPM\nLow Tide,slow,60', { title: 0, bpm: 2 }],
     ['Song beats Name', 'Name,Song\nAnn,Low Tide', { title: 1 }],
     ['durations are not BPM', 'Música,Tempo\nLow Tide,3:45', { title: 0 }],
+    ['running numbers are not titles', 'Song,Name\n1,Low Tide\n2,1979', { title: 1 }],
     ['track numbers are not titles', 'Track,Name\n1,Low Tide', { title: 1 }],
   ])('%s', (_, text, columnIndexes) => {
     expect(detectLayout(readTable(text)).columnIndexes).toEqual(columnIndexes);

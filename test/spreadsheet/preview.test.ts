@@ -59,6 +59,13 @@ describe('rows', () => {
     expect(preview.problems).toEqual([]);
   });
 
+  test.each(['Set 2', '2nd SET:'])('the heading "%s" is skipped and reported', heading => {
+    const preview = previewCsv(`Song,Key\nSet Me Free 2,\n${heading},`);
+
+    expect(listSongs(preview)).toEqual([createSong('Set Me Free 2')]);
+    expect(listProblems(preview)).toEqual([[3, 'numberedSetHeading']]);
+  });
+
   test('a song may be called like its column', () => {
     expect(listSongs(previewCsv('Song,Key\nSong,'))).toEqual([createSong('Song')]);
   });

@@ -1,6 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
 
+import { formatLocalDate } from '../../model/localDate';
 import type { SongFields } from '../../model/song';
 import { COLUMN_FIELDS, EXPORT_HEADERS, type ColumnField } from '../fields';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
@@ -75,12 +76,6 @@ function writeWorkbook(songRows: readonly CellObject[][]): Uint8Array {
   // Compression doubles the time, so only a file that would be too large to import gets it.
   // SheetJS's own `compression` writes a damaged file when non-Latin text does not compress.
   return bytes.length > MAX_FILE_BYTE_COUNT ? zipSync(unzipSync(bytes), { level: 1 }) : bytes;
-}
-
-function formatLocalDate(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
 }
 
 /** `sets` is in library order, which decides the numbers of sets that share a name. */
