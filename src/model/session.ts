@@ -35,3 +35,14 @@ export const sessionEntrySchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 export type SessionMode = Session['mode'];
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;
+
+const MAX_PLAUSIBLE_MINUTES = 6 * 60;
+
+/** Returns null for an active session, and for one that was evidently paused for hours. */
+export function getDurationMinutes({ startedAt, endedAt }: Session): number | null {
+  if (endedAt === null) {
+    return null;
+  }
+  const minutes = Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000);
+  return minutes > MAX_PLAUSIBLE_MINUTES ? null : Math.max(minutes, 1);
+}

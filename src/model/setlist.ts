@@ -56,3 +56,7 @@ export function appendNameSuffix(name: string, suffix: string): string {
   const maxNameLength = SETLIST_NAME_MAX_LENGTH - countCodePoints(` ${suffix}`);
   return `${truncateText(name, maxNameLength)} ${suffix}`;
 }
+
+export function sumSongCounts(setlists: readonly SetlistOverview[]): number {
+  return setlists.reduce((sum, setlist) => sum + setlist.songCount, 0);
+}

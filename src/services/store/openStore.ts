@@ -1,3 +1,4 @@
+import type { Library } from '../../model/library';
 import * as entries from './entryQueries';
 import { importSetlists } from './importQueries';
 import { readLibrary, replaceLibrary } from './libraryQueries';
@@ -92,6 +93,19 @@ export async function openStore(driver: SqlDriver): Promise<Store> {
     return createStore(db);
   } catch (error) {
     db.close();
+    throw error;
+  }
+}
+
+/** Archives the existing database file and opens a new one that holds `library`. */
+export async function recreateStore(driver: SqlDriver, library: Library): Promise<Store> {
+  await driver.archiveDatabase();
+  const store = await openStore(driver);
+  try {
+    await store.replaceLibrary(library);
+    return store;
+  } catch (error) {
+    store.closeConnection();
     throw error;
   }
 }

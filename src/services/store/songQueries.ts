@@ -112,14 +112,12 @@ export function reorderSong(db: SqlConnection, songId: string, targetPosition: n
   if (targetPosition < 0 || targetPosition >= songCount) {
     throw new RangeError(`targetPosition ${targetPosition} is outside 0 to ${songCount - 1}`);
   }
-  db.execute(
-    'UPDATE songs SET position = position + ? WHERE setlistId = ? AND position BETWEEN ? AND ?',
-    [
-      Math.sign(position - targetPosition),
-      setlistId,
-      Math.min(position, targetPosition),
-      Math.max(position, targetPosition),
-    ],
-  );
+  const shiftSongs =
+    'UPDATE songs SET position = position + ? WHERE setlistId = ? AND position BETWEEN ? AND ?';
+  if (targetPosition < position) {
+    db.execute(shiftSongs, [1, setlistId, targetPosition, position - 1]);
+  } else {
+    db.execute(shiftSongs, [-1, setlistId, position + 1, targetPosition]);
+  }
   updateRow(db, 'songs', songId, { position: targetPosition });
 }

@@ -1,0 +1,42 @@
+import { DEFAULT_SETTINGS, matchLanguage } from '../../src/model/settings';
+import { loadSettings } from '../../src/services/settingsStorage';
+
+function createStorage(getItem: () => Promise<string | null>) {
+  return { getItem, setItem: jest.fn() };
+}
+
+test('a fresh install has the specified defaults', async () => {
+  expect(await loadSettings(createStorage(async () => null))).toEqual({
+    language: null,
+    theme: 'system',
+    metronomeVolume: 0.8,
+    accentFirstBeat: true,
+    beatsPerBar: 4,
+    countInBars: null,
+    playTextSize: 28,
+  });
+});
+
+test('one unreadable setting falls back alone', async () => {
+  const storage = createStorage(async () => '{"theme":"dark","beatsPerBar":13}');
+  expect(await loadSettings(storage)).toMatchObject({ theme: 'dark', beatsPerBar: 4 });
+});
+
+test.each(['{', '[]', 'null'])('the record %j gives the defaults', async record => {
+  expect(await loadSettings(createStorage(async () => record))).toEqual(DEFAULT_SETTINGS);
+});
+
+test('a failed read gives the defaults', async () => {
+  const storage = createStorage(() => Promise.reject(new Error('Read failed')));
+  expect(await loadSettings(storage)).toEqual(DEFAULT_SETTINGS);
+});
+
+test.each([
+  [['pt-BR'], 'pt'],
+  [['de_AT', 'fr'], 'de'],
+  [['ca-ES', 'es-419'], 'es'],
+  [['ja-JP'], 'en'],
+  [[], 'en'],
+])('the device locales %j select %s', (localeTags, expectedLanguage) => {
+  expect(matchLanguage(localeTags)).toBe(expectedLanguage);
+});

@@ -1,0 +1,4 @@
+import { createTestSqlDriver } from '../support/testSqlDriver';
+import { defineStoreTests } from './contract';
+
+defineStoreTests(createTestSqlDriver);
