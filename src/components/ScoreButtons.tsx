@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { SCORES, type Score } from '../model/score';
+import { Row } from '../theme/layout';
+import { CORNER_RADIUS } from '../theme/metrics';
+import { getScoreColor, type ColorToken } from '../theme/palettes';
+import { BodyText } from '../theme/typography';
+import { Touchable } from './Touchable';
+
+interface ScoreButtonsProps {
+  selectedScore: Score | null;
+  isCompact: boolean;
+  isLocked: boolean;
+  onSelect?(score: Score): void;
+}
+
+export function ScoreButtons({
+  selectedScore,
+  isCompact,
+  isLocked,
+  onSelect,
+}: ScoreButtonsProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Row role="group" aria-label={t('scores.groupLabel')}>
+      {SCORES.map(score => {
+        const isSelected = score === selectedScore;
+        const label = `${score}, ${t(`scores.names.${score}`)}`;
+        return (
+          <ScoreTarget
+            key={score}
+            aria-label={isSelected ? `${label}, ${t('scores.current')}` : label}
+            isLocked={isLocked}
+            onPress={() => onSelect?.(score)}
+            $color={getScoreColor(score)}
+            $isSelected={isSelected}
+            $isCompact={isCompact}
+          >
+            <BodyText
+              $size={34}
+              $weight="semiBold"
+              $color={isSelected ? 'onAccent' : getScoreColor(score)}
+            >
+              {score}
+            </BodyText>
+          </ScoreTarget>
+        );
+      })}
+    </Row>
+  );
+}
+
+const ScoreTarget = styled(Touchable)<{
+  $color: ColorToken;
+  $isSelected: boolean;
+  $isCompact: boolean;
+}>`
+  flex: 1;
+  min-height: ${({ $isCompact }) => ($isCompact ? 56 : 68)}px;
+  align-items: center;
+  justify-content: center;
+  border: 2px solid ${({ theme, $color }) => theme[$color]};
+  border-radius: ${CORNER_RADIUS}px;
+  background-color: ${({ theme, $color, $isSelected }) =>
+    $isSelected ? theme[$color] : 'transparent'};
+`;

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SongFields } from '../model/song';
+import { Row } from '../theme/layout';
+import { BodyText } from '../theme/typography';
+import { Icon } from './Icon';
+import { StatCell, StatPanelFrame } from './StatPanel';
+
+interface SongFactsProps {
+  song: Pick<SongFields, 'startChord' | 'key' | 'bpm'>;
+  /** Replaces the labels with icons. */
+  isCompact: boolean;
+}
+
+const MAX_LARGE_CHARACTER_COUNT = 11;
+
+/** The chord, key and BPM of a song. Omits the empty ones. */
+export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
+  const { t } = useTranslation();
+  const allFacts = [
+    { label: t('play.chord'), icon: 'piano', value: song.startChord },
+    { label: t('song.fields.key'), icon: 'music-clef-treble', value: song.key },
+    { label: t('song.fields.bpm'), icon: 'metronome', value: String(song.bpm ?? '') },
+  ] as const;
+  const facts = allFacts.filter(fact => fact.value !== '');
+  if (facts.length === 0) {
+    return null;
+  }
+
+  const characterCount = facts.reduce((sum, fact) => sum + fact.value.length, 0);
+  const fontSize = isCompact || characterCount > MAX_LARGE_CHARACTER_COUNT ? 28 : 40;
+
+  return (
+    <StatPanelFrame>
+      {facts.map(({ label, icon, value }) => (
+        <StatCell key={label} accessible role="group" aria-label={`${label} ${value}`}>
+          {!isCompact && <BodyText $color="muted">{label}</BodyText>}
+          <Row $gap={4}>
+            {isCompact && <Icon name={icon} size={20} color="muted" />}
+            <BodyText $size={fontSize} $weight="semiBold">
+              {value}
+            </BodyText>
+          </Row>
+        </StatCell>
+      ))}
+    </StatPanelFrame>
+  );
+}

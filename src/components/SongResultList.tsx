@@ -1,0 +1,84 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { joinDetails, joinLabels } from '../locales/formatters';
+import type { SongListItem } from '../model/song';
+import type { SearchResult } from '../services/search/searchIndex';
+import { EmptyState } from './EmptyState';
+import { ChoiceIcon } from './forms/ChoiceRow';
+import { Icon } from './Icon';
+import { SetlistBadge } from './SetlistBadge';
+import { describeSong, SongLines } from './SongLines';
+import { TouchableRow } from './Touchable';
+
+interface ResultRowProps extends SearchResult {
+  isChecked?: boolean;
+  onPress(song: SongListItem): void;
+}
+
+const ResultRow = memo(function ResultRowView({
+  song,
+  setlist,
+  isChecked,
+  onPress,
+}: ResultRowProps) {
+  const { t } = useTranslation();
+  return (
+    <TouchableRow
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-label={joinLabels(describeSong(t, song), setlist.name)}
+      aria-checked={isChecked}
+      onPress={() => onPress(song)}
+    >
+      {isChecked !== undefined && <ChoiceIcon role="checkbox" isChecked={isChecked} />}
+      <SetlistBadge setlist={setlist} size={30} />
+      <SongLines song={song} subtitle={joinDetails(song.artist, setlist.name)} />
+    </TouchableRow>
+  );
+});
+
+interface SongResultListProps {
+  results: readonly SearchResult[];
+  /** When present, the rows are checkboxes. */
+  checkedSongIds?: readonly string[];
+  onPressSong(song: SongListItem): void;
+  onEndReached?(): void;
+}
+
+/** Songs from several setlists, each marked with its setlist. */
+export const SongResultList = memo(function SongResultListView({
+  results,
+  checkedSongIds,
+  onPressSong,
+  onEndReached,
+}: SongResultListProps): ReactNode {
+  const { t } = useTranslation();
+
+  if (results.length === 0) {
+    return (
+      <EmptyState
+        illustration={<Icon name="magnify" size={56} color="outline" />}
+        title={t('search.emptyTitle')}
+        message={t('search.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <FlatList
+      data={results}
+      keyExtractor={result => result.song.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      windowSize={3}
+      onEndReached={onEndReached}
+      renderItem={({ item }) => (
+        <ResultRow
+          {...item}
+          isChecked={checkedSongIds?.includes(item.song.id)}
+          onPress={onPressSong}
+        />
+      )}
+    />
+  );
+});

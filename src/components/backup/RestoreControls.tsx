@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../contexts/ServicesContext';
+import { useFormatters } from '../../contexts/useFormatters';
+import { listSnapshots, MAX_SNAPSHOT_COUNT, type Snapshot } from '../../services/snapshots';
+import { Caption } from '../../theme/typography';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { useRestore, type RestoreTarget } from './useRestore';
+
+/** Restores a backup file or one of the automatic snapshots. */
+export function RestoreControls(target: RestoreTarget): ReactNode {
+  const { t } = useTranslation();
+  const { snapshotDirectory } = useServices();
+  const { formatDateTime } = useFormatters();
+  const { isBusy, restoreFromFile, restoreSnapshot } = useRestore(target);
+  // Null when the directory could not be read.
+  const [snapshots, setSnapshots] = useState<Snapshot[] | null>([]);
+
+  useEffect(() => {
+    // A restore adds a snapshot, so the list is read again after each one.
+    if (!isBusy) {
+      listSnapshots(snapshotDirectory).then(setSnapshots, () => setSnapshots(null));
+    }
+  }, [snapshotDirectory, isBusy]);
+
+  return (
+    <>
+      <Button
+        icon="backup-restore"
+        label={t('backup.restore')}
+        isBusy={isBusy}
+        onPress={restoreFromFile}
+      />
+      {snapshots === null && <Notice level="error" message={t('backup.snapshotsUnreadable')} />}
+      {Boolean(snapshots?.length) && <Caption>{t('backup.snapshotsCaption')}</Caption>}
+      {snapshots?.slice(0, MAX_SNAPSHOT_COUNT).map(snapshot => (
+        <Button
+          key={snapshot.fileName}
+          icon="history"
+          label={t('backup.snapshotLabel', { date: formatDateTime(snapshot.createdAtMs) })}
+          disabled={isBusy}
+          onPress={() => restoreSnapshot(snapshot)}
+        />
+      ))}
+    </>
+  );
+}

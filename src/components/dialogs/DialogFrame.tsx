@@ -1,0 +1,74 @@
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, type View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+import { CORNER_RADIUS } from '../../theme/metrics';
+import { useAndroidBack } from '../useAndroidBack';
+
+interface DialogFrameProps extends PropsWithChildren {
+  title: string;
+  placement: 'center' | 'bottom';
+  onCancel(): void;
+}
+
+const MARGIN = 12;
+
+export function DialogFrame({ title, placement, onCancel, children }: DialogFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const panelRef = useRef<View>(null);
+  useAndroidBack(onCancel);
+
+  useEffect(() => {
+    panelRef.current?.focus();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  const padding = {
+    paddingTop: insets.top + MARGIN,
+    paddingBottom: insets.bottom + MARGIN,
+    paddingLeft: insets.left + MARGIN,
+    paddingRight: insets.right + MARGIN,
+  };
+
+  return (
+    <Animated.View entering={FadeIn.duration(100)} style={StyleSheet.absoluteFill}>
+      <Scrim $isCentered={placement === 'center'} style={padding}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onCancel}
+          style={StyleSheet.absoluteFill}
+        />
+        <Panel
+          ref={panelRef}
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          tabIndex={-1}
+          onAccessibilityEscape={onCancel}
+        >
+          {children}
+        </Panel>
+      </Scrim>
+    </Animated.View>
+  );
+}
+
+const Scrim = styled.View<{ $isCentered: boolean }>`
+  flex: 1;
+  align-items: center;
+  justify-content: ${({ $isCentered }) => ($isCentered ? 'center' : 'flex-end')};
+  background-color: ${({ theme }) => theme.scrim};
+`;
+
+const Panel = styled.View`
+  flex-shrink: 1;
+  width: 100%;
+  max-width: 520px;
+  overflow: hidden;
+  border: 1px solid ${({ theme }) => theme.line};
+  border-radius: ${CORNER_RADIUS}px;
+  background-color: ${({ theme }) => theme.surface};
+`;

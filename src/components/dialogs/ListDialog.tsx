@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import styled from 'styled-components/native';
+
+import { Fill, ListRow } from '../../theme/layout';
+import { Heading } from '../../theme/typography';
+import { IconButton } from '../IconButton';
+import { DialogFrame } from './DialogFrame';
+
+interface ListDialogProps<Item> extends FlatListProps<Item> {
+  title: string;
+  onCancel(): void;
+}
+
+export function ListDialog<Item>({
+  title,
+  onCancel,
+  ...listProps
+}: ListDialogProps<Item>): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
+      <TitleRow>
+        <Fill>
+          <Heading $size={24} numberOfLines={2}>
+            {title}
+          </Heading>
+        </Fill>
+        <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
+      </TitleRow>
+      <FlatList style={styles.list} {...listProps} />
+    </DialogFrame>
+  );
+}
+
+const TitleRow = styled(ListRow)`
+  padding: 4px 4px 4px 16px;
+`;
+
+const styles = StyleSheet.create({ list: { flexGrow: 0 } });

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+
+import { joinLabels } from '../../locales/formatters';
+import { Fill } from '../../theme/layout';
+import { BodyText, Caption } from '../../theme/typography';
+import { Icon } from '../Icon';
+import { TouchableRow } from '../Touchable';
+import { ListDialog } from './ListDialog';
+
+export interface MenuItem<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  /** An icon or a swatch. */
+  leading?: ReactNode;
+  isCurrent?: boolean;
+  isDisabled?: boolean;
+}
+
+export interface Menu<Value> {
+  title: string;
+  items: readonly MenuItem<Value>[];
+}
+
+interface MenuDialogProps<Value> extends Menu<Value> {
+  onClose(value: Value | null): void;
+}
+
+export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Value>): ReactNode {
+  return (
+    <ListDialog
+      title={title}
+      onCancel={() => onClose(null)}
+      data={items}
+      renderItem={({ item }) => (
+        <TouchableRow
+          aria-label={joinLabels(item.label, item.description)}
+          accessibilityState={{ selected: item.isCurrent }}
+          disabled={item.isDisabled}
+          onPress={() => onClose(item.value)}
+        >
+          {item.leading}
+          <Fill>
+            <BodyText $weight="medium">{item.label}</BodyText>
+            {item.description !== undefined && <Caption>{item.description}</Caption>}
+          </Fill>
+          {item.isCurrent && <Icon name="check" color="accent" />}
+        </TouchableRow>
+      )}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { Column, PaddedColumn } from '../../theme/layout';
+import { BodyText, Heading } from '../../theme/typography';
+import { Button, type ButtonVariant } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { DialogFrame } from './DialogFrame';
+
+export interface Question<Value> {
+  title: string;
+  message: string;
+  /** Shown below `message`. */
+  details?: ReactNode;
+  answers: readonly { value: Value; label: string; variant: ButtonVariant }[];
+  cancelLabel?: string;
+}
+
+interface QuestionDialogProps<Value> extends Question<Value> {
+  onClose(value: Value | null): void;
+}
+
+export function QuestionDialog<Value>({
+  title,
+  message,
+  details,
+  answers,
+  cancelLabel,
+  onClose,
+}: QuestionDialogProps<Value>): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <DialogFrame title={title} placement="center" onCancel={() => onClose(null)}>
+      <MessageScrollView tabIndex={0}>
+        <PaddedColumn>
+          <Heading $size={24}>{title}</Heading>
+          <BodyText $color="muted">{message}</BodyText>
+          {details}
+        </PaddedColumn>
+      </MessageScrollView>
+      <Answers>
+        <ButtonRow>
+          <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
+          {answers.map(({ value, label, variant }) => (
+            <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
+          ))}
+        </ButtonRow>
+      </Answers>
+    </DialogFrame>
+  );
+}
+
+const MessageScrollView = styled.ScrollView`
+  flex-grow: 0;
+`;
+
+const Answers = styled(Column)`
+  padding: 4px 16px 16px;
+`;

@@ -1,0 +1,66 @@
+import { createContext, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, type View } from 'react-native';
+
+import { useRequiredContext } from '../../contexts/useRequiredContext';
+import { PaddedColumn } from '../../theme/layout';
+
+const FIELD_MARGIN = 8;
+
+/** Receives the container of the focused field, or null when that field loses focus. */
+type SetFocusedField = (field: View | null) => void;
+
+const FocusedFieldContext = createContext<SetFocusedField | null>(null);
+
+/** Keeps the focused field, with its label and error, in view when the keyboard shrinks the form. */
+export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const focusedFieldRef = useRef<View | null>(null);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+
+  const scrollToFocusedField = useCallback(() => {
+    if (!contentRef.current) {
+      return;
+    }
+    focusedFieldRef.current?.measureLayout(contentRef.current, (_x, top, _width, fieldHeight) => {
+      const { offset, height } = viewportRef.current;
+      const offsetShowingBottom = top + fieldHeight + FIELD_MARGIN - height;
+      const offsetShowingTop = top - FIELD_MARGIN;
+      const y = Math.min(Math.max(offset, offsetShowingBottom), offsetShowingTop);
+      if (height > 0 && y !== offset) {
+        scrollViewRef.current?.scrollTo({ y, animated: false });
+      }
+    });
+  }, []);
+
+  const setFocusedField = useCallback<SetFocusedField>(
+    field => {
+      focusedFieldRef.current = field;
+      scrollToFocusedField();
+    },
+    [scrollToFocusedField],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={16}
+      onScroll={event => {
+        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+      }}
+      onLayout={event => {
+        viewportRef.current.height = event.nativeEvent.layout.height;
+        scrollToFocusedField();
+      }}
+    >
+      <PaddedColumn ref={contentRef} $gap={16} collapsable={false} onLayout={scrollToFocusedField}>
+        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+      </PaddedColumn>
+    </ScrollView>
+  );
+}
+
+export function useSetFocusedField(): SetFocusedField {
+  return useRequiredContext(FocusedFieldContext);
+}

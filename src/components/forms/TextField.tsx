@@ -1,0 +1,58 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, type View } from 'react-native';
+
+import type { FieldError } from '../../drafts/draftReducer';
+import { MAX_BPM, MIN_BPM } from '../../model/song';
+import { Column, Fill, Row } from '../../theme/layout';
+import { Caption, FieldLabel } from '../../theme/typography';
+import { Icon } from '../Icon';
+import { useSetFocusedField } from './FormScrollView';
+import { InputBox, type InputBoxProps } from './InputBox';
+
+export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid' | 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: FieldError;
+  /** A control beside the input. */
+  accessory?: ReactNode;
+}
+
+/** A labelled input with its validation error. Must be inside a FormScrollView. */
+export function TextField({ label, error, accessory, ...inputProps }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const containerRef = useRef<View>(null);
+  const setFocusedField = useSetFocusedField();
+  const errorMessage =
+    error &&
+    t(`fieldErrors.${error.code}`, { maxLength: error.maxLength, min: MIN_BPM, max: MAX_BPM });
+
+  useEffect(() => {
+    if (errorMessage) {
+      AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
+    }
+  }, [label, errorMessage]);
+
+  return (
+    <Column ref={containerRef} $gap={4} collapsable={false}>
+      <FieldLabel aria-hidden>{label}</FieldLabel>
+      <Row>
+        <Fill>
+          <InputBox
+            aria-label={label}
+            isInvalid={error !== undefined}
+            onFocus={() => setFocusedField(containerRef.current)}
+            onBlur={() => setFocusedField(null)}
+            {...inputProps}
+          />
+        </Fill>
+        {accessory}
+      </Row>
+      {errorMessage !== undefined && (
+        <Row role="alert" accessible $gap={4}>
+          <Icon name="alert-circle-outline" size={18} color="danger" />
+          <Caption $color="danger">{errorMessage}</Caption>
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import type { Library } from '../model/library';
+import { openStore, recreateStore } from '../services/store/openStore';
+import { NewerDatabaseError, type Store } from '../services/store/store';
+import { useServices } from './ServicesContext';
+import { useRequiredContext } from './useRequiredContext';
+
+type LibraryState = { status: 'open'; store: Store } | { status: 'unreadable' | 'newer' };
+
+interface LibraryContextValue {
+  state: LibraryState;
+  retryOpen(): Promise<void>;
+  /** Closes the store after a failed read. */
+  markUnreadable(): void;
+  /** Archives the unreadable database and opens a new one that holds `library`. */
+  recreateLibrary(library: Library): Promise<void>;
+}
+
+const LibraryContext = createContext<LibraryContextValue | null>(null);
+
+/** Renders nothing until the database has opened or failed to open. */
+export function LibraryProvider({ children }: PropsWithChildren): ReactNode {
+  const { sqlDriver } = useServices();
+  const [state, setState] = useState<LibraryState | null>(null);
+
+  useEffect(() => {
+    openStore(sqlDriver).then(
+      store => setState({ status: 'open', store }),
+      error => setState({ status: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' }),
+    );
+  }, [sqlDriver]);
+
+  const value = useMemo<LibraryContextValue | null>(
+    () =>
+      state && {
+        state,
+        async retryOpen() {
+          setState({ status: 'open', store: await openStore(sqlDriver) });
+        },
+        markUnreadable() {
+          if (state.status === 'open') {
+            state.store.closeConnection();
+          }
+          setState({ status: 'unreadable' });
+        },
+        async recreateLibrary(library) {
+          setState({ status: 'open', store: await recreateStore(sqlDriver, library) });
+        },
+      },
+    [state, sqlDriver],
+  );
+
+  return value && <LibraryContext value={value}>{children}</LibraryContext>;
+}
+
+export function useLibrary(): LibraryContextValue {
+  return useRequiredContext(LibraryContext);
+}
+
+export function useStore(): Store {
+  const { state } = useLibrary();
+  if (state.status !== 'open') {
+    throw new Error(`useStore requires an open library, but its status is "${state.status}"`);
+  }
+  return state.store;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSetToast } from './ToastContext';
+
+export type RunAction = (action: () => Promise<unknown>, failureMessage?: string) => Promise<void>;
+
+/**
+ * Returns a function that runs a user action and shows a toast if it rejects. To make a double tap
+ * harmless, it ignores calls while an action is pending or after the screen has lost focus.
+ */
+export function useAction(): RunAction {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const setToast = useSetToast();
+  const isPendingRef = useRef(false);
+
+  return useCallback(
+    async (action, failureMessage) => {
+      if (isPendingRef.current || !navigation.isFocused()) {
+        return;
+      }
+      isPendingRef.current = true;
+      setToast(null);
+      try {
+        await action();
+      } catch (error) {
+        if (__DEV__) {
+          console.info('Action failed', error);
+        }
+        setToast({ level: 'error', message: failureMessage ?? t('errors.saveFailed') });
+      } finally {
+        isPendingRef.current = false;
+      }
+    },
+    [navigation, setToast, t],
+  );
+}

@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import type { Store } from '../services/store/store';
+import { useStore } from './LibraryContext';
+
+/**
+ * Returns the result of `query`, and runs it again after each write. A covered screen does not
+ * query; it catches up when it regains focus.
+ *
+ * Only the first `query` is used, so it may capture only values that are constant for the screen,
+ * such as route parameters. It returns null when its subject was deleted; the last result then
+ * stays visible while the screen closes.
+ */
+export function useLiveQuery<Result extends object>(
+  query: (store: Store) => Result | null,
+): Result {
+  const store = useStore();
+  const queryRef = useRef(query);
+  const revisionRef = useRef(store.getRevision());
+  const [result, setResult] = useState(() => query(store));
+
+  useFocusEffect(
+    useCallback(() => {
+      function refreshResult(): void {
+        if (revisionRef.current !== store.getRevision()) {
+          revisionRef.current = store.getRevision();
+          // Inside the updater, a failed read reaches the error boundary instead of the writer.
+          setResult(previousResult => queryRef.current(store) ?? previousResult);
+        }
+      }
+      refreshResult();
+      return store.addChangeListener(refreshResult);
+    }, [store]),
+  );
+
+  if (result === null) {
+    throw new Error('The first result of query is null: the route refers to a deleted row');
+  }
+  return result;
+}

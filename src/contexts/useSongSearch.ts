@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildSearchIndex,
+  type SearchIndex,
+  type SearchResult,
+} from '../services/search/searchIndex';
+import { searchSongs } from '../services/search/searchSongs';
+import { useStore } from './LibraryContext';
+import { useSetToast } from './ToastContext';
+
+interface SongSearch {
+  /** Null while `query` is blank, and until the first search completes. */
+  results: SearchResult[] | null;
+  /** Starts to build the index before the first keystroke needs it. */
+  prepareIndex(): void;
+}
+
+export function useSongSearch(query: string): SongSearch {
+  const { t } = useTranslation();
+  const store = useStore();
+  const setToast = useSetToast();
+  const cacheRef = useRef<{ revision: number; index: Promise<SearchIndex | null> } | null>(null);
+  const [results, setResults] = useState<SearchResult[] | null>(null);
+  const trimmedQuery = query.trim();
+
+  const getIndex = useCallback(() => {
+    if (cacheRef.current?.revision !== store.getRevision()) {
+      const index = buildSearchIndex(store).catch(() => {
+        cacheRef.current = null;
+        setToast({ level: 'error', message: t('errors.searchFailed') });
+        return null;
+      });
+      cacheRef.current = { revision: store.getRevision(), index };
+    }
+    return cacheRef.current.index;
+  }, [store, setToast, t]);
+
+  // A focus effect, so that the results are current after the user returns from an editor.
+  useFocusEffect(
+    useCallback(() => {
+      if (trimmedQuery === '') {
+        setResults(null);
+        return;
+      }
+      const controller = new AbortController();
+      // The timer lets the keystroke paint before the first slice runs.
+      setTimeout(async () => {
+        const index = await getIndex();
+        const matches = index && (await searchSongs(index, trimmedQuery, controller.signal));
+        if (!controller.signal.aborted) {
+          startTransition(() => setResults(matches));
+        }
+      }, 0);
+      return () => controller.abort();
+    }, [trimmedQuery, getIndex]),
+  );
+
+  return { results, prepareIndex: getIndex };
+}
