@@ -1,0 +1,119 @@
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PrimaryButton } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { SearchField } from '../components/forms/SearchField';
+import { Icon } from '../components/Icon';
+import { Header } from '../components/layout/Header';
+import { Screen } from '../components/layout/Screen';
+import { SongResultList } from '../components/SongResultList';
+import { useStore } from '../contexts/LibraryContext';
+import type { ScreenProps } from '../contexts/routes';
+import { useSetToast } from '../contexts/ToastContext';
+import { useAction } from '../contexts/useAction';
+import { useLiveQuery } from '../contexts/useLiveQuery';
+import { useSongSearch } from '../contexts/useSongSearch';
+import type { Setlist } from '../model/setlist';
+import type { SongListItem } from '../model/song';
+import type { SearchResult } from '../services/search/searchIndex';
+import type { Store } from '../services/store/store';
+
+const PAGE_SIZE = 100;
+
+/** Reads whole setlists until there are at least `minCount` songs. */
+function readSongs(store: Store, setlists: readonly Setlist[], minCount: number): SearchResult[] {
+  const results: SearchResult[] = [];
+  for (const setlist of setlists) {
+    if (results.length >= minCount) {
+      break;
+    }
+    store.listSongItems(setlist.id).forEach(song => results.push({ song, setlist }));
+  }
+  return results;
+}
+
+export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): ReactNode {
+  const { setlistId } = route.params;
+  const { t } = useTranslation();
+  const store = useStore();
+  const setToast = useSetToast();
+  const runAction = useAction();
+  const targetSetlist = useLiveQuery(() => store.getSetlist(setlistId));
+  const sourceSetlists = useLiveQuery(() =>
+    store.listSetlists().filter(setlist => setlist.id !== setlistId && setlist.songCount > 0),
+  );
+  const [query, setQuery] = useState('');
+  const [pageCount, setPageCount] = useState(1);
+  const [checkedSongIds, setCheckedSongIds] = useState<string[]>([]);
+  const { results, prepareIndex } = useSongSearch(query);
+  const hasSources = sourceSetlists.length > 0;
+  const count = checkedSongIds.length;
+
+  const visibleResults = useMemo(
+    () =>
+      results?.filter(result => result.setlist.id !== setlistId) ??
+      readSongs(store, sourceSetlists, pageCount * PAGE_SIZE),
+    [results, setlistId, store, sourceSetlists, pageCount],
+  );
+
+  const toggleSong = useCallback((song: SongListItem) => {
+    setCheckedSongIds(ids =>
+      ids.includes(song.id) ? ids.filter(id => id !== song.id) : [...ids, song.id],
+    );
+  }, []);
+
+  const loadNextPage = useCallback(() => setPageCount(previousCount => previousCount + 1), []);
+
+  async function addSongs(): Promise<void> {
+    await store.copySongs(checkedSongIds, setlistId);
+    navigation.goBack();
+    setToast({ level: 'success', message: t('addSongs.added', { count }) });
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('setlistMenu.actions.addFromOtherSets')}
+          subtitle={targetSetlist.name}
+          setlistColor={targetSetlist.color}
+        >
+          {hasSources && (
+            <SearchField query={query} onChangeQuery={setQuery} onFocus={prepareIndex} />
+          )}
+        </Header>
+      }
+      footer={
+        hasSources && (
+          <PrimaryButton
+            label={count > 0 ? t('addSongs.confirm', { count }) : t('addSongs.noneChecked')}
+            disabled={count === 0}
+            onPress={() => runAction(addSongs)}
+          />
+        )
+      }
+    >
+      {hasSources ? (
+        <SongResultList
+          results={visibleResults}
+          checkedSongIds={checkedSongIds}
+          onPressSong={toggleSong}
+          onEndReached={results ? undefined : loadNextPage}
+        />
+      ) : (
+        <EmptyState
+          illustration={<Icon name="playlist-plus" size={64} color="outline" />}
+          title={t('addSongs.emptyTitle')}
+          message={t('addSongs.emptyMessage')}
+        >
+          <PrimaryButton
+            icon="plus"
+            label={t('setlistDetail.addSong')}
+            onPress={() => navigation.replace('SongEditor', { setlistId })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RestoreControls } from '../../components/backup/RestoreControls';
+import { PrimaryButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useLibrary } from '../../contexts/LibraryContext';
+import { useAction } from '../../contexts/useAction';
+
+export function LibraryErrorScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { state, retryOpen, recreateLibrary } = useLibrary();
+  const runAction = useAction();
+  const cause = state.status === 'newer' ? 'newer' : 'unreadable';
+
+  return (
+    <Screen header={<Header title={t('common.appName')} leadingButton="none" />}>
+      <EmptyState
+        illustration={<Icon name="database-alert-outline" size={64} color="warning" />}
+        title={t(`libraryError.${cause}.title`)}
+        message={t(`libraryError.${cause}.message`)}
+      >
+        <PrimaryButton
+          label={t('libraryError.retry')}
+          onPress={() => runAction(retryOpen, t('libraryError.retryFailed'))}
+        />
+        {cause === 'unreadable' && (
+          <RestoreControls
+            describeLoss={() => t('backup.keepsDamagedFile')}
+            replaceLibrary={recreateLibrary}
+          />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+import { PrimaryButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
+
+/** Replaces the navigator, so it cannot use Screen, dialogs or toasts. */
+export function RenderErrorScreen({ onReset }: { onReset(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <EmptyState
+        illustration={<Icon name="music-rest-quarter" size={72} color="accent" />}
+        title={t('renderError.title')}
+        message={t('renderError.message')}
+      >
+        <PrimaryButton label={t('renderError.reset')} onPress={onReset} />
+      </EmptyState>
+    </Page>
+  );
+}
+
+const Page = styled(SafeAreaView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.page};
+`;

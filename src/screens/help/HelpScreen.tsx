@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import styled from 'styled-components/native';
+
+import { Disclosure } from '../../components/Disclosure';
+import { Icon } from '../../components/Icon';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { SheetIllustration } from '../../components/SheetIllustration';
+import { MAX_BPM, MIN_BPM } from '../../model/song';
+import { LIMIT_VALUES } from '../../spreadsheet/limits';
+import { PaddedColumn } from '../../theme/layout';
+import { BodyText } from '../../theme/typography';
+import {
+  BackupIllustration,
+  HardModeIllustration,
+  MetronomeIllustration,
+  PlayIllustration,
+  ProgressIllustration,
+  ScoreLegend,
+  SearchIllustration,
+} from './illustrations';
+
+const TOPICS = [
+  { name: 'play', icon: 'play-circle-outline', Illustration: PlayIllustration },
+  { name: 'scoring', icon: 'numeric-5-circle-outline', Illustration: ScoreLegend },
+  { name: 'hardMode', icon: 'fire', Illustration: HardModeIllustration },
+  { name: 'spreadsheets', icon: 'file-table-outline', Illustration: SheetIllustration },
+  { name: 'stage', icon: 'metronome', Illustration: MetronomeIllustration },
+  { name: 'progress', icon: 'chart-line', Illustration: ProgressIllustration },
+  { name: 'search', icon: 'magnify', Illustration: SearchIllustration },
+  { name: 'backup', icon: 'archive-arrow-up-outline', Illustration: BackupIllustration },
+] as const;
+
+const TEXT_VALUES = { ...LIMIT_VALUES, minBpm: MIN_BPM, maxBpm: MAX_BPM };
+
+export function HelpScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { t: tHelp } = useTranslation('help');
+
+  return (
+    <Screen header={<Header title={t('common.help')} />}>
+      <ScrollView>
+        {TOPICS.map(({ name, icon, Illustration }, index) => (
+          <Disclosure
+            key={name}
+            leading={<Icon name={icon} size={28} color="accent" />}
+            title={tHelp(`${name}.title`)}
+            isInitiallyExpanded={index === 0}
+          >
+            <TopicBody $gap={12}>
+              <View accessible>
+                <Illustration />
+              </View>
+              {tHelp(`${name}.body`, TEXT_VALUES)
+                .split('\n')
+                .map(paragraph => (
+                  <BodyText key={paragraph}>{paragraph}</BodyText>
+                ))}
+            </TopicBody>
+          </Disclosure>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const TopicBody = styled(PaddedColumn)`
+  padding-top: 4px;
+`;

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '../../components/layout/Section';
+import type { Layout } from '../../spreadsheet/layout';
+import type { SheetSummary } from '../../spreadsheet/preview';
+import type { Table } from '../../spreadsheet/table';
+import { PagedItems } from './PagedItems';
+import { SheetColumns } from './SheetColumns';
+
+interface ColumnsSectionProps {
+  /** `tables`, `layouts` and `sheets` have one element per sheet, in the same order. */
+  tables: readonly Table[];
+  layouts: readonly Layout[];
+  sheets: readonly SheetSummary[];
+  onChangeLayouts(layouts: Layout[]): void;
+}
+
+export function ColumnsSection({
+  tables,
+  layouts,
+  sheets,
+  onChangeLayouts,
+}: ColumnsSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const filledSheets = [...sheets.entries()].filter(([, sheet]) => sheet.ignoredReason !== 'empty');
+  if (filledSheets.length === 0) {
+    return null;
+  }
+
+  return (
+    <Section title={t('import.columns')}>
+      <PagedItems
+        items={filledSheets}
+        initialCount={5}
+        renderItem={([sheetIndex, sheet]) => (
+          <SheetColumns
+            table={tables[sheetIndex]!}
+            layout={layouts[sheetIndex]!}
+            sheet={sheet}
+            onChangeLayout={changed =>
+              onChangeLayouts(
+                layouts.map((layout, index) => (index === sheetIndex ? changed : layout)),
+              )
+            }
+          />
+        )}
+      />
+    </Section>
+  );
+}

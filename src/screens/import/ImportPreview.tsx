@@ -1,0 +1,117 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Button, PrimaryButton } from '../../components/Button';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Notice } from '../../components/Notice';
+import { useStore } from '../../contexts/LibraryContext';
+import { useStackNavigation } from '../../contexts/routes';
+import { useSetToast } from '../../contexts/ToastContext';
+import { useAction } from '../../contexts/useAction';
+import { useBusyState } from '../../contexts/useBusyState';
+import { useSnapshotGuard } from '../../contexts/useSnapshotGuard';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import { detectLayouts } from '../../spreadsheet/layout';
+import { formatEmptyPreview } from '../../spreadsheet/messages';
+import { createPreview } from '../../spreadsheet/preview';
+import type { Spreadsheet } from '../../spreadsheet/table';
+import { Column, PaddedColumn } from '../../theme/layout';
+import { BodyText, Heading } from '../../theme/typography';
+import { ColumnsSection } from './ColumnsSection';
+import { ModeSection } from './ModeSection';
+import { ParsedSetList } from './ParsedSetList';
+import { ProblemsSection } from './ProblemsSection';
+import { UpdateSection } from './UpdateSection';
+import { useImportPlan } from './useImportPlan';
+
+interface ImportPreviewProps {
+  spreadsheet: Spreadsheet;
+  onDiscard(): void;
+}
+
+export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { t: tSpreadsheet } = useTranslation('spreadsheet');
+  const navigation = useStackNavigation();
+  const store = useStore();
+  const setToast = useSetToast();
+  const runAction = useAction();
+  const runWithSnapshot = useSnapshotGuard();
+  const { isBusy, runWhileBusy } = useBusyState();
+  const [layouts, setLayouts] = useState(() => detectLayouts(spreadsheet.tables));
+  const preview = useMemo(
+    () => createPreview(spreadsheet, layouts, tSpreadsheet('fallbackSetName')),
+    [spreadsheet, layouts, tSpreadsheet],
+  );
+  const planState = useImportPlan(preview.sets);
+  const { plan, options } = planState;
+  const count = preview.songCount;
+  const emptyNotice = count === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
+
+  async function importSongs(): Promise<void> {
+    const writeImports = (): Promise<void> => store.importSetlists(plan.imports);
+    await (options.mode === 'update' ? runWithSnapshot(writeImports) : writeImports());
+    navigation.popTo('Setlists');
+    setToast({ level: 'success', message: t('import.imported', { count }) });
+  }
+
+  const totals = joinLabels(
+    t('import.setCount', { count: preview.sets.length }),
+    t('common.songCount', { count }),
+  );
+
+  const footer = emptyNotice ? (
+    <Button variant="accent" label={t('import.chooseAnotherFile')} onPress={onDiscard} />
+  ) : (
+    <>
+      {plan.duplicateSongCount > 0 && (
+        <Notice
+          level="warning"
+          message={t('import.duplicates', { count: plan.duplicateSongCount })}
+        />
+      )}
+      {!plan.isComplete && <Notice level="warning" message={t('import.unanswered')} />}
+      <PrimaryButton
+        label={t('import.confirm', { count })}
+        disabled={!plan.isComplete}
+        isBusy={isBusy}
+        onPress={() => runAction(() => runWhileBusy(importSongs))}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('import.title')}
+          subtitle={joinDetails(spreadsheet.fileName, count > 0 && totals)}
+        />
+      }
+      footer={footer}
+    >
+      <ScrollView>
+        <ParsedSetList sets={preview.sets} setlistCount={planState.setlistCount} />
+        <PaddedColumn $gap={16}>
+          {emptyNotice && (
+            <Column $gap={4}>
+              <Heading>{emptyNotice.title}</Heading>
+              <BodyText $color="muted">{emptyNotice.detail}</BodyText>
+            </Column>
+          )}
+          <ColumnsSection
+            tables={spreadsheet.tables}
+            layouts={layouts}
+            sheets={preview.sheets}
+            onChangeLayouts={setLayouts}
+          />
+          <ProblemsSection problems={preview.problems} mode={options.mode} />
+          {count > 0 && <ModeSection {...planState} />}
+          {count > 0 && options.mode === 'update' && <UpdateSection {...planState} />}
+        </PaddedColumn>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useState, type ReactNode } from 'react';
+
+import type { Spreadsheet } from '../../spreadsheet/table';
+import { FileChooser } from './FileChooser';
+import { ImportPreview } from './ImportPreview';
+
+export function ImportScreen(): ReactNode {
+  const [spreadsheet, setSpreadsheet] = useState<Spreadsheet | null>(null);
+  return spreadsheet ? (
+    <ImportPreview spreadsheet={spreadsheet} onDiscard={() => setSpreadsheet(null)} />
+  ) : (
+    <FileChooser onRead={setSpreadsheet} />
+  );
+}

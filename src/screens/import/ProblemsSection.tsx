@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '../../components/layout/Section';
+import { Notice } from '../../components/Notice';
+import { joinLabels } from '../../locales/formatters';
+import { formatProblem } from '../../spreadsheet/messages';
+import type { ImportMode } from '../../spreadsheet/plan';
+import type { Problem } from '../../spreadsheet/problems';
+import { PagedItems } from './PagedItems';
+
+interface ProblemsSectionProps {
+  problems: readonly Problem[];
+  mode: ImportMode;
+}
+
+export function ProblemsSection({ problems, mode }: ProblemsSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const { t: tSpreadsheet } = useTranslation('spreadsheet');
+  if (problems.length === 0) {
+    return null;
+  }
+  const errorCount = problems.filter(problem => problem.level === 'error').length;
+  const warningCount = problems.length - errorCount;
+
+  return (
+    <Section
+      title={joinLabels(
+        errorCount > 0 && t('import.skippedCount', { count: errorCount }),
+        warningCount > 0 && t('import.warningCount', { count: warningCount }),
+      )}
+    >
+      <PagedItems
+        items={problems}
+        initialCount={5}
+        renderItem={problem => (
+          <Notice level={problem.level} message={formatProblem(tSpreadsheet, problem, mode)} />
+        )}
+      />
+    </Section>
+  );
+}

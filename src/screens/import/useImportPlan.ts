@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+
+import { useStore } from '../../contexts/LibraryContext';
+import type { SetlistOverview } from '../../model/setlist';
+import type { SetlistChoices } from '../../spreadsheet/matchSetlists';
+import { planImport, type ImportMode, type ImportPlan } from '../../spreadsheet/plan';
+import type { ParsedSet } from '../../spreadsheet/preview';
+
+interface ImportOptions {
+  mode: ImportMode;
+  choices: SetlistChoices;
+  clearEmptyCells: boolean;
+}
+
+export interface ImportPlanState {
+  setlistCount: number;
+  options: ImportOptions;
+  plan: ImportPlan<SetlistOverview>;
+  updateOptions(changes: Partial<ImportOptions>): void;
+}
+
+export function useImportPlan(sets: readonly ParsedSet[]): ImportPlanState {
+  const store = useStore();
+  // Not a live query: the only write while this screen is open is the import that closes it.
+  const [setlists] = useState(store.listSetlists);
+  const [options, setOptions] = useState<ImportOptions>({
+    mode: 'create',
+    choices: new Map(),
+    clearEmptyCells: false,
+  });
+
+  return {
+    setlistCount: setlists.length,
+    options,
+    plan: useMemo(
+      () => planImport({ ...options, sets, setlists, listSongs: store.listSongs }),
+      [options, sets, setlists, store],
+    ),
+    updateOptions: changes => setOptions({ ...options, ...changes }),
+  };
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { ButtonFrame } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { useSettings } from '../../contexts/SettingsContext';
+import type { Metronome } from '../../contexts/useMetronome';
+import { BeatIndicator } from './BeatIndicator';
+
+interface MetronomeButtonProps {
+  metronome: Metronome;
+  bpm: number;
+  isCompact: boolean;
+}
+
+export function MetronomeButton({ metronome, bpm, isCompact }: MetronomeButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { beatsPerBar, countInBars } = useSettings().settings;
+  const { isRunning, downbeatTimeMs, toggleMetronome } = metronome;
+
+  return (
+    <Frame
+      aria-label={isRunning ? t('play.metronomeRunning') : t('play.metronome')}
+      onPress={() => toggleMetronome(bpm, countInBars)}
+      $variant={isRunning ? 'filled' : 'accent'}
+      $isCompact={isCompact}
+    >
+      {isRunning ? (
+        <BeatIndicator bpm={bpm} beatsPerBar={beatsPerBar} downbeatTimeMs={downbeatTimeMs} />
+      ) : (
+        <>
+          <Icon name="metronome" size={30} color="accent" />
+          <Icon name="play" size={28} color="accent" />
+        </>
+      )}
+    </Frame>
+  );
+}
+
+const Frame = styled(ButtonFrame)<{ $isCompact: boolean }>`
+  flex: ${({ $isCompact }) => ($isCompact ? 1.7 : 1)};
+  align-self: stretch;
+  min-height: ${({ $isCompact }) => ($isCompact ? 48 : 56)}px;
+  padding: 0 4px;
+`;

@@ -1,0 +1,121 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { ScoreButtons } from '../../components/ScoreButtons';
+import { describeSong } from '../../components/SongLines';
+import { useAndroidBack } from '../../components/useAndroidBack';
+import { useTapLock } from '../../components/useTapLock';
+import type { ScreenProps } from '../../contexts/routes';
+import { useServices } from '../../contexts/ServicesContext';
+import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useMetronome } from '../../contexts/useMetronome';
+import { joinLabels } from '../../locales/formatters';
+import { ControlButton } from './ControlButton';
+import { MetronomeButton } from './MetronomeButton';
+import { PlayFrame } from './PlayFrame';
+import { readPlayState } from './playState';
+import { PlayTopBar } from './PlayTopBar';
+import { SongHeading } from './SongHeading';
+import { SongNotes } from './SongNotes';
+import { useHint } from './useHint';
+import { usePlayLayout } from './usePlayLayout';
+import { useSessionActions } from './useSessionActions';
+
+export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const state = useLiveQuery(store => readPlayState(store, route.params.sessionId));
+  const { session, setlist, song, entry, nextSong } = state;
+  const actions = useSessionActions(state);
+  const { isHintVisible, toggleHint } = useHint(state);
+  const metronome = useMetronome();
+  const { stopMetronome } = metronome;
+  const layout = usePlayLayout();
+  const { isCompact } = layout;
+  const isLocked = useTapLock(song.id);
+  const progress = { current: session.currentIndex + 1, total: session.songOrder.length };
+  const announcement = joinLabels(t('play.progressSpoken', progress), describeSong(t, song));
+
+  useAndroidBack(actions.requestExit);
+
+  useEffect(() => stopMetronome, [song.id, stopMetronome]);
+
+  useEffect(() => {
+    device.setKeepAwake(true);
+    return () => device.setKeepAwake(false);
+  }, [device]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  // Each `key` resets a scroll offset for a new song.
+  return (
+    <PlayFrame
+      layout={layout}
+      topBar={
+        <PlayTopBar
+          {...progress}
+          color={setlist.color}
+          onExit={actions.requestExit}
+          onShowRunningOrder={actions.showRunningOrder}
+        />
+      }
+      heading={<SongHeading key={`heading-${song.id}`} song={song} layout={layout} />}
+      notes={
+        <SongNotes
+          key={`notes-${song.id}`}
+          song={song}
+          nextSong={nextSong}
+          isHintVisible={isHintVisible}
+          isTall={layout.isTall}
+        />
+      }
+      scoreButtons={
+        <ScoreButtons
+          selectedScore={entry?.score ?? null}
+          isCompact={isCompact}
+          isLocked={isLocked}
+          onSelect={actions.completeSong}
+        />
+      }
+      hintButton={
+        song.hint !== '' && (
+          <ControlButton
+            variant={isCompact && isHintVisible ? 'filled' : 'accent'}
+            icon={isHintVisible ? 'lightbulb-on' : 'lightbulb-outline'}
+            label={isHintVisible ? t('play.hideHint') : t('play.showHint')}
+            isIconOnly={isCompact}
+            $flex={isCompact ? 1 : 1.7}
+            onPress={toggleHint}
+          />
+        )
+      }
+      metronomeButton={
+        song.bpm !== null && (
+          <MetronomeButton metronome={metronome} bpm={song.bpm} isCompact={isCompact} />
+        )
+      }
+      backButton={
+        <ControlButton
+          icon="chevron-left"
+          label={t('common.back')}
+          isIconOnly={isCompact}
+          isLocked={isLocked}
+          disabled={session.currentIndex === 0}
+          onPress={actions.showPreviousSong}
+        />
+      }
+      nextButton={
+        <ControlButton
+          trailingIcon="chevron-right"
+          label={t('play.next')}
+          isIconOnly={isCompact}
+          isLocked={isLocked}
+          onPress={() => actions.completeSong(null)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { memo, useState, type ReactNode } from 'react';
+import { Pressable } from 'react-native';
+import styled from 'styled-components/native';
+
+import { SongFacts } from '../../components/SongFacts';
+import type { Song } from '../../model/song';
+import { BodyText, Heading } from '../../theme/typography';
+import { fitTitleFontSize } from './fitTitle';
+import type { PlayLayout } from './usePlayLayout';
+
+interface SongHeadingProps {
+  song: Song;
+  layout: PlayLayout;
+}
+
+function getMaxTitleHeight({ isTall, hasTwoColumns }: PlayLayout): number {
+  if (!isTall) {
+    return 40;
+  }
+  return hasTwoColumns ? 144 : 80;
+}
+
+/** Title, artist and facts. A tap expands clamped text. */
+export const SongHeading = memo(function SongHeadingView({
+  song,
+  layout,
+}: SongHeadingProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const fontSize = fitTitleFontSize(song.title, layout.textWidth, getMaxTitleHeight(layout));
+  const maxTitleLineCount = layout.isTall ? 3 : 2;
+
+  return (
+    <ShrinkingScrollView>
+      {/* Not a control for screen readers, which read clamped text in full. */}
+      <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
+        <Heading
+          $size={fontSize}
+          $align="center"
+          numberOfLines={isExpanded ? undefined : maxTitleLineCount}
+        >
+          {song.title}
+        </Heading>
+        {song.artist !== '' && (
+          <BodyText $color="muted" $align="center" numberOfLines={isExpanded ? undefined : 1}>
+            {song.artist}
+          </BodyText>
+        )}
+      </Pressable>
+      <SongFacts song={song} isCompact={layout.isCompact} />
+    </ShrinkingScrollView>
+  );
+});
+
+const ShrinkingScrollView = styled.ScrollView.attrs({
+  alwaysBounceVertical: false,
+  contentContainerStyle: { gap: 8 },
+})`
+  flex-grow: 0;
+`;

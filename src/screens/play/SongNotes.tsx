@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+
+import { useSettings } from '../../contexts/SettingsContext';
+import type { Song } from '../../model/song';
+import { CORNER_RADIUS, getLineHeight } from '../../theme/metrics';
+import { BodyText } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
+import { UpNext } from './UpNext';
+
+interface SongNotesProps {
+  song: Song;
+  nextSong: Song | null;
+  isHintVisible: boolean;
+  isTall: boolean;
+}
+
+/** The hint, the notes and "Up next", which scrolls away with the notes on a short screen. */
+export const SongNotes = memo(function SongNotesView({
+  song,
+  nextSong,
+  isHintVisible,
+  isTall,
+}: SongNotesProps): ReactNode {
+  const fontSize = useSettings().settings.playTextSize;
+  const lineHeight = getLineHeight(fontSize) * useFontScale();
+  const upNext = nextSong && <UpNext song={nextSong} />;
+
+  return (
+    <>
+      {isHintVisible && (
+        <HintScrollView tabIndex={0} $lineHeight={lineHeight}>
+          <BodyText $size={fontSize} $weight="medium" $color="warning">
+            {song.hint}
+          </BodyText>
+        </HintScrollView>
+      )}
+      <NotesScrollView
+        testID="song-notes"
+        tabIndex={0}
+        $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
+      >
+        {song.notes !== '' && <BodyText $size={fontSize}>{song.notes}</BodyText>}
+        {!isTall && upNext}
+      </NotesScrollView>
+      {isTall && upNext}
+    </>
+  );
+});
+
+// The large flex-shrink makes a long hint scroll before the song's heading does.
+const HintScrollView = styled.ScrollView.attrs({
+  alwaysBounceVertical: false,
+  persistentScrollbar: true,
+  contentContainerStyle: { paddingHorizontal: 12, paddingVertical: 4 },
+})<{ $lineHeight: number }>`
+  flex-grow: 0;
+  flex-shrink: 1000;
+  min-height: ${({ $lineHeight }) => $lineHeight + 12}px;
+  border: 2px solid ${({ theme }) => theme.warning};
+  border-radius: ${CORNER_RADIUS}px;
+`;
+
+const NotesScrollView = styled.ScrollView.attrs({
+  alwaysBounceVertical: false,
+  persistentScrollbar: true,
+  contentContainerStyle: { flexGrow: 1, gap: 8 },
+})<{ $minHeight: number }>`
+  flex: 1 0 ${({ $minHeight }) => $minHeight}px;
+`;

@@ -1,0 +1,44 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import { TouchableRow } from '../../components/Touchable';
+import { useFormatters } from '../../contexts/useFormatters';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import type { SessionOverview } from '../../model/progress';
+import { Fill } from '../../theme/layout';
+import { BodyText, Caption, RowTitle } from '../../theme/typography';
+
+interface PastSessionRowProps {
+  session: SessionOverview;
+  onPress(sessionId: string): void;
+}
+
+export const PastSessionRow = memo(function PastSessionRowView({
+  session,
+  onPress,
+}: PastSessionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAverage, formatDateTime } = useFormatters();
+  const date = formatDateTime(session.startedAt);
+  const average = formatAverage(session.averageScore);
+  const details = [
+    t(`modes.${session.mode}`),
+    t('progress.playedCount', { count: session.playedCount }),
+    session.status === 'abandoned' && t('progress.endedEarly'),
+  ];
+
+  return (
+    <TouchableRow
+      aria-label={joinLabels(date, ...details, `${t('summary.average')} ${average}`)}
+      onPress={() => onPress(session.id)}
+    >
+      <Fill>
+        <BodyText $weight="medium">{date}</BodyText>
+        <Caption>{joinDetails(...details)}</Caption>
+      </Fill>
+      <RowTitle $weight="semiBold">{average}</RowTitle>
+      <Icon name="chevron-right" color="muted" />
+    </TouchableRow>
+  );
+});

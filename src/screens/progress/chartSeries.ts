@@ -1,0 +1,48 @@
+import type { SessionOverview } from '../../model/progress';
+
+const MAX_POINT_COUNT = 24;
+
+export interface ChartPoint {
+  /** From 0 for the oldest session to 1 for the newest. */
+  xFraction: number;
+  averageScore: number;
+}
+
+export interface ChartSeries {
+  fullPoints: ChartPoint[];
+  /** Separate, because a retry session holds only weak songs and so averages lower. */
+  retryPoints: ChartPoint[];
+  /** True when a point stands for several consecutive sessions. */
+  isAggregated: boolean;
+}
+
+function getMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** `sessions` are oldest first, and each has an average. */
+export function createChartSeries(sessions: readonly SessionOverview[]): ChartSeries {
+  const bucketSize = Math.ceil(sessions.length / MAX_POINT_COUNT);
+  const bucketCount = Math.ceil(sessions.length / bucketSize);
+
+  function listPoints(isRetry: boolean): ChartPoint[] {
+    const points: ChartPoint[] = [];
+    for (let bucketIndex = 0; bucketIndex < bucketCount; bucketIndex += 1) {
+      const averages = sessions
+        .slice(bucketIndex * bucketSize, (bucketIndex + 1) * bucketSize)
+        .filter(session => (session.mode === 'retry') === isRetry)
+        .map(session => session.averageScore!);
+      if (averages.length > 0) {
+        const xFraction = bucketCount === 1 ? 0.5 : bucketIndex / (bucketCount - 1);
+        points.push({ xFraction, averageScore: getMean(averages) });
+      }
+    }
+    return points;
+  }
+
+  return {
+    fullPoints: listPoints(false),
+    retryPoints: listPoints(true),
+    isAggregated: bucketSize > 1,
+  };
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { ListIllustration } from '../../components/ListIllustration';
+import { ScoreDot } from '../../components/ScoreDot';
+import { useSetlistMenu } from '../../components/useSetlistMenu';
+import type { ScreenProps } from '../../contexts/routes';
+import { useFormatters } from '../../contexts/useFormatters';
+import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { joinDetails } from '../../locales/formatters';
+import { countScores, getAverageScore } from '../../model/score';
+import { SongList } from './SongList';
+import { StartControls } from './StartControls';
+
+export function SetlistDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SetlistDetail'>): ReactNode {
+  const { setlistId } = route.params;
+  const { t } = useTranslation();
+  const { formatAverage } = useFormatters();
+  const showSetlistMenu = useSetlistMenu();
+  const { setlist, songs } = useLiveQuery(store => {
+    const storedSetlist = store.getSetlist(setlistId);
+    return storedSetlist && { setlist: storedSetlist, songs: store.listSongItems(setlistId) };
+  });
+  const average = getAverageScore(countScores(songs.map(song => song.lastScore)));
+
+  const header = (
+    <Header
+      title={setlist.name}
+      subtitle={joinDetails(
+        t('common.songCount', { count: songs.length }),
+        average !== null && t('scores.confidenceValue', { value: formatAverage(average) }),
+      )}
+      setlistColor={setlist.color}
+      actions={
+        <>
+          <IconButton
+            icon="chart-line"
+            label={t('progress.title')}
+            onPress={() => navigation.navigate('Progress', { setlistId })}
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t('setlistMenu.label')}
+            onPress={() => showSetlistMenu(setlist)}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} footer={<StartControls setlistId={setlistId} songs={songs} />}>
+      {songs.length > 0 ? (
+        <SongList songs={songs} />
+      ) : (
+        <EmptyState
+          title={t('setlistDetail.emptyTitle')}
+          message={t('setlistDetail.emptyMessage')}
+          illustration={
+            <ListIllustration>
+              <ScoreDot score={null} />
+              <ScoreDot score={null} />
+            </ListIllustration>
+          }
+        >
+          <Button
+            icon="playlist-plus"
+            label={t('setlistMenu.actions.addFromOtherSets')}
+            onPress={() => navigation.navigate('AddSongs', { setlistId })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

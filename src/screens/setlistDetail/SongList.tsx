@@ -1,0 +1,91 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItem,
+} from 'react-native-draggable-flatlist';
+
+import { useStore } from '../../contexts/LibraryContext';
+import { useAction } from '../../contexts/useAction';
+import type { SongListItem } from '../../model/song';
+import { useFontScale } from '../../theme/useFontScale';
+import { SongRow } from './SongRow';
+
+// Dragging needs equal row heights: two lines of text at the system's font scale, plus padding.
+const ROW_TEXT_HEIGHT = 48;
+const ROW_PADDING = 22;
+
+const DROP_ANIMATION = { damping: 60, mass: 1, stiffness: 1500, overshootClamping: true };
+
+function getSongId(song: SongListItem): string {
+  return song.id;
+}
+
+export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const runAction = useAction();
+  // Holds a dropped row at its new index until the write settles.
+  const [droppedOrder, setDroppedOrder] = useState<SongListItem[] | null>(null);
+  const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
+  const songCount = songs.length;
+
+  const reorderSong = useCallback(
+    (song: SongListItem, targetIndex: number) =>
+      runAction(async () => {
+        await store.reorderSong(song.id, targetIndex);
+        AccessibilityInfo.announceForAccessibility(
+          t('setlistDetail.moved', {
+            title: song.title,
+            current: targetIndex + 1,
+            total: songCount,
+          }),
+        );
+      }),
+    [t, store, runAction, songCount],
+  );
+
+  async function handleDragEnd({ data, from, to }: DragEndParams<SongListItem>): Promise<void> {
+    const song = data[to];
+    if (song && from !== to) {
+      setDroppedOrder(data);
+      await reorderSong(song, to);
+      setDroppedOrder(null);
+    }
+  }
+
+  const renderItem = useCallback<RenderItem<SongListItem>>(
+    ({ item, drag, isActive, getIndex }) => (
+      <SongRow
+        song={item}
+        minHeight={rowHeight}
+        isDragging={isActive}
+        onDragStart={drag}
+        onMove={offset => {
+          const targetIndex = (getIndex() ?? 0) + offset;
+          if (targetIndex >= 0 && targetIndex < songCount) {
+            reorderSong(item, targetIndex);
+          }
+        }}
+      />
+    ),
+    [rowHeight, songCount, reorderSong],
+  );
+
+  return (
+    <DraggableFlatList
+      testID="song-list"
+      data={droppedOrder ?? songs}
+      keyExtractor={getSongId}
+      renderItem={renderItem}
+      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      onDragEnd={handleDragEnd}
+      activationDistance={10}
+      animationConfig={DROP_ANIMATION}
+      containerStyle={styles.container}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { Icon } from '../../components/Icon';
+import { ScoreDot } from '../../components/ScoreDot';
+import { describeSong, SongLines } from '../../components/SongLines';
+import { Touchable } from '../../components/Touchable';
+import { useStackNavigation } from '../../contexts/routes';
+import { joinLabels } from '../../locales/formatters';
+import type { SongListItem } from '../../model/song';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+
+interface SongRowProps {
+  song: SongListItem;
+  minHeight: number;
+  isDragging: boolean;
+  onDragStart(): void;
+  /** The screen reader's alternative to dragging. */
+  onMove(offset: -1 | 1): void;
+}
+
+export function SongRow({
+  song,
+  minHeight,
+  isDragging,
+  onDragStart,
+  onMove,
+}: SongRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { id: songId, setlistId, lastScore } = song;
+  const scoreLabel =
+    lastScore === null ? t('scores.notScored') : t('scores.confidenceValue', { value: lastScore });
+
+  return (
+    <Container $isDragging={isDragging} style={{ minHeight }}>
+      <Content
+        aria-label={joinLabels(describeSong(t, song), scoreLabel)}
+        accessibilityActions={[
+          { name: 'moveUp', label: t('setlistDetail.moveUp') },
+          { name: 'moveDown', label: t('setlistDetail.moveDown') },
+        ]}
+        onAccessibilityAction={event => onMove(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+        onPress={() => navigation.navigate('SongEditor', { setlistId, songId })}
+      >
+        <ScoreDot score={lastScore} />
+        <SongLines song={song} />
+      </Content>
+      <DragHandle testID="drag-handle" accessible={false} tabIndex={-1} onPressIn={onDragStart}>
+        <Icon name="drag-vertical" size={28} color={isDragging ? 'accent' : 'muted'} />
+      </DragHandle>
+    </Container>
+  );
+}
+
+const Container = styled.View<{ $isDragging: boolean }>`
+  flex-direction: row;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme, $isDragging }) => ($isDragging ? theme.surface : theme.page)};
+`;
+
+const Content = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding-left: 16px;
+`;
+
+const DragHandle = styled.Pressable`
+  width: ${MIN_TARGET_SIZE}px;
+  align-items: center;
+  justify-content: center;
+`;

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, PrimaryButton } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
+import { useStartSession } from '../../components/useStartSession';
+import { useStackNavigation } from '../../contexts/routes';
+import { isWeakScore } from '../../model/score';
+import type { SessionMode } from '../../model/session';
+import type { SongListItem } from '../../model/song';
+
+const ORDER_OPTIONS = [
+  { value: 'inOrder', icon: 'format-list-numbered' },
+  { value: 'shuffle', icon: 'shuffle-variant' },
+  { value: 'hard', icon: 'fire' },
+] as const;
+
+interface StartControlsProps {
+  setlistId: string;
+  songs: readonly SongListItem[];
+}
+
+export function StartControls({ setlistId, songs }: StartControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const isNarrow = useNarrowLayout();
+  const [mode, setMode] = useState<SessionMode>('inOrder');
+  const startSession = useStartSession(setlistId, sessionId =>
+    navigation.navigate('Play', { sessionId }),
+  );
+  const weakCount = songs.filter(song => isWeakScore(song.lastScore)).length;
+  const isEmpty = songs.length === 0;
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant={isEmpty ? 'accent' : 'neutral'}
+          icon="plus"
+          label={t('setlistDetail.addSong')}
+          isIconOnly={isNarrow && !isEmpty}
+          onPress={() => navigation.navigate('SongEditor', { setlistId })}
+        />
+        <Button
+          variant="accent"
+          label={t('setlistDetail.practiceWeak', { weakCount })}
+          disabled={weakCount === 0}
+          onPress={() => startSession('retry')}
+        />
+      </ButtonRow>
+      <SegmentedControl
+        label={t('setlistDetail.order')}
+        options={ORDER_OPTIONS.map(option => ({ ...option, label: t(`modes.${option.value}`) }))}
+        selectedValue={mode}
+        onSelect={setMode}
+      />
+      <PrimaryButton
+        icon="play"
+        label={t('setlistDetail.start')}
+        disabled={isEmpty}
+        onPress={() => startSession(mode)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { PrimaryButton } from '../../components/Button';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { TextField } from '../../components/forms/TextField';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useStore } from '../../contexts/LibraryContext';
+import type { ScreenProps } from '../../contexts/routes';
+import { useAction } from '../../contexts/useAction';
+import { useDraft } from '../../drafts/useDraft';
+import { getRotationColor, setlistFieldsSchema, type SetlistFields } from '../../model/setlist';
+import type { Store } from '../../services/store/store';
+import { ColorGrid } from './ColorGrid';
+
+function readInitialFields(store: Store, setlistId?: string): SetlistFields {
+  const setlist = setlistId === undefined ? null : store.getSetlist(setlistId);
+  return setlist ?? { name: '', color: getRotationColor(store.listSetlists().length) };
+}
+
+export function SetlistEditorScreen({ route }: ScreenProps<'SetlistEditor'>): ReactNode {
+  const { setlistId } = route.params;
+  const { t } = useTranslation();
+  const store = useStore();
+  const runAction = useAction();
+  const [initialFields] = useState(() => readInitialFields(store, setlistId));
+  const draft = useDraft(setlistFieldsSchema, initialFields);
+  const closeEditor = useDiscardGuard(draft.isDirty);
+  const nameInputRef = useRef<TextInput>(null);
+  const isNew = setlistId === undefined;
+
+  async function saveSetlist(): Promise<void> {
+    const fields = draft.validateFields(() => nameInputRef.current?.focus());
+    if (fields) {
+      await (isNew ? store.createSetlist(fields) : store.saveSetlist(setlistId, fields));
+      closeEditor();
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={isNew ? t('setlistEditor.newTitle') : t('setlistEditor.editTitle')}
+          leadingButton="close"
+          setlistColor={draft.values.color}
+        />
+      }
+      footer={<PrimaryButton label={t('common.save')} onPress={() => runAction(saveSetlist)} />}
+    >
+      <FormScrollView>
+        <TextField
+          ref={nameInputRef}
+          label={t('setlistEditor.name')}
+          value={draft.values.name}
+          error={draft.errors.name}
+          onChangeText={name => draft.setField('name', name)}
+          autoFocus={isNew}
+          enterKeyHint="done"
+        />
+        <ColorGrid
+          selectedColor={draft.values.color}
+          onSelect={color => draft.setField('color', color)}
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}

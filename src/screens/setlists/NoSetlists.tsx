@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, PrimaryButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListIllustration } from '../../components/ListIllustration';
+import { Swatch } from '../../components/Swatch';
+import { useStackNavigation } from '../../contexts/routes';
+import { SETLIST_COLORS } from '../../model/setlist';
+
+export function NoSetlists(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+
+  return (
+    <EmptyState
+      title={t('setlists.emptyTitle')}
+      message={t('setlists.emptyMessage')}
+      illustration={
+        <ListIllustration>
+          <Swatch $color={SETLIST_COLORS.blue} />
+          <Swatch $color={SETLIST_COLORS.pink} />
+          <Swatch $color={SETLIST_COLORS.gold} />
+        </ListIllustration>
+      }
+    >
+      <PrimaryButton
+        icon="plus"
+        label={t('setlists.create')}
+        onPress={() => navigation.navigate('SetlistEditor', {})}
+      />
+      <Button
+        variant="accent"
+        icon="tray-arrow-down"
+        fontSize={20}
+        label={t('import.title')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </EmptyState>
+  );
+}

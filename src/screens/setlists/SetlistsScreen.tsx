@@ -1,0 +1,93 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { SearchField } from '../../components/forms/SearchField';
+import { IconButton } from '../../components/IconButton';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { SongResultList } from '../../components/SongResultList';
+import { useAndroidBack } from '../../components/useAndroidBack';
+import type { ScreenProps } from '../../contexts/routes';
+import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useSongSearch } from '../../contexts/useSongSearch';
+import type { SongListItem } from '../../model/song';
+import { NoSetlists } from './NoSetlists';
+import { SetlistList } from './SetlistList';
+
+export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNode {
+  const { t } = useTranslation();
+  const { setlists, activeSession } = useLiveQuery(store => ({
+    setlists: store.listSetlists(),
+    activeSession: store.getActiveSession(),
+  }));
+  const [query, setQuery] = useState('');
+  const hasSongs = setlists.some(setlist => setlist.songCount > 0);
+  const { results, prepareIndex } = useSongSearch(hasSongs ? query : '');
+  useAndroidBack(() => setQuery(''), query !== '');
+
+  const openSong = useCallback(
+    (song: SongListItem) =>
+      navigation.navigate('SongEditor', { setlistId: song.setlistId, songId: song.id }),
+    [navigation],
+  );
+
+  const header = (
+    <Header
+      title={t('setlists.title')}
+      leadingButton="none"
+      actions={
+        <>
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('import.title')}
+            onPress={() => navigation.navigate('Import')}
+          />
+          <IconButton
+            icon="cog-outline"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <IconButton
+            icon="help-circle-outline"
+            label={t('common.help')}
+            onPress={() => navigation.navigate('Help')}
+          />
+        </>
+      }
+    >
+      {hasSongs && <SearchField query={query} onChangeQuery={setQuery} onFocus={prepareIndex} />}
+    </Header>
+  );
+
+  if (setlists.length === 0) {
+    return (
+      <Screen header={header}>
+        <NoSetlists />
+      </Screen>
+    );
+  }
+  if (results) {
+    return (
+      <Screen header={header}>
+        <SongResultList results={results} onPressSong={openSong} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          variant="accent"
+          icon="plus"
+          fontSize={20}
+          label={t('setlistEditor.newTitle')}
+          onPress={() => navigation.navigate('SetlistEditor', {})}
+        />
+      }
+    >
+      <SetlistList setlists={setlists} activeSession={activeSession} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { version } from '../../../package.json';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { Column, PaddedColumn } from '../../theme/layout';
+import { BodyText, Caption } from '../../theme/typography';
+import { AppearanceSettings } from './AppearanceSettings';
+import { LibrarySettings } from './LibrarySettings';
+import { MetronomeSettings } from './MetronomeSettings';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<Header title={t('settings.title')} />}>
+      <ScrollView>
+        <PaddedColumn $gap={32}>
+          <AppearanceSettings />
+          <MetronomeSettings />
+          <LibrarySettings />
+          <Column $gap={4}>
+            <BodyText $weight="medium" $align="center">
+              {t('settings.version', { version })}
+            </BodyText>
+            <Caption $align="center">{t('settings.privacy')}</Caption>
+          </Column>
+        </PaddedColumn>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { Button } from '../../components/Button';
+import { Fill, Row } from '../../theme/layout';
+import { BodyText } from '../../theme/typography';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const accessibilityValue = { text: String(value) };
+
+  return (
+    <Row role="group" aria-label={label}>
+      <Fill>
+        <BodyText $weight="medium">{label}</BodyText>
+      </Fill>
+      <Button
+        icon="minus"
+        isIconOnly
+        label={t('settings.decrease', { label })}
+        accessibilityValue={accessibilityValue}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <ValueText $size={24} $weight="semiBold" $align="center">
+        {value}
+      </ValueText>
+      <Button
+        icon="plus"
+        isIconOnly
+        label={t('settings.increase', { label })}
+        accessibilityValue={accessibilityValue}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Row>
+  );
+}
+
+const ValueText = styled(BodyText)`
+  min-width: 32px;
+`;

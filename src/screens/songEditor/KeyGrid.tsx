@@ -1,0 +1,61 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { Grid } from '../../components/layout/Grid';
+import { formatKey, KEY_TONICS, parseKey, type KeyMode } from '../../model/musicalKey';
+import { useFontScale } from '../../theme/useFontScale';
+
+interface KeyGridProps {
+  keyText: string;
+  onSelect(keyText: string): void;
+}
+
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
+
+export const KeyGrid = memo(function KeyGridView({ keyText, onSelect }: KeyGridProps): ReactNode {
+  const { t } = useTranslation();
+  const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
+  const [chosenMode, setChosenMode] = useState<KeyMode>('major');
+  const selectedKey = parseKey(keyText);
+  const mode = selectedKey?.mode ?? chosenMode;
+
+  function selectMode(nextMode: KeyMode): void {
+    setChosenMode(nextMode);
+    if (selectedKey && nextMode !== mode) {
+      onSelect(formatKey({ ...selectedKey, mode: nextMode }));
+    }
+  }
+
+  return (
+    <>
+      <Grid columnCount={columnCount} role="radiogroup" aria-label={t('songEditor.chooseKey')}>
+        {KEY_TONICS[mode].map((_tonic, pitchClass) => {
+          const label = formatKey({ pitchClass, mode });
+          const isSelected = pitchClass === selectedKey?.pitchClass;
+          return (
+            <Button
+              key={pitchClass}
+              role="radio"
+              aria-checked={isSelected}
+              variant={isSelected ? 'filled' : 'neutral'}
+              fontSize={19}
+              label={label}
+              onPress={() => onSelect(label)}
+            />
+          );
+        })}
+      </Grid>
+      <SegmentedControl
+        label={t('songEditor.keyMode')}
+        options={[
+          { value: 'major', label: t('songEditor.major') },
+          { value: 'minor', label: t('songEditor.minor') },
+        ]}
+        selectedValue={mode}
+        onSelect={selectMode}
+      />
+    </>
+  );
+});

@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button, PrimaryButton } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FormScrollView } from '../../components/forms/FormScrollView';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+import { useStore } from '../../contexts/LibraryContext';
+import type { ScreenProps } from '../../contexts/routes';
+import { useAction } from '../../contexts/useAction';
+import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useDraft } from '../../drafts/useDraft';
+import { songInputSchema, type Song, type SongFields, type SongInput } from '../../model/song';
+import { SongForm } from './SongForm';
+import { SongHistory } from './SongHistory';
+import { StoredSongActions } from './StoredSongActions';
+import { useInputRefs } from './useInputRefs';
+
+// The order of the keys is the order of the form, in which the first invalid field gets focus.
+function toSongInput(song: Song | null): SongInput {
+  return {
+    title: song?.title ?? '',
+    artist: song?.artist ?? '',
+    startChord: song?.startChord ?? '',
+    key: song?.key ?? '',
+    bpm: String(song?.bpm ?? ''),
+    hint: song?.hint ?? '',
+    notes: song?.notes ?? '',
+  };
+}
+
+export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNode {
+  const { setlistId, songId } = route.params;
+  const { t } = useTranslation();
+  const store = useStore();
+  const runAction = useAction();
+  const setlist = useLiveQuery(() => store.getSetlist(setlistId));
+  const [song] = useState(() => (songId === undefined ? null : store.getSong(songId)));
+  const [addedMessage, setAddedMessage] = useState<string | null>(null);
+  const draft = useDraft(songInputSchema, toSongInput(song));
+  const closeEditor = useDiscardGuard(draft.isDirty);
+  const inputRefs = useInputRefs();
+
+  function validateFields(): SongFields | null {
+    return draft.validateFields(name => inputRefs[name].current?.focus());
+  }
+
+  async function saveAndClose(): Promise<void> {
+    const fields = validateFields();
+    if (fields) {
+      await (song ? store.saveSong(song.id, fields) : store.createSong(setlistId, fields));
+      closeEditor();
+    }
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    const fields = validateFields();
+    if (fields) {
+      await store.createSong(setlistId, fields);
+      draft.resetFields();
+      inputRefs.title.current?.focus();
+      // In the header, because a toast would cover the form while the keyboard is open.
+      const message = t('songEditor.added', { title: fields.title });
+      setAddedMessage(message);
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }
+
+  const footer = song ? (
+    <>
+      <StoredSongActions song={song} validateFields={validateFields} closeEditor={closeEditor} />
+      <PrimaryButton label={t('common.save')} onPress={() => runAction(saveAndClose)} />
+    </>
+  ) : (
+    <ButtonRow>
+      <Button
+        variant="accent"
+        label={t('songEditor.saveAndAdd')}
+        onPress={() => runAction(saveAndAddAnother)}
+      />
+      <Button variant="filled" label={t('common.save')} onPress={() => runAction(saveAndClose)} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={song ? t('songEditor.editTitle') : t('songEditor.newTitle')}
+          subtitle={addedMessage ?? setlist.name}
+          setlistColor={setlist.color}
+        />
+      }
+      footer={footer}
+    >
+      <FormScrollView>
+        <SongForm draft={draft} inputRefs={inputRefs} isNew={song === null} />
+        {song && <SongHistory songId={song.id} />}
+      </FormScrollView>
+    </Screen>
+  );
+}

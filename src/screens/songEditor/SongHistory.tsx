@@ -1,0 +1,39 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Section } from '../../components/layout/Section';
+import { ScoreDot } from '../../components/ScoreDot';
+import { useFormatters } from '../../contexts/useFormatters';
+import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { WrappingRow } from '../../theme/layout';
+import { Caption } from '../../theme/typography';
+
+const MAX_ENTRY_COUNT = 7;
+
+export const SongHistory = memo(function SongHistoryView({
+  songId,
+}: {
+  songId: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const entries = useLiveQuery(store => store.listRecentEntries(songId, MAX_ENTRY_COUNT).reverse());
+  const latestEntry = entries.at(-1);
+
+  return (
+    <Section title={t('songEditor.recentScores')}>
+      {latestEntry ? (
+        <>
+          <WrappingRow accessible>
+            {entries.map(entry => (
+              <ScoreDot key={entry.sessionId} score={entry.score} />
+            ))}
+          </WrappingRow>
+          <Caption>{t('songEditor.lastPlayed', { date: formatDate(latestEntry.at) })}</Caption>
+        </>
+      ) : (
+        <Caption>{t('songEditor.neverPlayed')}</Caption>
+      )}
+    </Section>
+  );
+});

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useDialogs } from '../../components/dialogs/useDialogs';
+import { useKeyboardVisible } from '../../components/layout/useKeyboardVisible';
+import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
+import { SetlistBadge } from '../../components/SetlistBadge';
+import { useStore } from '../../contexts/LibraryContext';
+import { useSetToast } from '../../contexts/ToastContext';
+import { useAction } from '../../contexts/useAction';
+import type { Song, SongFields } from '../../model/song';
+
+interface StoredSongActionsProps {
+  song: Song;
+  validateFields(): SongFields | null;
+  closeEditor(): void;
+}
+
+/** Move and Delete. Hidden while the keyboard is open, to leave room for the form. */
+export function StoredSongActions({
+  song,
+  validateFields,
+  closeEditor,
+}: StoredSongActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const { showMenu, confirmAction } = useDialogs();
+  const setToast = useSetToast();
+  const runAction = useAction();
+  const isNarrow = useNarrowLayout();
+  const isKeyboardVisible = useKeyboardVisible();
+
+  async function moveSong(): Promise<void> {
+    const fields = validateFields();
+    if (!fields) {
+      return;
+    }
+    const otherSetlists = store.listSetlists().filter(setlist => setlist.id !== song.setlistId);
+    if (otherSetlists.length === 0) {
+      setToast({ level: 'error', message: t('songEditor.noOtherSetlist') });
+      return;
+    }
+    const target = await showMenu({
+      title: t('songEditor.move'),
+      items: otherSetlists.map(setlist => ({
+        value: setlist,
+        label: setlist.name,
+        description: t('common.songCount', { count: setlist.songCount }),
+        leading: <SetlistBadge setlist={setlist} size={30} />,
+      })),
+    });
+    if (target) {
+      await store.moveSong(song.id, fields, target.id);
+      closeEditor();
+      setToast({ level: 'success', message: t('songEditor.moved', { name: target.name }) });
+    }
+  }
+
+  async function deleteSong(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('songEditor.deleteTitle'),
+      message: t('songEditor.deleteMessage', { title: song.title }),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
+      await store.deleteSong(song.id);
+      closeEditor();
+    }
+  }
+
+  if (isKeyboardVisible) {
+    return null;
+  }
+  return (
+    <ButtonRow>
+      <Button label={t('songEditor.move')} onPress={() => runAction(moveSong)} />
+      <Button
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        isIconOnly={isNarrow}
+        onPress={() => runAction(deleteSong)}
+      />
+    </ButtonRow>
+  );
+}

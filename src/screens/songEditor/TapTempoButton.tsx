@@ -1,0 +1,27 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { addTap, estimateBpm } from '../../model/tapTempo';
+
+export function TapTempoButton({ onTempo }: { onTempo(bpm: number): void }): ReactNode {
+  const { t } = useTranslation();
+  const tapTimesMsRef = useRef<number[]>([]);
+
+  function recordTap(): void {
+    tapTimesMsRef.current = addTap(tapTimesMsRef.current, Date.now());
+    const bpm = estimateBpm(tapTimesMsRef.current);
+    if (bpm !== null) {
+      onTempo(bpm);
+    }
+  }
+
+  return (
+    <Button
+      variant="accent"
+      icon="gesture-tap"
+      label={t('songEditor.tapTempo')}
+      onPress={recordTap}
+    />
+  );
+}
