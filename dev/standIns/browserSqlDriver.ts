@@ -1,0 +1,38 @@
+import { del, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+
+import type { SqlDriver } from '../../src/services/store/sqlDriver';
+import { createSqlJsConnection } from './sqlJsConnection';
+
+const DATABASE_KEY = 'database';
+
+/** SQLite in memory, copied to IndexedDB after each commit when `savesDatabase` is true. */
+export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
+  const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
+
+  return {
+    async openConnection() {
+      const { Database } = await sqlJsPromise;
+      const database = new Database(await get<Uint8Array>(DATABASE_KEY));
+      const connection = createSqlJsConnection(database);
+      return {
+        ...connection,
+        async commitTransaction() {
+          await connection.commitTransaction();
+          if (savesDatabase) {
+            const bytes = database.export();
+            // export reopens the database, which resets its PRAGMAs.
+            database.run('PRAGMA foreign_keys = ON');
+            await set(DATABASE_KEY, bytes);
+          }
+        },
+      };
+    },
+
+    async archiveDatabase() {
+      await set(`${DATABASE_KEY}-damaged-${Date.now()}`, await get(DATABASE_KEY));
+      await del(DATABASE_KEY);
+    },
+  };
+}
