@@ -6,4 +6,8 @@ module.exports = {
     // Must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro implements import(); Jest needs it rewritten to require().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

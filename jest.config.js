@@ -16,7 +16,7 @@ function createProject(platform, testDirectory) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }

@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(path => existsSync(path));
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}

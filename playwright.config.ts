@@ -1,0 +1,41 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/automation/findChromium';
+
+const PREVIEW_PORT = 5301;
+const DEV_SERVER_PORT = 5302;
+// --bypass-lock lets the tests run while `npm run dev` is open.
+const SERVER_FLAGS = '--strictPort --bypass-lock';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '100%',
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      // React logs its warnings only in development.
+      name: 'development',
+      testMatch: 'firstUse.spec.ts',
+      use: { baseURL: `http://localhost:${DEV_SERVER_PORT}` },
+    },
+    { name: 'production', use: { baseURL: `http://localhost:${PREVIEW_PORT}` } },
+  ],
+  webServer: [
+    { command: `npm run dev -- --port ${DEV_SERVER_PORT} ${SERVER_FLAGS}`, port: DEV_SERVER_PORT },
+    {
+      command: `npm run preview -- --port ${PREVIEW_PORT} ${SERVER_FLAGS}`,
+      port: PREVIEW_PORT,
+      timeout: 300_000,
+    },
+  ],
+});

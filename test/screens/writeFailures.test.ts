@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { DEFAULT_SETTINGS } from '../../src/model/settings';
+import { createBackupBytes } from '../../src/services/snapshots';
+import { renderApp } from '../support/renderApp';
+import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
+import {
+  enterText,
+  getControl,
+  pressButtons,
+  pressControl,
+  settleScreen,
+} from '../support/screenActions';
+import { createTestStore } from '../support/storeFixtures';
+
+const FAILURE_MESSAGE = 'Could not save. Please try again.';
+const FRIDAY = /^Friday Gig/;
+
+type Step = string | RegExp | ((app: Awaited<ReturnType<typeof renderApp>>) => unknown);
+
+const enterName: Step = () => enterText('Name', 'Typed text');
+const enterTitle: Step = () => enterText('Title', 'Typed text');
+const tickSong: Step = () => pressControl(/^Café Lights/, 'checkbox');
+const selectCsv: Step = ({ services }) =>
+  services.fileExchange.pickFile.mockResolvedValue({
+    name: 'Gig.csv',
+    bytes: Buffer.from('Title\nA'),
+  });
+const selectBackup: Step = async ({ services }) => {
+  const bytes = createBackupBytes(await createTestStore(), DEFAULT_SETTINGS);
+  services.fileExchange.pickFile.mockResolvedValue({ name: 'backup.json', bytes });
+};
+const moveSongUp: Step = () => {
+  fireEvent(getControl(/^Low Tide/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+  return settleScreen();
+};
+
+/** Each action: the steps that lead to it, and the steps that write. */
+const ACTIONS: [string, Step[], Step[]][] = [
+  ['creating a setlist', ['New setlist', enterName], ['Save']],
+  ['editing a setlist', [FRIDAY, 'Setlist menu', 'Edit', enterName], ['Save']],
+  ['duplicating', [FRIDAY], ['Setlist menu', 'Duplicate']],
+  ['resetting scores', [/^Sunday/], ['Setlist menu', 'Reset scores', 'Reset scores']],
+  ['deleting a setlist', [FRIDAY], ['Setlist menu', 'Delete', 'Delete']],
+  ['adding a song', [FRIDAY, 'Add song', enterTitle], ['Save and add another']],
+  ['editing a song', [FRIDAY, /^Blue Road/, enterTitle], ['Save']],
+  ['moving a song', [FRIDAY, /^Blue Road/], ['Move to another set', /^Sunday/]],
+  ['deleting a song', [FRIDAY, /^Blue Road/], ['Delete', 'Delete']],
+  ['reordering', [FRIDAY], [moveSongUp]],
+  ['copying songs', [FRIDAY, 'Setlist menu', 'Add from other sets', tickSong], ['Add 1 song']],
+  ['starting', [FRIDAY], ['Start']],
+  ['scoring', [FRIDAY, 'Start'], [/^4, /]],
+  ['showing a hint', [FRIDAY, 'Start'], ['Show hint']],
+  ['going back', [FRIDAY, 'Start', 'Next'], ['Back']],
+  ['jumping', [FRIDAY, 'Start'], [/^Song 1/, /^3\. /]],
+  ['exiting', [FRIDAY, 'Start'], ['Exit', 'Exit']],
+  ['importing', ['Import', selectCsv, 'Choose file'], ['Import 1 song']],
+  ['restoring', ['Settings', selectBackup], ['Restore', 'Restore']],
+];
+
+test.each(ACTIONS)(
+  'when %s fails, the screen says so and the next try works',
+  async (_name, setupSteps, writeSteps) => {
+    const app = await renderApp([FRIDAY_GIG, SCORED_GIG]);
+    async function runSteps(steps: Step[]) {
+      for (const step of steps) {
+        await (typeof step === 'function' ? step(app) : pressButtons(step));
+      }
+    }
+    await runSteps(setupSteps);
+    const libraryBefore = app.store.readLibrary();
+
+    app.services.sqlDriver.failCommits();
+    await runSteps(writeSteps);
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(app.store.readLibrary()).toEqual(libraryBefore);
+
+    app.services.sqlDriver.clearFailures();
+    await runSteps(writeSteps);
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+    expect(app.store.readLibrary()).not.toEqual(libraryBefore);
+  },
+);
+
+test('a setting that cannot be saved is reverted', async () => {
+  const { services } = await renderApp();
+  await pressButtons('Settings');
+  services.settingsStorage.setItem.mockRejectedValue(new Error('Disk full'));
+  await pressControl('Dark', 'radio');
+  expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  expect(getControl('System', 'radio')).toBeChecked();
+});
