@@ -43,6 +43,11 @@ textarea,
   outline: none;
 }
 
+/* Multiline inputs grow with their text on phones. */
+textarea {
+  field-sizing: content;
+}
+
 /* The draggable list measures rows by offsetParent, which must not be its scroller. */
 [data-testid='song-list'] {
   position: static !important;

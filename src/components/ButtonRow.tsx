@@ -1,9 +1,14 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 
 /** Buttons that share a row, and stack when their labels do not fit. */
-export function ButtonRow({ children }: PropsWithChildren): ReactNode {
-  return <Container>{Children.map(children, child => child && <Cell>{child}</Cell>)}</Container>;
+export function ButtonRow({ children, style }: ViewProps): ReactNode {
+  return (
+    <Container style={style}>
+      {Children.map(children, child => child && <Cell>{child}</Cell>)}
+    </Container>
+  );
 }
 
 const Container = styled.View`

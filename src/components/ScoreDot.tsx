@@ -5,9 +5,10 @@ import type { Score } from '../model/score';
 import { getScoreColor } from '../theme/palettes';
 import { Caption } from '../theme/typography';
 
+/** Decorative: the enclosing row's accessible name includes the score. */
 export function ScoreDot({ score }: { score: Score | null }): ReactNode {
   return (
-    <Dot $score={score}>
+    <Dot $score={score} aria-hidden>
       {score !== null && (
         <Caption $weight="semiBold" $color="onAccent">
           {score}

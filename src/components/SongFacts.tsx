@@ -14,6 +14,7 @@ interface SongFactsProps {
 }
 
 const MAX_LARGE_CHARACTER_COUNT = 11;
+const MAX_LABELLED_CHARACTER_COUNT = 17;
 
 /** The chord, key and BPM of a song. Omits the empty ones. */
 export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
@@ -30,14 +31,15 @@ export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
 
   const characterCount = facts.reduce((sum, fact) => sum + fact.value.length, 0);
   const fontSize = isCompact || characterCount > MAX_LARGE_CHARACTER_COUNT ? 28 : 40;
+  const hasLabels = !isCompact && characterCount <= MAX_LABELLED_CHARACTER_COUNT;
 
   return (
     <StatPanelFrame>
       {facts.map(({ label, icon, value }) => (
         <StatCell key={label} accessible role="group" aria-label={`${label} ${value}`}>
-          {!isCompact && <BodyText $color="muted">{label}</BodyText>}
+          {hasLabels && <BodyText $color="muted">{label}</BodyText>}
           <Row $gap={4}>
-            {isCompact && <Icon name={icon} size={20} color="muted" />}
+            {!hasLabels && <Icon name={icon} size={20} color="muted" />}
             <BodyText $size={fontSize} $weight="semiBold">
               {value}
             </BodyText>

@@ -5,10 +5,12 @@ import styled from 'styled-components/native';
 
 import { joinLabels } from '../locales/formatters';
 import type { SongFields } from '../model/song';
-import { Fill } from '../theme/layout';
+import { Fill, Row } from '../theme/layout';
 import { Caption, RowTitle } from '../theme/typography';
 
 type SongSummary = Pick<SongFields, 'title' | 'artist' | 'key' | 'bpm'>;
+
+const MAX_LARGE_KEY_LENGTH = 4;
 
 interface SongLinesProps {
   song: SongSummary;
@@ -20,24 +22,24 @@ interface SongLinesProps {
 export function SongLines({ song, subtitle = song.artist }: SongLinesProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Fill>
+    <Fill>
+      <Row>
         <RowTitle numberOfLines={1}>{song.title}</RowTitle>
-        {subtitle !== '' && <Caption numberOfLines={1}>{subtitle}</Caption>}
-      </Fill>
-      <TrailingColumn>
         {song.key !== '' && (
-          <RowTitle $weight="semiBold" $align="right" numberOfLines={1}>
+          <TrailingText
+            $weight="semiBold"
+            $color="ink"
+            $size={song.key.length > MAX_LARGE_KEY_LENGTH ? 17 : 22}
+          >
             {song.key}
-          </RowTitle>
+          </TrailingText>
         )}
-        {song.bpm !== null && (
-          <Caption $align="right" numberOfLines={1}>
-            {t('song.bpmValue', { bpm: song.bpm })}
-          </Caption>
-        )}
-      </TrailingColumn>
-    </>
+      </Row>
+      <Row>
+        {subtitle !== '' && <Caption numberOfLines={1}>{subtitle}</Caption>}
+        {song.bpm !== null && <TrailingText>{t('song.bpmValue', { bpm: song.bpm })}</TrailingText>}
+      </Row>
+    </Fill>
   );
 }
 
@@ -51,6 +53,8 @@ export function describeSong(t: TFunction, song: SongSummary): string {
   );
 }
 
-const TrailingColumn = styled.View`
-  max-width: 36%;
+const TrailingText = styled(Caption).attrs({ numberOfLines: 1 })`
+  flex-shrink: 0;
+  max-width: 45%;
+  margin-left: auto;
 `;

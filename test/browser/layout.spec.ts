@@ -7,6 +7,7 @@ import { createI18n } from '../../src/locales/createI18n';
 import { LANGUAGES } from '../../src/model/settings';
 import { SCORED_GIG } from '../support/sampleSetlists';
 import { auditScreen } from './support/auditScreen';
+import { findLayoutProblems } from './support/findLayoutProblems';
 import { createTextFile, expect, test } from './support/fixtures';
 import { LAYOUT_SETLISTS } from './support/layoutContent';
 
@@ -195,4 +196,21 @@ test('two lines of notes stay above the controls in the tightest case', async ({
   const scoreButton = (await app.getControl(/^1, /).boundingBox())!;
   expect(notes.height).toBeGreaterThanOrEqual(2 * 54);
   expect(notes.y + notes.height).toBeLessThanOrEqual(scoreButton.y);
+});
+
+test('the audit detects each kind of problem', async ({ page }) => {
+  await page.setContent(`<main>
+    <p style="width: 20px; overflow: hidden">Clipped</p>
+    <p style="width: 20px; overflow-wrap: anywhere">Broken</p>
+    <p style="height: 0; margin: 0">Under</p><p style="margin: 0">Over</p>
+    <button aria-label="Other" style="width: 40px; height: 40px; font-size: 10px">Go</button>
+  </main>`);
+  expect(await page.evaluate(findLayoutProblems, 14)).toEqual([
+    'Clipped text: Clipped',
+    'Word broken across lines: Broken',
+    'Text at 10px: Go',
+    'Overlapping text: Under / Over',
+    'Target of 40 x 40: Other',
+    'Name does not begin with the visible text: Other',
+  ]);
 });

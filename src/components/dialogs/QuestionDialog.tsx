@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { Column, PaddedColumn } from '../../theme/layout';
+import { PaddedColumn } from '../../theme/layout';
 import { BodyText, Heading } from '../../theme/typography';
 import { Button, type ButtonVariant } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -41,12 +41,10 @@ export function QuestionDialog<Value>({
         </PaddedColumn>
       </MessageScrollView>
       <Answers>
-        <ButtonRow>
-          <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
-          {answers.map(({ value, label, variant }) => (
-            <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
-          ))}
-        </ButtonRow>
+        <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
+        {answers.map(({ value, label, variant }) => (
+          <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
+        ))}
       </Answers>
     </DialogFrame>
   );
@@ -56,6 +54,8 @@ const MessageScrollView = styled.ScrollView`
   flex-grow: 0;
 `;
 
-const Answers = styled(Column)`
+// Stacked answers end with Cancel.
+const Answers = styled(ButtonRow)`
+  flex-wrap: wrap-reverse;
   padding: 4px 16px 16px;
 `;

@@ -1,4 +1,12 @@
-import { createContext, useCallback, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  useContext,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { ScrollView, type View } from 'react-native';
 
 import { useRequiredContext } from '../../contexts/useRequiredContext';
@@ -10,12 +18,14 @@ const FIELD_MARGIN = 8;
 type SetFocusedField = (field: View | null) => void;
 
 const FocusedFieldContext = createContext<SetFocusedField | null>(null);
+const FormHeightContext = createContext<number | null>(null);
 
 /** Keeps the focused field, with its label and error, in view when the keyboard shrinks the form. */
 export function FormScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View | null>(null);
+  const [formHeight, setFormHeight] = useState<number | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
   const scrollToFocusedField = useCallback(() => {
@@ -51,11 +61,14 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
       }}
       onLayout={event => {
         viewportRef.current.height = event.nativeEvent.layout.height;
+        setFormHeight(viewportRef.current.height);
         scrollToFocusedField();
       }}
     >
       <PaddedColumn ref={contentRef} $gap={16} collapsable={false} onLayout={scrollToFocusedField}>
-        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        <FocusedFieldContext value={setFocusedField}>
+          <FormHeightContext value={formHeight}>{children}</FormHeightContext>
+        </FocusedFieldContext>
       </PaddedColumn>
     </ScrollView>
   );
@@ -63,4 +76,9 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
 
 export function useSetFocusedField(): SetFocusedField {
   return useRequiredContext(FocusedFieldContext);
+}
+
+/** Returns the height of the form's visible area, or null before the first layout. */
+export function useFormHeight(): number | null {
+  return useContext(FormHeightContext);
 }

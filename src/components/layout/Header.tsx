@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import type { SetlistColor } from '../../model/setlist';
-import { ReadableColumn } from '../../theme/layout';
+import { ReadableColumn, Row } from '../../theme/layout';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Caption, Heading } from '../../theme/typography';
 import { IconButton } from '../IconButton';
+import { useKeyboardVisible } from './useKeyboardVisible';
+import { usePhoneLandscape } from './usePhoneLandscape';
 
 interface HeaderProps extends PropsWithChildren {
   title: string;
@@ -32,31 +35,39 @@ export function Header({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
+  const isLandscape = usePhoneLandscape();
+  // In landscape the keyboard leaves room for little more than one field.
+  const isCollapsed = useKeyboardVisible() && isLandscape;
+  const hasLeadingButton = leadingButton !== 'none';
 
   return (
     <Panel
       $color={setlistColor}
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      <ReadableColumn>
-        <Bar>
-          {leadingButton !== 'none' && (
-            <IconButton
-              icon={LEADING_ICONS[leadingButton]}
-              label={t(`common.${leadingButton}`)}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-          <Titles $isFirst={leadingButton === 'none'}>
-            <Heading $size={title.length > MAX_LARGE_TITLE_LENGTH ? 23 : 27} numberOfLines={2}>
+      <Content>
+        {!isCollapsed && (
+          <Row $gap={0}>
+            {hasLeadingButton && (
+              <IconButton
+                icon={LEADING_ICONS[leadingButton]}
+                label={t(`common.${leadingButton}`)}
+                onPress={() => navigation.goBack()}
+              />
+            )}
+            <Title $size={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 27} numberOfLines={2}>
               {title}
-            </Heading>
-            {subtitle !== undefined && <Caption numberOfLines={2}>{subtitle}</Caption>}
-          </Titles>
-          {actions}
-        </Bar>
+            </Title>
+            {actions}
+          </Row>
+        )}
+        {!isCollapsed && subtitle !== undefined && (
+          <Subtitle $isIndented={hasLeadingButton} numberOfLines={1} ellipsizeMode="middle">
+            {subtitle}
+          </Subtitle>
+        )}
         {children && <Extension>{children}</Extension>}
-      </ReadableColumn>
+      </Content>
     </Panel>
   );
 }
@@ -66,19 +77,19 @@ const Panel = styled.View<{ $color?: SetlistColor }>`
   ${({ $color }) => $color && `border-bottom-width: 4px; border-bottom-color: ${$color};`}
 `;
 
-const Bar = styled.View`
-  flex-direction: row;
-  align-items: flex-start;
-  padding: 6px 8px 4px;
+const Content = styled(ReadableColumn)`
+  padding: 6px 8px;
 `;
 
-const Titles = styled.View<{ $isFirst: boolean }>`
+const Title = styled(Heading)`
   flex: 1;
-  min-height: 48px;
-  justify-content: center;
-  padding: 6px 0 6px ${({ $isFirst }) => ($isFirst ? 8 : 4)}px;
+  margin-left: 8px;
+`;
+
+const Subtitle = styled(Caption)<{ $isIndented: boolean }>`
+  margin: 0 8px 4px ${({ $isIndented }) => ($isIndented ? MIN_TARGET_SIZE + 8 : 8)}px;
 `;
 
 const Extension = styled.View`
-  padding: 0 16px 12px;
+  padding: 4px 8px 6px;
 `;

@@ -31,13 +31,15 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
   return (
     // "padding" on Android too: an edge-to-edge window does not resize for the keyboard.
     <Page behavior="padding">
-      {header}
       <Body $isRow={isLandscape}>
-        <Fill style={contentInsets}>
-          <Content>
-            {children}
-            <ToastOverlay />
-          </Content>
+        <Fill>
+          {header}
+          <Fill style={contentInsets}>
+            <Content>
+              {children}
+              <ToastOverlay />
+            </Content>
+          </Fill>
         </Fill>
         {hasBottomFooter && (
           <FooterPanel style={footerInsets}>
@@ -75,6 +77,8 @@ const FooterPanel = styled.View`
 
 const SidePanel = styled(FooterPanel)`
   width: 42%;
+  border-left-width: 1px;
+  border-left-color: ${({ theme }) => theme.line};
 `;
 
 const SideScrollView = styled.ScrollView.attrs({

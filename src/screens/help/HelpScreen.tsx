@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Disclosure } from '../../components/Disclosure';
@@ -50,9 +50,7 @@ export function HelpScreen(): ReactNode {
             isInitiallyExpanded={index === 0}
           >
             <TopicBody $gap={12}>
-              <View accessible>
-                <Illustration />
-              </View>
+              <Illustration />
               {tHelp(`${name}.body`, TEXT_VALUES)
                 .split('\n')
                 .map(paragraph => (

@@ -11,6 +11,7 @@ import { ScoreDot } from '../../components/ScoreDot';
 import { SongFacts } from '../../components/SongFacts';
 import { StatPanelFrame } from '../../components/StatPanel';
 import { Swatch } from '../../components/Swatch';
+import { joinLabels } from '../../locales/formatters';
 import { SCORES_DESCENDING } from '../../model/score';
 import { SETLIST_COLORS } from '../../model/setlist';
 import { Column, Fill, Row } from '../../theme/layout';
@@ -32,7 +33,17 @@ export function ScoreLegend(): ReactNode {
   return (
     <Column>
       {SCORES_DESCENDING.map(score => (
-        <Row key={score} $gap={12}>
+        <Row
+          key={score}
+          $gap={12}
+          accessible
+          role="group"
+          aria-label={joinLabels(
+            String(score),
+            t(`scores.names.${score}`),
+            tHelp(`scoreMeanings.${score}`),
+          )}
+        >
           <ScoreDot score={score} />
           <Fill>
             <BodyText $weight="medium">{t(`scores.names.${score}`)}</BodyText>

@@ -13,11 +13,13 @@ interface SongHeadingProps {
   layout: PlayLayout;
 }
 
-function getMaxTitleHeight({ isTall, hasTwoColumns }: PlayLayout): number {
-  if (!isTall) {
-    return 40;
+/** Returns the sum of the font sizes of the title's lines that the layout has room for. */
+function getMaxTitleHeight(song: Song, { isTall, hasTwoColumns }: PlayLayout): number {
+  if (hasTwoColumns) {
+    return isTall ? 168 : 40;
   }
-  return hasTwoColumns ? 144 : 80;
+  const heightAboveNotes = isTall ? 80 : 40;
+  return song.notes === '' ? 2 * heightAboveNotes : heightAboveNotes;
 }
 
 /** Title, artist and facts. A tap expands clamped text. */
@@ -26,8 +28,12 @@ export const SongHeading = memo(function SongHeadingView({
   layout,
 }: SongHeadingProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const fontSize = fitTitleFontSize(song.title, layout.textWidth, getMaxTitleHeight(layout));
   const maxTitleLineCount = layout.isTall ? 3 : 2;
+  const fontSize = fitTitleFontSize(song.title, {
+    width: layout.textWidth,
+    maxHeight: getMaxTitleHeight(song, layout),
+    maxLineCount: maxTitleLineCount,
+  });
 
   return (
     <ShrinkingScrollView>

@@ -17,13 +17,20 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
   const { t } = useTranslation();
   const { formatAverage, formatDate } = useFormatters();
   const scoredSessions = sessions.filter(session => session.averageScore !== null).reverse();
+  const series = createChartSeries(scoredSessions);
   const oldest = scoredSessions.at(0);
   const newest = scoredSessions.at(-1);
   if (!oldest || !newest) {
-    return <Notice level="info" message={t('progress.chartEmpty')} />;
+    return (
+      <>
+        <View aria-hidden>
+          <ChartPlot {...series} />
+        </View>
+        <Notice level="info" message={t('progress.chartEmpty')} />
+      </>
+    );
   }
 
-  const series = createChartSeries(scoredSessions);
   const dates = [...new Set([formatDate(oldest.startedAt), formatDate(newest.startedAt)])];
   const description = t('progress.chartSpoken', {
     count: scoredSessions.length,

@@ -22,7 +22,7 @@ function getMean(values: readonly number[]): number {
 
 /** `sessions` are oldest first, and each has an average. */
 export function createChartSeries(sessions: readonly SessionOverview[]): ChartSeries {
-  const bucketSize = Math.ceil(sessions.length / MAX_POINT_COUNT);
+  const bucketSize = Math.max(Math.ceil(sessions.length / MAX_POINT_COUNT), 1);
   const bucketCount = Math.ceil(sessions.length / bucketSize);
 
   function listPoints(isRetry: boolean): ChartPoint[] {

@@ -37,7 +37,7 @@ export function StartControls({ setlistId, songs }: StartControlsProps): ReactNo
     <>
       <ButtonRow>
         <Button
-          variant={isEmpty ? 'accent' : 'neutral'}
+          variant={isEmpty ? 'filled' : 'neutral'}
           icon="plus"
           label={t('setlistDetail.addSong')}
           isIconOnly={isNarrow && !isEmpty}
@@ -50,12 +50,14 @@ export function StartControls({ setlistId, songs }: StartControlsProps): ReactNo
           onPress={() => startSession('retry')}
         />
       </ButtonRow>
-      <SegmentedControl
-        label={t('setlistDetail.order')}
-        options={ORDER_OPTIONS.map(option => ({ ...option, label: t(`modes.${option.value}`) }))}
-        selectedValue={mode}
-        onSelect={setMode}
-      />
+      {!isEmpty && (
+        <SegmentedControl
+          label={t('setlistDetail.order')}
+          options={ORDER_OPTIONS.map(option => ({ ...option, label: t(`modes.${option.value}`) }))}
+          selectedValue={mode}
+          onSelect={setMode}
+        />
+      )}
       <PrimaryButton
         icon="play"
         label={t('setlistDetail.start')}

@@ -1,8 +1,9 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 
+import { MultilineField } from '../../components/forms/MultilineField';
 import { TextField, type TextFieldProps } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
 import type { Draft } from '../../drafts/useDraft';
@@ -79,17 +80,15 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
         inputMode="numeric"
         accessory={<TapTempoButton onTempo={bpm => setField('bpm', String(bpm))} />}
       />
-      <TextField
+      <MultilineField
         {...getFieldProps('hint')}
         placeholder={t('songEditor.hintPlaceholder')}
-        multiline
-        style={styles.hint}
+        minHeight={72}
       />
-      <TextField
+      <MultilineField
         {...getFieldProps('notes')}
         placeholder={t('songEditor.notesPlaceholder')}
-        multiline
-        style={styles.notes}
+        minHeight={144}
       />
     </>
   );
@@ -98,9 +97,3 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
 const TopAlignedRow = styled(Row)`
   align-items: flex-start;
 `;
-
-// Longer text scrolls inside the input, which keeps the caret above the keyboard.
-const styles = StyleSheet.create({
-  hint: { minHeight: 72, maxHeight: 144, verticalAlign: 'top' },
-  notes: { minHeight: 144, maxHeight: 144, verticalAlign: 'top' },
-});

@@ -24,7 +24,11 @@ export const SongHistory = memo(function SongHistoryView({
     <Section title={t('songEditor.recentScores')}>
       {latestEntry ? (
         <>
-          <WrappingRow accessible>
+          <WrappingRow
+            accessible
+            role="img"
+            aria-label={entries.map(entry => entry.score).join(', ')}
+          >
             {entries.map(entry => (
               <ScoreDot key={entry.sessionId} score={entry.score} />
             ))}

@@ -12,6 +12,8 @@ const VIEWPORTS = [
 async function findAxeViolations() {
   const { violations } = await window.axe.run('main', {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+    // This rule would put a row's decorative initial into its name. findLayoutProblems checks names.
+    rules: { 'label-content-name-mismatch': { enabled: false } },
     resultTypes: ['violations'],
   });
   return violations.flatMap(({ id, nodes }) =>

@@ -69,7 +69,8 @@ export function findLayoutProblems(minFontSize: number) {
     });
   }
 
-  const wordRects = listTextNodes().flatMap(checkTextNode);
+  const textNodes = listTextNodes();
+  const wordRects = textNodes.flatMap(checkTextNode);
   wordRects.forEach((a, index) => {
     for (const b of wordRects.slice(index + 1)) {
       const overlapX = Math.min(a.right, b.right) - Math.max(a.left, b.left);
@@ -84,6 +85,12 @@ export function findLayoutProblems(minFontSize: number) {
     const { width, height } = target.getBoundingClientRect();
     if (target.checkVisibility() && Math.min(width, height) < MIN_TARGET_SIZE) {
       problems.add(`Target of ${width} x ${height}: ${target.ariaLabel}`);
+    }
+    const visibleText = textNodes.find(
+      node => target.contains(node) && !node.parentElement!.closest('[aria-hidden=true]'),
+    )?.textContent;
+    if (visibleText && target.ariaLabel && !target.ariaLabel.startsWith(visibleText)) {
+      problems.add(`Name does not begin with the visible text: ${target.ariaLabel}`);
     }
   }
   return [...problems];
