@@ -39,7 +39,9 @@ module.exports = {
     },
     {
       files: ['{src,dev}/**/*.{ts,mts,tsx}'],
+      plugins: ['simple-import-sort'],
       rules: {
+        'simple-import-sort/imports': 'error',
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       },

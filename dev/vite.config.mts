@@ -9,16 +9,14 @@ const APP_SOURCE = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
 
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-function compileWorklets(): Plugin {
+/** Runs the Babel plugins that Metro runs for the phone. */
+function createBabelPlugin(): Plugin {
   return {
-    name: 'compile-worklets',
+    name: 'babel',
     enforce: 'pre',
     transform: {
       filter: { id: [UNCOMPILED_LIBRARY, APP_SOURCE] },
       async handler(code, id) {
-        if (APP_SOURCE.test(id) && !code.includes('react-native-reanimated')) {
-          return null;
-        }
         const result = await transformAsync(code, {
           filename: id,
           babelrc: false,
@@ -26,6 +24,7 @@ function compileWorklets(): Plugin {
           sourceMaps: true,
           presets: ['@babel/preset-typescript'],
           plugins: [
+            ...(APP_SOURCE.test(id) ? ['babel-plugin-react-compiler'] : []),
             ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
             'react-native-worklets/plugin',
           ],
@@ -38,14 +37,19 @@ function compileWorklets(): Plugin {
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
-  plugins: [compileWorklets(), react()],
+  plugins: [createBabelPlugin(), react()],
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    rolldownOptions: { plugins: [compileWorklets()], resolve: { extensions: EXTENSIONS } },
+    rolldownOptions: { plugins: [createBabelPlugin()], resolve: { extensions: EXTENSIONS } },
   },
-  build: { outDir: '../dist/preview', emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  build: {
+    outDir: '../dist/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 }));

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 

@@ -1,6 +1,7 @@
 // Renders the launcher icons and splash logos of both platforms from assets/logo.svg.
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+
 import sharp, { type Sharp } from 'sharp';
 
 const LOGO_PATH = 'assets/logo.svg';

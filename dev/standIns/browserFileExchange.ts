@@ -1,4 +1,4 @@
-import { FileTooLargeError, type FileExchange, type FileKind } from '../../src/services/files';
+import { type FileExchange, type FileKind, FileTooLargeError } from '../../src/services/files';
 
 const ACCEPTED_EXTENSIONS: Record<FileKind, string> = {
   spreadsheet: '.xlsx,.csv',

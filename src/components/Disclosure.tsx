@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import styled from 'styled-components/native';
 
 import { joinLabels } from '../locales/formatters';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countScores, isWeakScore, sumScoreCounts, type Score } from '../model/score';
+import { countScores, isWeakScore, type Score, sumScoreCounts } from '../model/score';
 import { Column } from '../theme/layout';
 import { ScoreDistribution } from './ScoreDistribution';
 import { StatPanel } from './StatPanel';

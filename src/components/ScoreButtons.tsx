@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { SCORES, type Score } from '../model/score';
+import { type Score, SCORES } from '../model/score';
 import { Row } from '../theme/layout';
 import { CORNER_RADIUS } from '../theme/metrics';
-import { getScoreColor, type ColorToken } from '../theme/palettes';
+import { type ColorToken, getScoreColor } from '../theme/palettes';
 import { BodyText } from '../theme/typography';
 import { Touchable } from './Touchable';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
-import { SCORES_DESCENDING, sumScoreCounts, type ScoreCounts } from '../model/score';
+import { type ScoreCounts, SCORES_DESCENDING, sumScoreCounts } from '../model/score';
 import { getScoreColor } from '../theme/palettes';
 
 interface ScoreDistributionProps {

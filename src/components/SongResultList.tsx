@@ -1,13 +1,14 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { joinDetails, joinLabels } from '../locales/formatters';
+import { joinLabels } from '../locales/formatters';
 import type { SongListItem } from '../model/song';
 import type { SearchResult } from '../services/search/searchIndex';
 import { EmptyState } from './EmptyState';
 import { ChoiceIcon } from './forms/ChoiceRow';
 import { Icon } from './Icon';
+import { LIST_BATCHING } from './listBatching';
 import { SetlistBadge } from './SetlistBadge';
 import { describeSong, SongLines } from './SongLines';
 import { TouchableRow } from './Touchable';
@@ -17,12 +18,7 @@ interface ResultRowProps extends SearchResult {
   onPress(song: SongListItem): void;
 }
 
-const ResultRow = memo(function ResultRowView({
-  song,
-  setlist,
-  isChecked,
-  onPress,
-}: ResultRowProps) {
+function ResultRow({ song, setlist, isChecked, onPress }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TouchableRow
@@ -33,10 +29,10 @@ const ResultRow = memo(function ResultRowView({
     >
       {isChecked !== undefined && <ChoiceIcon role="checkbox" isChecked={isChecked} />}
       <SetlistBadge setlist={setlist} size={30} />
-      <SongLines song={song} subtitle={joinDetails(song.artist, setlist.name)} />
+      <SongLines song={song} setlistName={setlist.name} />
     </TouchableRow>
   );
-});
+}
 
 interface SongResultListProps {
   results: readonly SearchResult[];
@@ -47,7 +43,7 @@ interface SongResultListProps {
 }
 
 /** Songs from several setlists, each marked with its setlist. */
-export const SongResultList = memo(function SongResultListView({
+export function SongResultList({
   results,
   checkedSongIds,
   onPressSong,
@@ -66,11 +62,11 @@ export const SongResultList = memo(function SongResultListView({
   }
   return (
     <FlatList
+      {...LIST_BATCHING}
       data={results}
       keyExtractor={result => result.song.id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={3}
       onEndReached={onEndReached}
       renderItem={({ item }) => (
         <ResultRow
@@ -81,4 +77,4 @@ export const SongResultList = memo(function SongResultListView({
       )}
     />
   );
-});
+}

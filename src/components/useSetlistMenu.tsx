@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStore } from '../contexts/LibraryContext';
@@ -29,52 +28,49 @@ export function useSetlistMenu(): (setlist: Setlist) => Promise<void> {
   const setToast = useSetToast();
   const runAction = useAction();
 
-  return useCallback(
-    async ({ id: setlistId, name }) => {
-      const handlers: Record<MenuAction, () => Promise<void>> = {
-        edit: async () => navigation.navigate('SetlistEditor', { setlistId }),
-        addFromOtherSets: async () => navigation.navigate('AddSongs', { setlistId }),
-        export: async () => navigation.navigate('Export', { setlistId }),
-        async duplicate() {
-          await store.duplicateSetlist(setlistId, t('setlistMenu.copySuffix'));
+  return async function showSetlistMenu({ id: setlistId, name }) {
+    const handlers: Record<MenuAction, () => Promise<void>> = {
+      edit: async () => navigation.navigate('SetlistEditor', { setlistId }),
+      addFromOtherSets: async () => navigation.navigate('AddSongs', { setlistId }),
+      export: async () => navigation.navigate('Export', { setlistId }),
+      async duplicate() {
+        await store.duplicateSetlist(setlistId, t('setlistMenu.copySuffix'));
+        navigation.popTo('Setlists');
+        setToast({ level: 'success', message: t('setlistMenu.duplicated') });
+      },
+      async resetScores() {
+        const isConfirmed = await confirmAction({
+          title: t('setlistMenu.resetTitle'),
+          message: t('setlistMenu.resetMessage', { name }),
+          confirmLabel: t('setlistMenu.actions.resetScores'),
+        });
+        if (isConfirmed) {
+          await store.resetScores(setlistId);
+        }
+      },
+      async delete() {
+        const isConfirmed = await confirmAction({
+          title: t('setlistMenu.deleteTitle'),
+          message: t('setlistMenu.deleteMessage', { name }),
+          confirmLabel: t('common.delete'),
+        });
+        if (isConfirmed) {
+          await store.deleteSetlist(setlistId);
           navigation.popTo('Setlists');
-          setToast({ level: 'success', message: t('setlistMenu.duplicated') });
-        },
-        async resetScores() {
-          const isConfirmed = await confirmAction({
-            title: t('setlistMenu.resetTitle'),
-            message: t('setlistMenu.resetMessage', { name }),
-            confirmLabel: t('setlistMenu.actions.resetScores'),
-          });
-          if (isConfirmed) {
-            await store.resetScores(setlistId);
-          }
-        },
-        async delete() {
-          const isConfirmed = await confirmAction({
-            title: t('setlistMenu.deleteTitle'),
-            message: t('setlistMenu.deleteMessage', { name }),
-            confirmLabel: t('common.delete'),
-          });
-          if (isConfirmed) {
-            await store.deleteSetlist(setlistId);
-            navigation.popTo('Setlists');
-          }
-        },
-      };
+        }
+      },
+    };
 
-      const chosenAction = await showMenu({
-        title: name,
-        items: MENU_ITEMS.map(({ action, icon }) => ({
-          value: action,
-          label: t(`setlistMenu.actions.${action}`),
-          leading: <Icon name={icon} color={action === 'delete' ? 'danger' : 'accent'} />,
-        })),
-      });
-      if (chosenAction) {
-        await runAction(handlers[chosenAction]);
-      }
-    },
-    [t, navigation, store, showMenu, confirmAction, setToast, runAction],
-  );
+    const chosenAction = await showMenu({
+      title: name,
+      items: MENU_ITEMS.map(({ action, icon }) => ({
+        value: action,
+        label: t(`setlistMenu.actions.${action}`),
+        leading: <Icon name={icon} color={action === 'delete' ? 'danger' : 'accent'} />,
+      })),
+    });
+    if (chosenAction) {
+      await runAction(handlers[chosenAction]);
+    }
+  };
 }

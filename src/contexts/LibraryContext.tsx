@@ -1,10 +1,10 @@
 import {
   createContext,
+  type PropsWithChildren,
+  type ReactNode,
   useEffect,
   useMemo,
   useState,
-  type PropsWithChildren,
-  type ReactNode,
 } from 'react';
 
 import type { Library } from '../model/library';

@@ -1,12 +1,12 @@
 import {
   createContext,
+  type PropsWithChildren,
+  type ReactNode,
   useCallback,
   useEffect,
   useMemo,
   useRef,
   useState,
-  type PropsWithChildren,
-  type ReactNode,
 } from 'react';
 
 import { DEFAULT_SETTINGS, type Settings } from '../model/settings';

@@ -1,10 +1,10 @@
 import {
   createContext,
+  type PropsWithChildren,
+  type ReactNode,
   useContext,
   useEffect,
   useState,
-  type PropsWithChildren,
-  type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 

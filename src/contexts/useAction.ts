@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetToast } from './ToastContext';
@@ -16,24 +16,20 @@ export function useAction(): RunAction {
   const setToast = useSetToast();
   const isPendingRef = useRef(false);
 
-  return useCallback(
-    async (action, failureMessage) => {
-      if (isPendingRef.current || !navigation.isFocused()) {
-        return;
+  return async function runAction(action, failureMessage) {
+    if (isPendingRef.current || !navigation.isFocused()) {
+      return;
+    }
+    isPendingRef.current = true;
+    setToast(null);
+    try {
+      await action();
+    } catch (error) {
+      if (__DEV__) {
+        console.info('Action failed', error);
       }
-      isPendingRef.current = true;
-      setToast(null);
-      try {
-        await action();
-      } catch (error) {
-        if (__DEV__) {
-          console.info('Action failed', error);
-        }
-        setToast({ level: 'error', message: failureMessage ?? t('errors.saveFailed') });
-      } finally {
-        isPendingRef.current = false;
-      }
-    },
-    [navigation, setToast, t],
-  );
+      setToast({ level: 'error', message: failureMessage ?? t('errors.saveFailed') });
+    }
+    isPendingRef.current = false;
+  };
 }

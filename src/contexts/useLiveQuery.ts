@@ -12,9 +12,7 @@ import { useStore } from './LibraryContext';
  * such as route parameters. It returns null when its subject was deleted; the last result then
  * stays visible while the screen closes.
  */
-export function useLiveQuery<Result extends object>(
-  query: (store: Store) => Result | null,
-): Result {
+export function useLiveQuery<Result>(query: (store: Store) => Result | null): Result {
   const store = useStore();
   const queryRef = useRef(query);
   const revisionRef = useRef(store.getRevision());

@@ -1,4 +1,4 @@
-import { useContext, type Context } from 'react';
+import { type Context, useContext } from 'react';
 
 export function useRequiredContext<Value>(context: Context<Value | null>): Value {
   const value = useContext(context);

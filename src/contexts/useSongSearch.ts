@@ -10,6 +10,7 @@ import {
 import { searchSongs } from '../services/search/searchSongs';
 import { useStore } from './LibraryContext';
 import { useSetToast } from './ToastContext';
+import { waitForPaint } from './waitForPaint';
 
 interface SongSearch {
   /** Null while `query` is blank, and until the first search completes. */
@@ -46,14 +47,13 @@ export function useSongSearch(query: string): SongSearch {
         return;
       }
       const controller = new AbortController();
-      // The timer lets the keystroke paint before the first slice runs.
-      setTimeout(async () => {
+      waitForPaint().then(async () => {
         const index = await getIndex();
         const matches = index && (await searchSongs(index, trimmedQuery, controller.signal));
         if (!controller.signal.aborted) {
           startTransition(() => setResults(matches));
         }
-      }, 0);
+      });
       return () => controller.abort();
     }, [trimmedQuery, getIndex]),
   );

@@ -1,7 +1,7 @@
-import { useCallback, useReducer } from 'react';
+import { useReducer } from 'react';
 import type { z } from 'zod';
 
-import { getFieldErrors, reduceDraft, type DraftState } from './draftReducer';
+import { type DraftState, getFieldErrors, reduceDraft } from './draftReducer';
 
 export interface Draft<Values, Fields> extends DraftState<Values> {
   isDirty: boolean;
@@ -22,7 +22,7 @@ export function useDraft<Values extends object, Fields>(
   return {
     ...state,
     isDirty: fieldNames.some(name => state.values[name] !== initialValues[name]),
-    setField: useCallback((name, value) => dispatch({ type: 'setField', name, value }), []),
+    setField: (name, value) => dispatch({ type: 'setField', name, value }),
     validateFields(onInvalid) {
       const result = schema.safeParse(state.values);
       if (result.success) {

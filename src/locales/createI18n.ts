@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules; without it i18next applies English plural rules everywhere.
 import 'intl-pluralrules';
+
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '../model/settings';

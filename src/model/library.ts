@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { sessionEntrySchema, sessionSchema, type Session } from './session';
+import { groupBy } from './groupBy';
+import { type Session, sessionEntrySchema, sessionSchema } from './session';
 import { setlistSchema } from './setlist';
 import { songSchema } from './song';
 
@@ -19,14 +20,8 @@ function hasDensePositions<Row extends { position: number }>(
   rows: readonly Row[],
   getGroupId: (row: Row) => string,
 ): boolean {
-  const positionsByGroup = new Map<string, number[]>();
-  for (const row of rows) {
-    const positions = positionsByGroup.get(getGroupId(row)) ?? [];
-    positions.push(row.position);
-    positionsByGroup.set(getGroupId(row), positions);
-  }
-  return [...positionsByGroup.values()].every(positions =>
-    positions.sort((a, b) => a - b).every((position, index) => position === index),
+  return [...groupBy(rows, getGroupId).values()].every(group =>
+    group.sort((a, b) => a.position - b.position).every((row, index) => row.position === index),
   );
 }
 

@@ -36,6 +36,12 @@ export type Session = z.infer<typeof sessionSchema>;
 export type SessionMode = Session['mode'];
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;
 
+/** A scored or skipped entry, with the columns that a summary shows. */
+export type CompletedEntry = Pick<
+  SessionEntry,
+  'songId' | 'title' | 'score' | 'previousScore' | 'hintShown'
+>;
+
 const MAX_PLAUSIBLE_MINUTES = 6 * 60;
 
 /** Returns null for an active session, and for one that was evidently paused for hours. */

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PrimaryButton } from '../components/Button';
@@ -57,13 +57,11 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
     [results, setlistId, store, sourceSetlists, pageCount],
   );
 
-  const toggleSong = useCallback((song: SongListItem) => {
+  function toggleSong(song: SongListItem): void {
     setCheckedSongIds(ids =>
       ids.includes(song.id) ? ids.filter(id => id !== song.id) : [...ids, song.id],
     );
-  }, []);
-
-  const loadNextPage = useCallback(() => setPageCount(previousCount => previousCount + 1), []);
+  }
 
   async function addSongs(): Promise<void> {
     await store.copySongs(checkedSongIds, setlistId);
@@ -99,7 +97,7 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
           results={visibleResults}
           checkedSongIds={checkedSongIds}
           onPressSong={toggleSong}
-          onEndReached={results ? undefined : loadNextPage}
+          onEndReached={results ? undefined : () => setPageCount(pageCount + 1)}
         />
       ) : (
         <EmptyState

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -6,6 +6,7 @@ import { PrimaryButton } from '../components/Button';
 import { ChoiceRow } from '../components/forms/ChoiceRow';
 import { Header } from '../components/layout/Header';
 import { Screen } from '../components/layout/Screen';
+import { LIST_BATCHING } from '../components/listBatching';
 import { Notice } from '../components/Notice';
 import { SetlistBadge } from '../components/SetlistBadge';
 import { useStore } from '../contexts/LibraryContext';
@@ -67,6 +68,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   return (
     <Screen header={<Header title={t('export.title')} />} footer={footer}>
       <FlatList
+        {...LIST_BATCHING}
         role="radiogroup"
         aria-label={t('setlists.title')}
         data={setlists}

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../model/settings';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../model/settings';
 import type { KeyValueStorage } from './services';
 
 export const SETTINGS_KEY = 'settings';

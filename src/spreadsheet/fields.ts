@@ -1,4 +1,4 @@
-import { songFieldsSchema, type SongFields } from '../model/song';
+import { type SongFields, songFieldsSchema } from '../model/song';
 
 export type SongField = keyof SongFields;
 export type ColumnField = 'setlist' | SongField;

@@ -1,5 +1,5 @@
 import type { ColumnField } from './fields';
-import { MATCH_RANKS, matchHeader, type HeaderMatch } from './matchHeader';
+import { type HeaderMatch, MATCH_RANKS, matchHeader } from './matchHeader';
 import { listIndexes, type TableRow } from './table';
 
 export interface ColumnMatch extends HeaderMatch {

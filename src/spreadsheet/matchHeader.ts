@@ -1,6 +1,6 @@
 import { foldText } from '../model/text';
 import { COLUMN_NAMES, EXCLUDING_WORDS, FILLER_WORDS } from './columnNames';
-import { EXPORT_HEADERS, type ColumnField } from './fields';
+import { type ColumnField, EXPORT_HEADERS } from './fields';
 
 /** How certainly a header names a field. All but `partial` match the whole header. */
 export const MATCH_RANKS = { partial: 1, ambiguous: 2, common: 3, exported: 4 } as const;

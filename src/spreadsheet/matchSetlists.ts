@@ -1,4 +1,4 @@
-import { groupBy } from './groupBy';
+import { groupBy } from '../model/groupBy';
 import { deduplicateNames, getNameKey } from './names';
 import type { ParsedSet } from './preview';
 

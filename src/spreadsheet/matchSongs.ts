@@ -1,5 +1,5 @@
+import { groupBy } from '../model/groupBy';
 import type { SongFields } from '../model/song';
-import { groupBy } from './groupBy';
 import { getNameKey } from './names';
 import type { ParsedSong } from './parseSong';
 

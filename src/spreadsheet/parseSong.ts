@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import {
   SONG_TEXT_MAX_LENGTHS,
-  songInputSchema,
   type SongFields,
   type SongInput,
+  songInputSchema,
 } from '../model/song';
 import { normalizeText, truncateText } from '../model/text';
 import { SONG_FIELDS, type SongField } from './fields';

@@ -1,7 +1,7 @@
 import { SETLIST_NAME_MAX_LENGTH } from '../model/setlist';
 import { isWithinLength, normalizeText } from '../model/text';
-import { splitRows, type Layout } from './layout';
-import { parseSong, type ParsedSong } from './parseSong';
+import { type Layout, splitRows } from './layout';
+import { type ParsedSong, parseSong } from './parseSong';
 import type { ProblemDetail, ProblemReporter } from './problems';
 import {
   createRepeatedHeaderTest,

@@ -1,6 +1,6 @@
+import { groupBy } from '../model/groupBy';
 import type { SetlistImport } from '../model/setlistImport';
 import type { SongFields } from '../model/song';
-import { groupBy } from './groupBy';
 import {
   matchSetlists,
   type SetlistChoices,
@@ -9,7 +9,7 @@ import {
 } from './matchSetlists';
 import { matchSongs, type StoredSong } from './matchSongs';
 import type { ParsedSong } from './parseSong';
-import { planUpdate, type ChangedSong } from './planUpdate';
+import { type ChangedSong, planUpdate } from './planUpdate';
 import type { ParsedSet } from './preview';
 
 export type ImportMode = 'create' | 'merge' | 'update';

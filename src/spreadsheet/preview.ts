@@ -1,7 +1,7 @@
+import { groupBy } from '../model/groupBy';
 import { SETLIST_NAME_MAX_LENGTH } from '../model/setlist';
 import { normalizeText, truncateText } from '../model/text';
-import { groupBy } from './groupBy';
-import { describeColumns, splitRows, type ColumnDescription, type Layout } from './layout';
+import { type ColumnDescription, describeColumns, type Layout, splitRows } from './layout';
 import { getHeaderKey } from './matchHeader';
 import { deduplicateNames, getNameKey } from './names';
 import type { ParsedSong } from './parseSong';

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { FONT_FAMILIES, getLineHeight, type FontWeight } from './metrics';
+import { FONT_FAMILIES, type FontWeight, getLineHeight } from './metrics';
 import type { ColorToken, Theme } from './palettes';
 
 export interface TextStyleProps {

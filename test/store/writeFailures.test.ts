@@ -49,7 +49,9 @@ async function createFixture() {
 
 test('every write method of the Store has a failure test', async () => {
   const { store } = await createFixture();
-  const writeNames = Object.keys(store).filter(name => !/^(get|list|read|add|close)/.test(name));
+  const writeNames = Object.keys(store).filter(
+    name => !/^(get|list|count|read|add|close)/.test(name),
+  );
   expect(Object.keys(WRITE_ARGUMENTS)).toEqual(writeNames);
 });
 

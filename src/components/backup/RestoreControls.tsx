@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -7,7 +7,7 @@ import { listSnapshots, MAX_SNAPSHOT_COUNT, type Snapshot } from '../../services
 import { Caption } from '../../theme/typography';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
-import { useRestore, type RestoreTarget } from './useRestore';
+import { type RestoreTarget, useRestore } from './useRestore';
 
 /** Restores a backup file or one of the automatic snapshots. */
 export function RestoreControls(target: RestoreTarget): ReactNode {

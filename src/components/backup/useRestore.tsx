@@ -7,11 +7,11 @@ import { useAction } from '../../contexts/useAction';
 import { useBusyState } from '../../contexts/useBusyState';
 import { useFormatters } from '../../contexts/useFormatters';
 import {
+  type Backup,
   BackupError,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_MEGABYTES,
   parseBackup,
-  type Backup,
 } from '../../model/backup';
 import type { Library } from '../../model/library';
 import { FileTooLargeError } from '../../services/files';

@@ -1,11 +1,11 @@
 import {
   createContext,
   Fragment,
+  type PropsWithChildren,
+  type ReactNode,
   useCallback,
   useRef,
   useState,
-  type PropsWithChildren,
-  type ReactNode,
 } from 'react';
 import { Keyboard } from 'react-native';
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Fill, ListRow } from '../../theme/layout';
 import { Heading } from '../../theme/typography';
 import { IconButton } from '../IconButton';
+import { LIST_BATCHING } from '../listBatching';
 import { DialogFrame } from './DialogFrame';
 
 interface ListDialogProps<Item> extends FlatListProps<Item> {
@@ -30,7 +31,7 @@ export function ListDialog<Item>({
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
       </TitleRow>
-      <FlatList style={styles.list} {...listProps} />
+      <FlatList {...LIST_BATCHING} style={styles.list} {...listProps} />
     </DialogFrame>
   );
 }

@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
-
 import { useShowDialog } from './DialogProvider';
-import { MenuDialog, type Menu } from './MenuDialog';
-import { QuestionDialog, type Question } from './QuestionDialog';
+import { type Menu, MenuDialog } from './MenuDialog';
+import { type Question, QuestionDialog } from './QuestionDialog';
 
 interface Confirmation extends Omit<Question<true>, 'answers'> {
   confirmLabel: string;
@@ -20,18 +18,16 @@ interface Dialogs {
 export function useDialogs(): Dialogs {
   const showDialog = useShowDialog();
 
-  return useMemo(() => {
-    const showMenu: Dialogs['showMenu'] = menu =>
-      showDialog(close => <MenuDialog {...menu} onClose={close} />);
+  const showMenu: Dialogs['showMenu'] = menu =>
+    showDialog(close => <MenuDialog {...menu} onClose={close} />);
 
-    const askQuestion: Dialogs['askQuestion'] = question =>
-      showDialog(close => <QuestionDialog {...question} onClose={close} />);
+  const askQuestion: Dialogs['askQuestion'] = question =>
+    showDialog(close => <QuestionDialog {...question} onClose={close} />);
 
-    const confirmAction: Dialogs['confirmAction'] = async ({ confirmLabel, ...question }) => {
-      const answers = [{ value: true, label: confirmLabel, variant: 'danger' }] as const;
-      return (await askQuestion({ ...question, answers })) ?? false;
-    };
+  const confirmAction: Dialogs['confirmAction'] = async ({ confirmLabel, ...question }) => {
+    const answers = [{ value: true, label: confirmLabel, variant: 'danger' }] as const;
+    return (await askQuestion({ ...question, answers })) ?? false;
+  };
 
-    return { showMenu, askQuestion, confirmAction };
-  }, [showDialog]);
+  return { showMenu, askQuestion, confirmAction };
 }

@@ -1,11 +1,11 @@
 import {
   createContext,
-  useCallback,
-  useRef,
-  useState,
-  useContext,
   type PropsWithChildren,
   type ReactNode,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
 } from 'react';
 import { ScrollView, type View } from 'react-native';
 

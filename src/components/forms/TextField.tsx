@@ -1,6 +1,6 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type View } from 'react-native';
+import { AccessibilityInfo, type TextInput, type View } from 'react-native';
 
 import type { FieldError } from '../../drafts/draftReducer';
 import { MAX_BPM, MIN_BPM } from '../../model/song';
@@ -15,10 +15,18 @@ export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid' | 'onFoc
   error?: FieldError;
   /** A control beside the input. */
   accessory?: ReactNode;
+  /** The input that the Return key moves to. */
+  nextInputRef?: RefObject<TextInput | null>;
 }
 
 /** A labelled input with its validation error. Must be inside a FormScrollView. */
-export function TextField({ label, error, accessory, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  accessory,
+  nextInputRef,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const containerRef = useRef<View>(null);
   const setFocusedField = useSetFocusedField();
@@ -42,6 +50,12 @@ export function TextField({ label, error, accessory, ...inputProps }: TextFieldP
             isInvalid={error !== undefined}
             onFocus={() => setFocusedField(containerRef.current)}
             onBlur={() => setFocusedField(null)}
+            autoCorrect={inputProps.multiline ?? false}
+            {...(nextInputRef && {
+              enterKeyHint: 'next',
+              submitBehavior: 'submit',
+              onSubmitEditing: () => nextInputRef.current?.focus(),
+            })}
             {...inputProps}
           />
         </Fill>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Spreadsheet } from '../../spreadsheet/table';
 import { FileChooser } from './FileChooser';

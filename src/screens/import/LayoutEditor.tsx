@@ -11,9 +11,9 @@ import { joinDetails, joinLabels } from '../../locales/formatters';
 import { COLUMN_FIELDS, type ColumnField } from '../../spreadsheet/fields';
 import {
   assignColumn,
-  setHasHeader,
   type ColumnDescription,
   type Layout,
+  setHasHeader,
 } from '../../spreadsheet/layout';
 import { createExcerpt, formatField } from '../../spreadsheet/messages';
 import type { SheetSummary } from '../../spreadsheet/preview';

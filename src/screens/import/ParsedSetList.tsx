@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -16,10 +16,7 @@ interface ParsedSetListProps {
   setlistCount: number;
 }
 
-export const ParsedSetList = memo(function ParsedSetListView({
-  sets,
-  setlistCount,
-}: ParsedSetListProps): ReactNode {
+export function ParsedSetList({ sets, setlistCount }: ParsedSetListProps): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -50,7 +47,7 @@ export const ParsedSetList = memo(function ParsedSetListView({
       )}
     />
   );
-});
+}
 
 const IndentedRow = styled(Row)`
   padding: 0 16px 12px 58px;

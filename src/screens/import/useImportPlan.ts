@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from '../../contexts/LibraryContext';
 import type { SetlistOverview } from '../../model/setlist';
 import type { SetlistChoices } from '../../spreadsheet/matchSetlists';
-import { planImport, type ImportMode, type ImportPlan } from '../../spreadsheet/plan';
+import { type ImportMode, type ImportPlan, planImport } from '../../spreadsheet/plan';
 import type { ParsedSet } from '../../spreadsheet/preview';
 
 interface ImportOptions {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useFrameCallback,
   useReducedMotion,
   useSharedValue,
-  type SharedValue,
 } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -8,27 +8,26 @@ import { useAndroidBack } from '../../components/useAndroidBack';
 import { useTapLock } from '../../components/useTapLock';
 import type { ScreenProps } from '../../contexts/routes';
 import { useServices } from '../../contexts/ServicesContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { useMetronome } from '../../contexts/useMetronome';
 import { joinLabels } from '../../locales/formatters';
 import { ControlButton } from './ControlButton';
 import { MetronomeButton } from './MetronomeButton';
 import { PlayFrame } from './PlayFrame';
-import { readPlayState } from './playState';
 import { PlayTopBar } from './PlayTopBar';
 import { SongHeading } from './SongHeading';
 import { SongNotes } from './SongNotes';
 import { useHint } from './useHint';
 import { usePlayLayout } from './usePlayLayout';
+import { usePlayState } from './usePlayState';
 import { useSessionActions } from './useSessionActions';
 
 export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
   const { t } = useTranslation();
   const { device } = useServices();
-  const state = useLiveQuery(store => readPlayState(store, route.params.sessionId));
-  const { session, setlist, song, entry, nextSong } = state;
-  const actions = useSessionActions(state);
-  const { isHintVisible, toggleHint } = useHint(state);
+  const { sessionId } = route.params;
+  const { session, setlist, song, givenScore, nextSong } = usePlayState(sessionId);
+  const actions = useSessionActions(sessionId, song.id, session.currentIndex);
+  const { isHintVisible, toggleHint } = useHint(sessionId, song);
   const metronome = useMetronome();
   const { stopMetronome } = metronome;
   const layout = usePlayLayout();
@@ -50,7 +49,6 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  // Each `key` resets a scroll offset for a new song.
   return (
     <PlayFrame
       layout={layout}
@@ -62,10 +60,9 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
           onShowRunningOrder={actions.showRunningOrder}
         />
       }
-      heading={<SongHeading key={`heading-${song.id}`} song={song} layout={layout} />}
+      heading={<SongHeading song={song} layout={layout} />}
       notes={
         <SongNotes
-          key={`notes-${song.id}`}
           song={song}
           nextSong={nextSong}
           isHintVisible={isHintVisible}
@@ -74,7 +71,7 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
       }
       scoreButtons={
         <ScoreButtons
-          selectedScore={entry?.score ?? null}
+          selectedScore={givenScore}
           isCompact={isCompact}
           isLocked={isLocked}
           onSelect={actions.completeSong}

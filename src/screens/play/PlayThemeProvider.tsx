@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ThemeProvider, type DefaultTheme } from 'styled-components/native';
+import { type DefaultTheme, ThemeProvider } from 'styled-components/native';
 
 // Play's text is already large. A higher font scale would push its controls off the screen.
 function addPlayFontLimits(theme?: DefaultTheme): DefaultTheme {

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -7,6 +7,8 @@ import type { Song } from '../../model/song';
 import { BodyText, Heading } from '../../theme/typography';
 import { fitTitleFontSize } from './fitTitle';
 import type { PlayLayout } from './usePlayLayout';
+import { useScrollReset } from './useScrollReset';
+import { useSongFlag } from './useSongFlag';
 
 interface SongHeadingProps {
   song: Song;
@@ -23,11 +25,9 @@ function getMaxTitleHeight(song: Song, { isTall, hasTwoColumns }: PlayLayout): n
 }
 
 /** Title, artist and facts. A tap expands clamped text. */
-export const SongHeading = memo(function SongHeadingView({
-  song,
-  layout,
-}: SongHeadingProps): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
+export function SongHeading({ song, layout }: SongHeadingProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useSongFlag(song.id);
+  const scrollResetProps = useScrollReset(song.id);
   const maxTitleLineCount = layout.isTall ? 3 : 2;
   const fontSize = fitTitleFontSize(song.title, {
     width: layout.textWidth,
@@ -36,7 +36,7 @@ export const SongHeading = memo(function SongHeadingView({
   });
 
   return (
-    <ShrinkingScrollView>
+    <ShrinkingScrollView {...scrollResetProps}>
       {/* Not a control for screen readers, which read clamped text in full. */}
       <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
         <Heading
@@ -55,7 +55,7 @@ export const SongHeading = memo(function SongHeadingView({
       <SongFacts song={song} isCompact={layout.isCompact} />
     </ShrinkingScrollView>
   );
-});
+}
 
 const ShrinkingScrollView = styled.ScrollView.attrs({
   alwaysBounceVertical: false,

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useSettings } from '../../contexts/SettingsContext';
@@ -7,6 +7,7 @@ import { CORNER_RADIUS, getLineHeight } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
 import { useFontScale } from '../../theme/useFontScale';
 import { UpNext } from './UpNext';
+import { useScrollReset } from './useScrollReset';
 
 interface SongNotesProps {
   song: Song;
@@ -16,14 +17,10 @@ interface SongNotesProps {
 }
 
 /** The hint, the notes and "Up next", which scrolls away with the notes on a short screen. */
-export const SongNotes = memo(function SongNotesView({
-  song,
-  nextSong,
-  isHintVisible,
-  isTall,
-}: SongNotesProps): ReactNode {
+export function SongNotes({ song, nextSong, isHintVisible, isTall }: SongNotesProps): ReactNode {
   const fontSize = useSettings().settings.playTextSize;
   const lineHeight = getLineHeight(fontSize) * useFontScale();
+  const scrollResetProps = useScrollReset(song.id);
   const upNext = nextSong && <UpNext song={nextSong} />;
 
   return (
@@ -36,6 +33,7 @@ export const SongNotes = memo(function SongNotesView({
         </HintScrollView>
       )}
       <NotesScrollView
+        {...scrollResetProps}
         testID="song-notes"
         tabIndex={0}
         $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
@@ -46,7 +44,7 @@ export const SongNotes = memo(function SongNotesView({
       {isTall && upNext}
     </>
   );
-});
+}
 
 // The large flex-shrink makes a long hint scroll before the song's heading does.
 const HintScrollView = styled.ScrollView.attrs({

@@ -1,36 +1,28 @@
-import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useStore } from '../../contexts/LibraryContext';
 import { useAction } from '../../contexts/useAction';
-import type { PlayState } from './playState';
+import type { Song } from '../../model/song';
+import { useSongFlag } from './useSongFlag';
 
 interface Hint {
   isHintVisible: boolean;
   toggleHint(): void;
 }
 
-export function useHint({ session, song, entry }: PlayState): Hint {
+export function useHint(sessionId: string, song: Song): Hint {
   const store = useStore();
   const runAction = useAction();
-  const [revealedSongId, setRevealedSongId] = useState<string | null>(null);
-  const isHintVisible = revealedSongId === song.id;
-
-  // A song always opens with its hint hidden, also after Back.
-  if (revealedSongId !== null && !isHintVisible) {
-    setRevealedSongId(null);
-  }
+  const [isHintVisible, setIsHintVisible] = useSongFlag(song.id);
 
   async function revealHint(): Promise<void> {
-    if (!entry?.hintShown) {
-      await store.recordHintShown(session.id, song.id);
-    }
-    setRevealedSongId(song.id);
+    await store.recordHintShown(sessionId, song.id);
+    setIsHintVisible(true);
     AccessibilityInfo.announceForAccessibility(song.hint);
   }
 
   return {
     isHintVisible,
-    toggleHint: () => (isHintVisible ? setRevealedSongId(null) : runAction(revealHint)),
+    toggleHint: () => (isHintVisible ? setIsHintVisible(false) : runAction(revealHint)),
   };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFontScale } from '../../theme/useFontScale';
@@ -33,8 +32,5 @@ export function usePlayLayout(): PlayLayout {
   const isCompact = textHeight < minRegularHeight || textWidth < MIN_REGULAR_TEXT_WIDTH;
   const isTall = textHeight >= MIN_TALL_HEIGHT;
 
-  return useMemo(
-    () => ({ hasTwoColumns, isCompact, isTall, textWidth }),
-    [hasTwoColumns, isCompact, isTall, textWidth],
-  );
+  return { hasTwoColumns, isCompact, isTall, textWidth };
 }

@@ -6,7 +6,6 @@ import { useStore } from '../../contexts/LibraryContext';
 import { useStackNavigation } from '../../contexts/routes';
 import { useAction } from '../../contexts/useAction';
 import type { Score } from '../../model/score';
-import type { PlayState } from './playState';
 import { RunningOrderDialog } from './RunningOrderDialog';
 
 export interface SessionActions {
@@ -17,14 +16,17 @@ export interface SessionActions {
   requestExit(): void;
 }
 
-export function useSessionActions({ session, song, entry }: PlayState): SessionActions {
+export function useSessionActions(
+  sessionId: string,
+  songId: string,
+  currentIndex: number,
+): SessionActions {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const store = useStore();
   const showDialog = useShowDialog();
   const { askQuestion } = useDialogs();
   const runAction = useAction();
-  const sessionId = session.id;
 
   function showSummary(): void {
     navigation.replace('SessionSummary', { sessionId });
@@ -48,7 +50,8 @@ export function useSessionActions({ session, song, entry }: PlayState): SessionA
   }
 
   async function completeSong(score: Score | null): Promise<void> {
-    const result = await store.recordScore(sessionId, song.id, score, entry?.hintShown ?? false);
+    // A revealed hint is already recorded, and a false hintShown does not clear it.
+    const result = await store.recordScore(sessionId, songId, score, false);
     if (result.kind === 'finished') {
       showSummary();
     } else if (result.kind === 'incomplete') {
@@ -58,7 +61,7 @@ export function useSessionActions({ session, song, entry }: PlayState): SessionA
 
   async function showRunningOrder(): Promise<void> {
     const index = await showDialog<number>(close => (
-      <RunningOrderDialog session={session} onClose={close} />
+      <RunningOrderDialog session={store.getSession(sessionId)!} onClose={close} />
     ));
     if (index !== null) {
       await store.setCurrentIndex(sessionId, index);
@@ -84,8 +87,7 @@ export function useSessionActions({ session, song, entry }: PlayState): SessionA
 
   return {
     completeSong: score => runAction(() => completeSong(score)),
-    showPreviousSong: () =>
-      runAction(() => store.setCurrentIndex(sessionId, session.currentIndex - 1)),
+    showPreviousSong: () => runAction(() => store.setCurrentIndex(sessionId, currentIndex - 1)),
     showRunningOrder: () => runAction(showRunningOrder),
     requestExit: () => runAction(requestExit),
   };

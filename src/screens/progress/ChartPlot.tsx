@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
@@ -14,10 +14,7 @@ interface PastSessionRowProps {
   onPress(sessionId: string): void;
 }
 
-export const PastSessionRow = memo(function PastSessionRowView({
-  session,
-  onPress,
-}: PastSessionRowProps): ReactNode {
+export function PastSessionRow({ session, onPress }: PastSessionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAverage, formatDateTime } = useFormatters();
   const date = formatDateTime(session.startedAt);
@@ -41,4 +38,4 @@ export const PastSessionRow = memo(function PastSessionRowView({
       <Icon name="chevron-right" color="muted" />
     </TouchableRow>
   );
-});
+}

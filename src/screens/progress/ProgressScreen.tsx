@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { ListSectionTitle, Section } from '../../components/layout/Section';
+import { LIST_BATCHING } from '../../components/listBatching';
 import { Readiness } from '../../components/Readiness';
 import type { ScreenProps } from '../../contexts/routes';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
@@ -19,20 +20,23 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
   const { setlistId } = route.params;
   const { t } = useTranslation();
   const setlist = useLiveQuery(store => store.getSetlist(setlistId));
-  const songs = useLiveQuery(store => store.listSongProgress(setlistId));
   const sessions = useLiveQuery(store => store.listPastSessions(setlistId));
-  const suggestions = suggestPractice(songs, Date.now());
+  const { scores, suggestions } = useLiveQuery(store => {
+    const songs = store.listSongProgress(setlistId);
+    return {
+      scores: songs.map(song => song.lastScore),
+      suggestions: suggestPractice(songs, Date.now()),
+    };
+  });
 
-  const openSummary = useCallback(
-    (sessionId: string) =>
-      navigation.navigate('SessionSummary', { sessionId, isFromHistory: true }),
-    [navigation],
-  );
+  function openSummary(sessionId: string): void {
+    navigation.navigate('SessionSummary', { sessionId, isFromHistory: true });
+  }
 
   const overview = (
     <>
       <Figures $gap={16}>
-        <Readiness scores={songs.map(song => song.lastScore)} />
+        <Readiness scores={scores} />
         <Section title={t('progress.chartTitle')}>
           <AverageChart sessions={sessions} />
         </Section>
@@ -56,9 +60,10 @@ export function ProgressScreen({ navigation, route }: ScreenProps<'Progress'>): 
       }
     >
       <FlatList
+        {...LIST_BATCHING}
         tabIndex={0}
         data={sessions}
-        initialNumToRender={4}
+        initialNumToRender={1}
         ListHeaderComponent={overview}
         renderItem={({ item }) => <PastSessionRow session={item} onPress={openSummary} />}
       />

@@ -1,16 +1,16 @@
 import type { TFunction } from 'i18next';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/Icon';
 import { ScoreDot } from '../../components/ScoreDot';
 import { joinLabels } from '../../locales/formatters';
-import type { SessionEntry } from '../../model/session';
+import type { CompletedEntry } from '../../model/session';
 import { Fill, ListRow } from '../../theme/layout';
 import { Caption, RowTitle } from '../../theme/typography';
 
-function describeChange(t: TFunction, { score, previousScore }: SessionEntry): string | null {
+function describeChange(t: TFunction, { score, previousScore }: CompletedEntry): string | null {
   if (score === null) {
     return t('summary.entrySkipped');
   }
@@ -23,7 +23,7 @@ function describeChange(t: TFunction, { score, previousScore }: SessionEntry): s
   return t(score > previousScore ? 'summary.upFrom' : 'summary.downFrom', { previousScore });
 }
 
-export const EntryRow = memo(function EntryRowView({ entry }: { entry: SessionEntry }): ReactNode {
+export function EntryRow({ entry }: { entry: CompletedEntry }): ReactNode {
   const { t } = useTranslation();
   const change = describeChange(t, entry);
   const label = joinLabels(
@@ -43,7 +43,7 @@ export const EntryRow = memo(function EntryRowView({ entry }: { entry: SessionEn
       {change !== null && <ChangeText $align="right">{change}</ChangeText>}
     </ListRow>
   );
-});
+}
 
 const ChangeText = styled(Caption)`
   max-width: 40%;

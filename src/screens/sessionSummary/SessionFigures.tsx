@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
@@ -8,22 +8,20 @@ import { useFormatters } from '../../contexts/useFormatters';
 import {
   countScores,
   getAverageScore,
+  type Score,
   SCORES_DESCENDING,
   sumScoreCounts,
-  type Score,
 } from '../../model/score';
-import type { SessionEntry } from '../../model/session';
+import type { CompletedEntry } from '../../model/session';
 import { Fill, PaddedColumn, Row } from '../../theme/layout';
 import { getScoreColor } from '../../theme/palettes';
 import { BodyText, Caption } from '../../theme/typography';
 
 interface SessionFiguresProps {
-  entries: readonly SessionEntry[];
+  entries: readonly CompletedEntry[];
 }
 
-export const SessionFigures = memo(function SessionFiguresView({
-  entries,
-}: SessionFiguresProps): ReactNode {
+export function SessionFigures({ entries }: SessionFiguresProps): ReactNode {
   const { t } = useTranslation();
   const { formatAverage, formatInteger } = useFormatters();
   const scoreCounts = countScores(entries.map(entry => entry.score));
@@ -70,7 +68,7 @@ export const SessionFigures = memo(function SessionFiguresView({
       />
     </PaddedColumn>
   );
-});
+}
 
 const AverageColumn = styled.View`
   min-width: 100px;

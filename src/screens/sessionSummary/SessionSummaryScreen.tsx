@@ -5,12 +5,12 @@ import { FlatList } from 'react-native';
 import { Button, PrimaryButton } from '../../components/Button';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { LIST_BATCHING } from '../../components/listBatching';
 import { useStartSession } from '../../components/useStartSession';
 import { useTapLock } from '../../components/useTapLock';
 import type { ScreenProps } from '../../contexts/routes';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { joinDetails } from '../../locales/formatters';
-import { isWeakScore } from '../../model/score';
 import { getDurationMinutes } from '../../model/session';
 import { EntryRow } from './EntryRow';
 import { SessionFigures } from './SessionFigures';
@@ -24,12 +24,11 @@ export function SessionSummaryScreen({
   const session = useLiveQuery(store => store.getSession(sessionId));
   const entries = useLiveQuery(store => store.listCompletedEntries(sessionId));
   const setlist = useLiveQuery(store => store.getSetlist(session.setlistId));
-  const songs = useLiveQuery(store => store.listSongItems(session.setlistId));
+  const weakCount = useLiveQuery(store => store.countWeakSongs(session.setlistId));
   const startSession = useStartSession(setlist.id, nextSessionId =>
     navigation.replace('Play', { sessionId: nextSessionId }),
   );
   const isLocked = useTapLock(sessionId);
-  const weakCount = songs.filter(song => isWeakScore(song.lastScore)).length;
   const minutes = getDurationMinutes(session);
 
   return (
@@ -65,6 +64,8 @@ export function SessionSummaryScreen({
       }
     >
       <FlatList
+        {...LIST_BATCHING}
+        initialNumToRender={7}
         tabIndex={0}
         data={entries}
         keyExtractor={entry => entry.songId}

@@ -1,11 +1,13 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItem,
 } from 'react-native-draggable-flatlist';
+import { ReduceMotion } from 'react-native-reanimated';
 
+import { LIST_BATCHING } from '../../components/listBatching';
 import { useStore } from '../../contexts/LibraryContext';
 import { useAction } from '../../contexts/useAction';
 import type { SongListItem } from '../../model/song';
@@ -16,7 +18,8 @@ import { SongRow } from './SongRow';
 const ROW_TEXT_HEIGHT = 48;
 const ROW_PADDING = 22;
 
-const DROP_ANIMATION = { damping: 60, mass: 1, stiffness: 1500, overshootClamping: true };
+// The list reports a drop only after this animation, so it is skipped.
+const DROP_ANIMATION = { reduceMotion: ReduceMotion.Always };
 
 function getSongId(song: SongListItem): string {
   return song.id;
@@ -31,20 +34,14 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
   const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
   const songCount = songs.length;
 
-  const reorderSong = useCallback(
-    (song: SongListItem, targetIndex: number) =>
-      runAction(async () => {
-        await store.reorderSong(song.id, targetIndex);
-        AccessibilityInfo.announceForAccessibility(
-          t('setlistDetail.moved', {
-            title: song.title,
-            current: targetIndex + 1,
-            total: songCount,
-          }),
-        );
-      }),
-    [t, store, runAction, songCount],
-  );
+  function reorderSong(song: SongListItem, targetIndex: number): Promise<void> {
+    return runAction(async () => {
+      await store.reorderSong(song.id, targetIndex);
+      AccessibilityInfo.announceForAccessibility(
+        t('setlistDetail.moved', { title: song.title, current: targetIndex + 1, total: songCount }),
+      );
+    });
+  }
 
   async function handleDragEnd({ data, from, to }: DragEndParams<SongListItem>): Promise<void> {
     const song = data[to];
@@ -55,26 +52,27 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
     }
   }
 
-  const renderItem = useCallback<RenderItem<SongListItem>>(
-    ({ item, drag, isActive, getIndex }) => (
-      <SongRow
-        song={item}
-        minHeight={rowHeight}
-        isDragging={isActive}
-        onDragStart={drag}
-        onMove={offset => {
-          const targetIndex = (getIndex() ?? 0) + offset;
-          if (targetIndex >= 0 && targetIndex < songCount) {
-            reorderSong(item, targetIndex);
-          }
-        }}
-      />
-    ),
-    [rowHeight, songCount, reorderSong],
+  const renderItem: RenderItem<SongListItem> = ({ item, drag, isActive, getIndex }) => (
+    <SongRow
+      song={item}
+      minHeight={rowHeight}
+      isDragging={isActive}
+      onDragStart={drag}
+      onMove={offset => {
+        const targetIndex = (getIndex() ?? 0) + offset;
+        if (targetIndex >= 0 && targetIndex < songCount) {
+          reorderSong(item, targetIndex);
+        }
+      }}
+    />
   );
 
   return (
     <DraggableFlatList
+      {...LIST_BATCHING}
+      // A dragged row disappears once auto-scroll takes its origin out of the window.
+      windowSize={21}
+      initialNumToRender={8}
       testID="song-list"
       data={droppedOrder ?? songs}
       keyExtractor={getSongId}

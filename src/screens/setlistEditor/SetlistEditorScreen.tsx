@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useStore } from '../../contexts/LibraryContext';
 import type { ScreenProps } from '../../contexts/routes';
 import { useAction } from '../../contexts/useAction';
 import { useDraft } from '../../drafts/useDraft';
-import { getRotationColor, setlistFieldsSchema, type SetlistFields } from '../../model/setlist';
+import { getRotationColor, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
 import type { Store } from '../../services/store/store';
 import { ColorGrid } from './ColorGrid';
 

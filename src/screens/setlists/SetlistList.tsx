@@ -1,6 +1,7 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
+import { LIST_BATCHING } from '../../components/listBatching';
 import { useSetlistMenu } from '../../components/useSetlistMenu';
 import { useStackNavigation } from '../../contexts/routes';
 import type { Session } from '../../model/session';
@@ -13,23 +14,20 @@ interface SetlistListProps {
   activeSession: Session | null;
 }
 
-export const SetlistList = memo(function SetlistListView({
-  setlists,
-  activeSession,
-}: SetlistListProps): ReactNode {
+export function SetlistList({ setlists, activeSession }: SetlistListProps): ReactNode {
   const navigation = useStackNavigation();
   const showSetlistMenu = useSetlistMenu();
   const activeSetlist = setlists.find(setlist => setlist.id === activeSession?.setlistId);
 
-  const openSetlist = useCallback(
-    (setlist: Setlist) => navigation.navigate('SetlistDetail', { setlistId: setlist.id }),
-    [navigation],
-  );
+  function openSetlist(setlist: Setlist): void {
+    navigation.navigate('SetlistDetail', { setlistId: setlist.id });
+  }
 
   return (
     <FlatList
+      {...LIST_BATCHING}
+      initialNumToRender={7}
       data={setlists}
-      windowSize={5}
       ListHeaderComponent={
         activeSession &&
         activeSetlist && <ResumeBanner session={activeSession} setlistName={activeSetlist.name} />
@@ -39,4 +37,4 @@ export const SetlistList = memo(function SetlistListView({
       )}
     />
   );
-});
+}

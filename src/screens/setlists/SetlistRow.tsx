@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -18,11 +18,7 @@ interface SetlistRowProps {
   onLongPress(setlist: Setlist): void;
 }
 
-export const SetlistRow = memo(function SetlistRowView({
-  setlist,
-  onPress,
-  onLongPress,
-}: SetlistRowProps): ReactNode {
+export function SetlistRow({ setlist, onPress, onLongPress }: SetlistRowProps): ReactNode {
   const { t } = useTranslation();
   const averageScore = getAverageScore(setlist.scoreCounts);
   const average = useFormatters().formatAverage(averageScore);
@@ -61,7 +57,7 @@ export const SetlistRow = memo(function SetlistRowView({
       </Fill>
     </Container>
   );
-});
+}
 
 const Container = styled(TouchableRow)`
   padding: 16px;

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -26,11 +26,9 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNo
   const { results, prepareIndex } = useSongSearch(hasSongs ? query : '');
   useAndroidBack(() => setQuery(''), query !== '');
 
-  const openSong = useCallback(
-    (song: SongListItem) =>
-      navigation.navigate('SongEditor', { setlistId: song.setlistId, songId: song.id }),
-    [navigation],
-  );
+  function openSong(song: SongListItem): void {
+    navigation.navigate('SongEditor', { setlistId: song.setlistId, songId: song.id });
+  }
 
   const header = (
     <Header

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
-import { LANGUAGES, type Language } from '../../model/settings';
+import { type Language, LANGUAGES } from '../../model/settings';
 import { OutlinedBox } from '../../theme/layout';
 import { FONT_FAMILIES, MIN_TARGET_SIZE } from '../../theme/metrics';
 

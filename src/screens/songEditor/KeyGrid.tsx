@@ -1,10 +1,10 @@
-import { memo, useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
-import { formatKey, KEY_TONICS, parseKey, type KeyMode } from '../../model/musicalKey';
+import { formatKey, KEY_TONICS, type KeyMode, parseKey } from '../../model/musicalKey';
 import { useFontScale } from '../../theme/useFontScale';
 
 interface KeyGridProps {
@@ -14,7 +14,7 @@ interface KeyGridProps {
 
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
-export const KeyGrid = memo(function KeyGridView({ keyText, onSelect }: KeyGridProps): ReactNode {
+export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   const { t } = useTranslation();
   const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
   const [chosenMode, setChosenMode] = useState<KeyMode>('major');
@@ -58,4 +58,4 @@ export const KeyGrid = memo(function KeyGridView({ keyText, onSelect }: KeyGridP
       />
     </>
   );
-});
+}

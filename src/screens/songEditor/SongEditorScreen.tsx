@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -13,11 +13,11 @@ import type { ScreenProps } from '../../contexts/routes';
 import { useAction } from '../../contexts/useAction';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { useDraft } from '../../drafts/useDraft';
-import { songInputSchema, type Song, type SongFields, type SongInput } from '../../model/song';
+import { type Song, type SongFields, type SongInput, songInputSchema } from '../../model/song';
+import { createInputRefs } from './inputRefs';
 import { SongForm } from './SongForm';
 import { SongHistory } from './SongHistory';
 import { StoredSongActions } from './StoredSongActions';
-import { useInputRefs } from './useInputRefs';
 
 // The order of the keys is the order of the form, in which the first invalid field gets focus.
 function toSongInput(song: Song | null): SongInput {
@@ -42,10 +42,10 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const draft = useDraft(songInputSchema, toSongInput(song));
   const closeEditor = useDiscardGuard(draft.isDirty);
-  const inputRefs = useInputRefs();
+  const [inputRefs] = useState(createInputRefs);
 
   function validateFields(): SongFields | null {
-    return draft.validateFields(name => inputRefs[name].current?.focus());
+    return draft.validateFields(name => inputRefs[`${name}Ref`].current?.focus());
   }
 
   async function saveAndClose(): Promise<void> {
@@ -61,7 +61,7 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
     if (fields) {
       await store.createSong(setlistId, fields);
       draft.resetFields();
-      inputRefs.title.current?.focus();
+      inputRefs.titleRef.current?.focus();
       // In the header, because a toast would cover the form while the keyboard is open.
       const message = t('songEditor.added', { title: fields.title });
       setAddedMessage(message);

@@ -1,17 +1,17 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 
 import { MultilineField } from '../../components/forms/MultilineField';
-import { TextField, type TextFieldProps } from '../../components/forms/TextField';
+import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
 import type { Draft } from '../../drafts/useDraft';
 import type { SongFields, SongInput } from '../../model/song';
 import { Column, Fill, Row } from '../../theme/layout';
+import type { InputRefs } from './inputRefs';
 import { KeyGrid } from './KeyGrid';
 import { TapTempoButton } from './TapTempoButton';
-import type { InputRefs } from './useInputRefs';
 
 interface SongFormProps {
   draft: Draft<SongInput, SongFields>;
@@ -22,28 +22,8 @@ interface SongFormProps {
 export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode {
   const { t } = useTranslation();
   const { values, errors, setField } = draft;
+  const { titleRef, artistRef, startChordRef, keyRef, bpmRef, hintRef, notesRef } = inputRefs;
   const [isKeyGridOpen, setIsKeyGridOpen] = useState(false);
-  const setKey = useCallback((key: string) => setField('key', key), [setField]);
-
-  function getFieldProps(name: keyof SongInput): TextFieldProps {
-    return {
-      ref: inputRefs[name],
-      label: t(`song.fields.${name}`),
-      value: values[name],
-      error: errors[name],
-      onChangeText: text => setField(name, text),
-    };
-  }
-
-  function getSingleLineProps(name: keyof SongInput, nextName: keyof SongInput): TextFieldProps {
-    return {
-      ...getFieldProps(name),
-      autoCorrect: false,
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => inputRefs[nextName].current?.focus(),
-    };
-  }
 
   function toggleKeyGrid(): void {
     Keyboard.dismiss();
@@ -52,16 +32,44 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
 
   return (
     <>
-      <TextField {...getSingleLineProps('title', 'artist')} autoFocus={isNew} />
-      <TextField {...getSingleLineProps('artist', 'startChord')} autoCapitalize="words" />
+      <TextField
+        ref={titleRef}
+        label={t('song.fields.title')}
+        value={values.title}
+        error={errors.title}
+        onChangeText={text => setField('title', text)}
+        nextInputRef={artistRef}
+        autoFocus={isNew}
+      />
+      <TextField
+        ref={artistRef}
+        label={t('song.fields.artist')}
+        value={values.artist}
+        error={errors.artist}
+        onChangeText={text => setField('artist', text)}
+        nextInputRef={startChordRef}
+        autoCapitalize="words"
+      />
       <Column>
         <TopAlignedRow>
           <Fill>
-            <TextField {...getSingleLineProps('startChord', 'key')} />
+            <TextField
+              ref={startChordRef}
+              label={t('song.fields.startChord')}
+              value={values.startChord}
+              error={errors.startChord}
+              onChangeText={text => setField('startChord', text)}
+              nextInputRef={keyRef}
+            />
           </Fill>
           <Fill>
             <TextField
-              {...getSingleLineProps('key', 'bpm')}
+              ref={keyRef}
+              label={t('song.fields.key')}
+              value={values.key}
+              error={errors.key}
+              onChangeText={text => setField('key', text)}
+              nextInputRef={bpmRef}
               trailing={
                 <IconButton
                   icon={isKeyGridOpen ? 'chevron-up' : 'chevron-down'}
@@ -73,20 +81,33 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
             />
           </Fill>
         </TopAlignedRow>
-        {isKeyGridOpen && <KeyGrid keyText={values.key} onSelect={setKey} />}
+        {isKeyGridOpen && <KeyGrid keyText={values.key} onSelect={text => setField('key', text)} />}
       </Column>
       <TextField
-        {...getSingleLineProps('bpm', 'hint')}
+        ref={bpmRef}
+        label={t('song.fields.bpm')}
+        value={values.bpm}
+        error={errors.bpm}
+        onChangeText={text => setField('bpm', text)}
+        nextInputRef={hintRef}
         inputMode="numeric"
         accessory={<TapTempoButton onTempo={bpm => setField('bpm', String(bpm))} />}
       />
       <MultilineField
-        {...getFieldProps('hint')}
+        ref={hintRef}
+        label={t('song.fields.hint')}
+        value={values.hint}
+        error={errors.hint}
+        onChangeText={text => setField('hint', text)}
         placeholder={t('songEditor.hintPlaceholder')}
         minHeight={72}
       />
       <MultilineField
-        {...getFieldProps('notes')}
+        ref={notesRef}
+        label={t('song.fields.notes')}
+        value={values.notes}
+        error={errors.notes}
+        onChangeText={text => setField('notes', text)}
         placeholder={t('songEditor.notesPlaceholder')}
         minHeight={144}
       />

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/layout/Section';
@@ -10,11 +10,7 @@ import { Caption } from '../../theme/typography';
 
 const MAX_ENTRY_COUNT = 7;
 
-export const SongHistory = memo(function SongHistoryView({
-  songId,
-}: {
-  songId: string;
-}): ReactNode {
+export function SongHistory({ songId }: { songId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const entries = useLiveQuery(store => store.listRecentEntries(songId, MAX_ENTRY_COUNT).reverse());
@@ -40,4 +36,4 @@ export const SongHistory = memo(function SongHistoryView({
       )}
     </Section>
   );
-});
+}

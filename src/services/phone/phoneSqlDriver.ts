@@ -1,5 +1,5 @@
 import { DocumentDirectoryPath, exists, moveFile } from '@dr.pogodin/react-native-fs';
-import { NitroSQLite, open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
+import { NitroSQLite, type NitroSQLiteConnection, open } from 'react-native-nitro-sqlite';
 
 import type { SqlConnection, SqlDriver, SqlValue } from '../store/sqlDriver';
 

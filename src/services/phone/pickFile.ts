@@ -1,16 +1,16 @@
 import { stat, unlink } from '@dr.pogodin/react-native-fs';
 import {
+  type DocumentPickerOptions,
+  type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
   types,
-  type DocumentPickerOptions,
-  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
-import { FileTooLargeError, type FileKind, type NamedFile } from '../files';
+import { type FileKind, FileTooLargeError, type NamedFile } from '../files';
 import { MIME_TYPES } from './mimeTypes';
 import { readFileBytes } from './phoneFileDirectory';
 

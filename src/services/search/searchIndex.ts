@@ -3,12 +3,17 @@ import Fuse from 'fuse.js';
 import type { Setlist } from '../../model/setlist';
 import type { SongListItem } from '../../model/song';
 import { foldText } from '../../model/text';
-import type { Store } from '../store/store';
 import { createTimeSlicer } from './timeSlicer';
 
 export interface SearchResult {
   song: SongListItem;
   setlist: Setlist;
+}
+
+/** The part of the Store that the index reads. */
+interface SongSource {
+  listSetlists(): Setlist[];
+  listSongItems(setlistId: string): SongListItem[];
 }
 
 interface IndexedWord {
@@ -17,10 +22,15 @@ interface IndexedWord {
   entryIndexes: number[];
 }
 
+/** Maps an entry index to its match cost, whose integer part is the number of typos. */
+export type CostsByEntry = Map<number, number>;
+
 /** Indexes distinct words, not songs: there are fewer, and a query may order them freely. */
 export interface SearchIndex {
   entries: SearchResult[];
   batches: { words: IndexedWord[]; fuse: Fuse<string> }[];
+  /** The matches of the latest query's words. Typing changes only its last word. */
+  recentMatches: Map<string, CostsByEntry>;
 }
 
 const WORDS_PER_BATCH = 100;
@@ -43,7 +53,7 @@ export function normalizeWord(word: string): string {
   return foldText(word).replace(/\p{P}/gu, '') || word;
 }
 
-export async function buildSearchIndex(store: Store): Promise<SearchIndex> {
+export async function buildSearchIndex(store: SongSource): Promise<SearchIndex> {
   const yieldIfDue = createTimeSlicer();
   const entries: SearchResult[] = [];
   const wordsBySpelling = new Map<string, IndexedWord>();
@@ -71,5 +81,5 @@ export async function buildSearchIndex(store: Store): Promise<SearchIndex> {
     batches.push({ words, fuse: new Fuse(texts, MATCH_OPTIONS) });
     await yieldIfDue();
   }
-  return { entries, batches };
+  return { entries, batches, recentMatches: new Map() };
 }

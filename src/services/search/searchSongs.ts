@@ -1,4 +1,10 @@
-import { normalizeWord, splitWords, type SearchIndex, type SearchResult } from './searchIndex';
+import {
+  type CostsByEntry,
+  normalizeWord,
+  type SearchIndex,
+  type SearchResult,
+  splitWords,
+} from './searchIndex';
 import { createTimeSlicer, type YieldIfDue } from './timeSlicer';
 
 /** The share of a query's characters that may be typos. */
@@ -6,9 +12,6 @@ const MAX_TYPO_RATIO = 0.34;
 
 /** Ranks a whole word before a prefix, and a prefix before an infix. Far below one typo. */
 const PARTIAL_MATCH_COST = 0.001;
-
-/** Maps an entry index to its match cost, whose integer part is the number of typos. */
-type CostsByEntry = Map<number, number>;
 
 function getMatchCost(queryWord: string, word: string, fuseScore: number): number {
   const typoCount = Math.round(fuseScore * queryWord.length);
@@ -60,15 +63,19 @@ export async function searchSongs(
 ): Promise<SearchResult[]> {
   const yieldIfDue = createTimeSlicer();
   const queryWords = splitWords(query).map(normalizeWord);
-  const costsByWord: CostsByEntry[] = [];
-  for (const queryWord of queryWords) {
-    costsByWord.push(await matchWord(index, queryWord, signal, yieldIfDue));
+  const costsByWord = new Map<string, CostsByEntry>();
+  for (const word of queryWords) {
+    const costs =
+      index.recentMatches.get(word) ?? (await matchWord(index, word, signal, yieldIfDue));
+    costsByWord.set(word, costs);
   }
   if (signal.aborted || queryWords.length === 0) {
     return [];
   }
+  index.recentMatches = costsByWord;
 
-  const matches = Array.from(costsByWord.reduce(intersectCosts), ([entryIndex, cost]) => ({
+  const totalCosts = [...costsByWord.values()].reduce(intersectCosts);
+  const matches = Array.from(totalCosts, ([entryIndex, cost]) => ({
     entryIndex,
     cost,
   }));

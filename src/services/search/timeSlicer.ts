@@ -1,4 +1,4 @@
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 10;
 
 /** Resolves immediately while the slice has time left, and otherwise after pending events. */
 export type YieldIfDue = () => Promise<void>;

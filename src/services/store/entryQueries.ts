@@ -1,11 +1,13 @@
 import type { Score } from '../../model/score';
-import type { SessionEntry } from '../../model/session';
+import type { CompletedEntry, SessionEntry } from '../../model/session';
 import type { SqlConnection } from './sqlDriver';
 import { getTimestamp } from './sqlHelpers';
 
 export type EntryRow = Omit<SessionEntry, 'hintShown'> & { hintShown: number };
 
-export function decodeEntry(row: EntryRow): SessionEntry {
+export function decodeEntry<Row extends Pick<EntryRow, 'hintShown'>>(
+  row: Row,
+): Omit<Row, 'hintShown'> & Pick<SessionEntry, 'hintShown'> {
   return { ...row, hintShown: row.hintShown === 1 };
 }
 
@@ -25,20 +27,17 @@ export function getSessionEntry(
   return row ? decodeEntry(row) : null;
 }
 
-export function listCompletedEntries(db: SqlConnection, sessionId: string): SessionEntry[] {
-  const rows = db.execute<EntryRow>(
-    "SELECT * FROM sessionEntries WHERE sessionId = ? AND outcome != 'pending' ORDER BY position",
+export function listCompletedEntries(db: SqlConnection, sessionId: string): CompletedEntry[] {
+  const rows = db.execute<Pick<EntryRow, keyof CompletedEntry>>(
+    `SELECT songId, title, score, previousScore, hintShown
+     FROM sessionEntries WHERE sessionId = ? AND outcome != 'pending' ORDER BY position`,
     [sessionId],
   );
   return rows.map(decodeEntry);
 }
 
 export function getCompletedSongIds(db: SqlConnection, sessionId: string): Set<string> {
-  const rows = db.execute<Pick<EntryRow, 'songId'>>(
-    "SELECT songId FROM sessionEntries WHERE sessionId = ? AND outcome != 'pending'",
-    [sessionId],
-  );
-  return new Set(rows.map(row => row.songId));
+  return new Set(listCompletedEntries(db, sessionId).map(entry => entry.songId));
 }
 
 export function listRecentEntries(

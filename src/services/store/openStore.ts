@@ -54,6 +54,7 @@ function createStore(db: SqlConnection): Store {
 
     listSongs: bindRead(songs.listSongs),
     listSongItems: bindRead(songs.listSongItems),
+    countWeakSongs: bindRead(songs.countWeakSongs),
     getSong: bindRead(songs.getSong),
     createSong: bindWrite(songs.createSong),
     saveSong: bindWrite(songs.saveSong),

@@ -1,11 +1,11 @@
 import uuid from 'react-native-uuid';
 
-import { SCORES, type Score } from '../../model/score';
+import { type Score, SCORES } from '../../model/score';
 import {
   appendNameSuffix,
-  setlistFieldsSchema,
   type Setlist,
   type SetlistFields,
+  setlistFieldsSchema,
   type SetlistOverview,
 } from '../../model/setlist';
 import { appendSongs, listSongs } from './songQueries';

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 
-import { songFieldsSchema, type Song, type SongFields, type SongListItem } from '../../model/song';
+import { MAX_WEAK_SCORE } from '../../model/score';
+import { type Song, type SongFields, songFieldsSchema, type SongListItem } from '../../model/song';
 import { removeFromActiveSession } from './sessionQueries';
 import type { SqlConnection } from './sqlDriver';
 import { getTimestamp, insertRows, requireRow, selectCount, updateRow } from './sqlHelpers';
@@ -27,6 +28,13 @@ function requireSong(db: SqlConnection, songId: string): Song {
 
 function countSongs(db: SqlConnection, setlistId: string): number {
   return selectCount(db, 'songs WHERE setlistId = ?', [setlistId]);
+}
+
+export function countWeakSongs(db: SqlConnection, setlistId: string): number {
+  return selectCount(db, 'songs WHERE setlistId = ? AND lastScore <= ?', [
+    setlistId,
+    MAX_WEAK_SCORE,
+  ]);
 }
 
 /** Inserts validated `songs` under new ids at the end of the setlist, and returns the ids. */

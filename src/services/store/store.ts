@@ -1,7 +1,7 @@
 import type { Library } from '../../model/library';
 import type { SessionOverview, SongProgress } from '../../model/progress';
 import type { Score } from '../../model/score';
-import type { Session, SessionEntry, SessionMode } from '../../model/session';
+import type { CompletedEntry, Session, SessionEntry, SessionMode } from '../../model/session';
 import type { Setlist, SetlistFields, SetlistOverview } from '../../model/setlist';
 import type { SetlistImport } from '../../model/setlistImport';
 import type { Song, SongFields, SongListItem } from '../../model/song';
@@ -40,6 +40,7 @@ export interface Store {
 
   listSongs(setlistId: string): Song[];
   listSongItems(setlistId: string): SongListItem[];
+  countWeakSongs(setlistId: string): number;
   getSong(songId: string): Song | null;
   /** Appends a song to the setlist and resolves to its id. */
   createSong(setlistId: string, fields: SongFields): Promise<string>;
@@ -55,7 +56,7 @@ export interface Store {
   getActiveSession(): Session | null;
   getSessionEntry(sessionId: string, songId: string): SessionEntry | null;
   /** Returns the scored and skipped entries, in the order of their creation. */
-  listCompletedEntries(sessionId: string): SessionEntry[];
+  listCompletedEntries(sessionId: string): CompletedEntry[];
   /** Abandons the active session, if any. Resolves to the new session's id. */
   startSession(setlistId: string, mode: SessionMode, songOrder: string[]): Promise<string>;
   /** Completes the current song and advances. A null `score` keeps an earlier score, or skips. */

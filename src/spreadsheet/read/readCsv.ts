@@ -1,6 +1,6 @@
+import { groupBy } from '../../model/groupBy';
 import { SpreadsheetError } from '../errors';
 import { findHeader } from '../findHeader';
-import { groupBy } from '../groupBy';
 import type { Table, TableRow } from '../table';
 import { decodeText } from './decodeText';
 import { FILLED_LINE_PATTERN, parseDelimitedText } from './parseDelimitedText';

@@ -1,4 +1,4 @@
-import { SSF, utils, type CellObject, type Range, type WorkSheet } from 'xlsx';
+import { type CellObject, type Range, SSF, utils, type WorkSheet } from 'xlsx';
 
 import { listIndexes, type TableRow } from '../table';
 

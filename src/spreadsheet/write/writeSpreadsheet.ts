@@ -1,9 +1,9 @@
 import { unzipSync, zipSync } from 'fflate';
-import { utils, write, type CellObject, type WorkSheet } from 'xlsx';
+import { type CellObject, utils, type WorkSheet, write } from 'xlsx';
 
 import { formatLocalDate } from '../../model/localDate';
 import type { SongFields } from '../../model/song';
-import { COLUMN_FIELDS, EXPORT_HEADERS, type ColumnField } from '../fields';
+import { COLUMN_FIELDS, type ColumnField, EXPORT_HEADERS } from '../fields';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { deduplicateNames } from '../names';
 
