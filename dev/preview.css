@@ -36,10 +36,10 @@ body,
   scrollbar-color: #7c8889 transparent;
 }
 
-/* The app draws the focus of its inputs itself. */
+/* Inputs draw their own focus, and a dialog's title takes it only for screen readers. */
 input,
 textarea,
-[role='dialog'] {
+h1 {
   outline: none;
 }
 

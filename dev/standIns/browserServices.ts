@@ -18,6 +18,11 @@ export function createBrowserServices({ savesDatabase }: { savesDatabase: boolea
     device: {
       getLocaleTags: () => [...navigator.languages],
       setKeepAwake() {},
+      setNativeTheme() {},
+      setAccessibilityFocus(view) {
+        // A DOM element needs a tab index to take focus.
+        Object.assign(view, { tabIndex: -1 }).focus();
+      },
       hideSplashScreen() {},
     },
   };

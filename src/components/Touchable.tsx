@@ -22,7 +22,8 @@ export function Touchable({ isLocked, disabled, style, ...props }: TouchableProp
     <Pressable
       role="button"
       {...props}
-      disabled={disabled || isLocked}
+      // Never undefined: Android re-enables a view only for an explicit false.
+      disabled={Boolean(disabled || isLocked)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

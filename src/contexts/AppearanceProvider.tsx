@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
@@ -17,6 +17,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const colorScheme = settings.theme === 'system' ? systemScheme : settings.theme;
   const language = settings.language ?? matchLanguage(device.getLocaleTags());
   const i18n = useMemo(() => createI18n(language), [language]);
+
+  useEffect(() => {
+    device.setNativeTheme(settings.theme);
+  }, [device, settings.theme]);
 
   return (
     <I18nextProvider i18n={i18n}>

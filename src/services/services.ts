@@ -1,3 +1,6 @@
+import type { HostInstance } from 'react-native';
+
+import type { Settings } from '../model/settings';
 import type { Clicker } from './clicker/clicker';
 import type { FileDirectory, FileExchange } from './files';
 import type { SqlDriver } from './store/sqlDriver';
@@ -11,6 +14,9 @@ export interface Device {
   /** Returns the user's preferred BCP 47 locale tags, most preferred first. */
   getLocaleTags(): string[];
   setKeepAwake(isEnabled: boolean): void;
+  /** Applies the theme to native views, such as pickers and the share sheet. */
+  setNativeTheme(theme: Settings['theme']): void;
+  setAccessibilityFocus(view: HostInstance): void;
   hideSplashScreen(): void;
 }
 

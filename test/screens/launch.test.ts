@@ -48,6 +48,11 @@ test.each([
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expectedStyle);
 });
 
+test('the chosen theme applies to native views', async () => {
+  const { services } = await renderApp([], { theme: 'dark' });
+  expect(services.device.setNativeTheme).toHaveBeenLastCalledWith('dark');
+});
+
 test('a database that fails to open can be tried again', async () => {
   const services = await createServices();
   services.sqlDriver.failStatements(() => true);

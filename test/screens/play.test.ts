@@ -55,6 +55,24 @@ test('the controls are disabled for 250 ms after the song changes', async () => 
   expect(getControl('4, Solid')).toBeEnabled();
 });
 
+test('an unlocked control reports disabled as false, which Android needs to re-enable it', async () => {
+  await startSession();
+  expect(getControl('Next').props.accessibilityState.disabled).toBe(false);
+});
+
+test('the running order lists songs that share a key', async () => {
+  await startSession([{ name: 'Friday Gig', songs: Array(3).fill({ title: 'Blues', key: 'G' }) }]);
+  await pressButtons(/Running order$/);
+  expect(screen.getAllByText(/^\d\. Blues/)).toHaveLength(3);
+});
+
+test('a dialog moves the screen reader to its title', async () => {
+  const { services } = await startSession();
+  await pressButtons('Exit');
+  fireEvent(screen.getByText('Exit this session?'), 'layout');
+  expect(services.device.setAccessibilityFocus).toHaveBeenCalledTimes(1);
+});
+
 test('a screen reader hears the song change', async () => {
   await startSession();
   await pressButtons('Next');

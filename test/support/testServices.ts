@@ -42,6 +42,8 @@ export function createTestServices<Driver extends SqlDriver>(sqlDriver: Driver) 
     device: {
       getLocaleTags: jest.fn(() => ['en-GB']),
       setKeepAwake: jest.fn(),
+      setNativeTheme: jest.fn(),
+      setAccessibilityFocus: jest.fn(),
       hideSplashScreen: jest.fn(),
     },
   };

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, type View } from 'react-native';
+import { type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -17,13 +17,7 @@ const MARGIN = 12;
 
 export function DialogFrame({ title, placement, onCancel, children }: DialogFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const panelRef = useRef<View>(null);
   useAndroidBack(onCancel);
-
-  useEffect(() => {
-    panelRef.current?.focus();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
 
   const padding = {
     paddingTop: insets.top + MARGIN,
@@ -42,11 +36,9 @@ export function DialogFrame({ title, placement, onCancel, children }: DialogFram
           style={StyleSheet.absoluteFill}
         />
         <Panel
-          ref={panelRef}
           role="dialog"
           aria-label={title}
           aria-modal
-          tabIndex={-1}
           onAccessibilityEscape={onCancel}
         >
           {children}

@@ -4,10 +4,10 @@ import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Fill, ListRow } from '../../theme/layout';
-import { Heading } from '../../theme/typography';
 import { IconButton } from '../IconButton';
 import { LIST_BATCHING } from '../listBatching';
 import { DialogFrame } from './DialogFrame';
+import { DialogTitle } from './DialogTitle';
 
 interface ListDialogProps<Item> extends FlatListProps<Item> {
   title: string;
@@ -25,9 +25,7 @@ export function ListDialog<Item>({
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
       <TitleRow>
         <Fill>
-          <Heading $size={24} numberOfLines={2}>
-            {title}
-          </Heading>
+<DialogTitle title={title} />
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
       </TitleRow>

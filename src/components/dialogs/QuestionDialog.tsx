@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { PaddedColumn } from '../../theme/layout';
-import { BodyText, Heading } from '../../theme/typography';
+import { BodyText } from '../../theme/typography';
 import { Button, type ButtonVariant } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { DialogFrame } from './DialogFrame';
+import { DialogTitle } from './DialogTitle';
 
 export interface Question<Value> {
   title: string;
@@ -35,7 +36,7 @@ export function QuestionDialog<Value>({
     <DialogFrame title={title} placement="center" onCancel={() => onClose(null)}>
       <MessageScrollView tabIndex={0}>
         <PaddedColumn>
-          <Heading $size={24}>{title}</Heading>
+          <DialogTitle title={title} />
           <BodyText $color="muted">{message}</BodyText>
           {details}
         </PaddedColumn>
@@ -57,5 +58,5 @@ const MessageScrollView = styled.ScrollView`
 // Stacked answers end with Cancel.
 const Answers = styled(ButtonRow)`
   flex-wrap: wrap-reverse;
-  padding: 4px 16px 16px;
+  margin: 4px 16px 16px;
 `;

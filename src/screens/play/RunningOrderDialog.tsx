@@ -52,6 +52,8 @@ export function RunningOrderDialog({ session, onClose }: RunningOrderDialogProps
       title={t('play.runningOrder')}
       onCancel={() => onClose(null)}
       data={items}
+      // The default would use `item.key`, which is the musical key.
+      keyExtractor={item => item.id}
       initialScrollIndex={scrollIndex}
       getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       renderItem={({ item, index }) => {

@@ -11,6 +11,7 @@ import { LIST_BATCHING } from '../../components/listBatching';
 import { useStore } from '../../contexts/LibraryContext';
 import { useAction } from '../../contexts/useAction';
 import type { SongListItem } from '../../model/song';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useFontScale } from '../../theme/useFontScale';
 import { SongRow } from './SongRow';
 
@@ -31,12 +32,16 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
   const runAction = useAction();
   // Holds a dropped row at its new index until the write settles.
   const [droppedOrder, setDroppedOrder] = useState<SongListItem[] | null>(null);
+  const [failureCount, setFailureCount] = useState(0);
   const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
   const songCount = songs.length;
 
   function reorderSong(song: SongListItem, targetIndex: number): Promise<void> {
     return runAction(async () => {
-      await store.reorderSong(song.id, targetIndex);
+      await store.reorderSong(song.id, targetIndex).catch(error => {
+        setFailureCount(count => count + 1);
+        throw error;
+      });
       AccessibilityInfo.announceForAccessibility(
         t('setlistDetail.moved', { title: song.title, current: targetIndex + 1, total: songCount }),
       );
@@ -69,6 +74,8 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
 
   return (
     <DraggableFlatList
+      // After a failed write only a remount returns the dragged rows to their places.
+      key={failureCount}
       {...LIST_BATCHING}
       // A dragged row disappears once auto-scroll takes its origin out of the window.
       windowSize={21}
@@ -79,7 +86,9 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
       renderItem={renderItem}
       getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
       onDragEnd={handleDragEnd}
-      activationDistance={10}
+      // Only the handles start the pan gesture, and it activates before scrolling does.
+      dragHitSlop={{ right: 0, width: MIN_TARGET_SIZE }}
+      activationDistance={2}
       animationConfig={DROP_ANIMATION}
       containerStyle={styles.container}
     />

@@ -1,4 +1,5 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { AccessibilityInfo, Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
 
@@ -13,6 +14,14 @@ export const phoneDevice: Device = {
     } else {
       deactivateKeepAwake();
     }
+  },
+
+  setNativeTheme(theme) {
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  },
+
+  setAccessibilityFocus(view) {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
   },
 
   hideSplashScreen() {
