@@ -17,6 +17,7 @@ function createProject(platform, testDirectory) {
     resolver: 'react-native-reanimated/jest/resolver',
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
     setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/consoleGuard.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }

@@ -38,10 +38,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   async function exportSelection(): Promise<void> {
     const { writeSetlists } = await import('../spreadsheet/write/writeSpreadsheet');
     const sets = selection.map(({ id, name }) => ({ name, songs: store.listSongs(id) }));
-    const { file } = writeSetlists(sets, new Date());
-    if (file) {
-      await fileExchange.shareFile('spreadsheet', file);
-    }
+    await fileExchange.shareFile('spreadsheet', writeSetlists(sets, new Date()));
   }
 
   const footer = (

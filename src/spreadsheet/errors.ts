@@ -1,5 +1,10 @@
 export type RefusalCode =
-  'unreadable' | 'unclosedQuote' | 'fileTooLarge' | 'unpackedTooLarge' | 'tooManyRows';
+  | 'unreadable'
+  | 'unclosedQuote'
+  | 'fileTooLarge'
+  | 'unpackedTooLarge'
+  | 'tooManyRows'
+  | 'tooManyCells';
 
 /** The refusal of a whole file. `formatRefusal` gives the text for the user. */
 export class SpreadsheetError extends Error {

@@ -29,7 +29,7 @@ export function createExcerpt(text: string): string {
 }
 
 export function formatField(t: Translate, field: ColumnField): string {
-  return t(`fields.${field}`);
+  return t(`song.fields.${field}`, { ns: 'app' });
 }
 
 /** `mode` matters for an invalid cell: an update keeps the stored value instead of emptying it. */

@@ -86,3 +86,14 @@ test('a tap expands a clamped title', async ({ app, page }) => {
   await app.tapControl(title, 'heading');
   await expect(app.getControl(title, 'heading')).toHaveCSS('-webkit-line-clamp', 'none');
 });
+
+test('the next song’s notes start at their top', async ({ app, page }) => {
+  const songs = Array(2).fill({ title: 'Long', notes: 'A line\n'.repeat(60).trim() });
+  await app.openApp(buildLibrary([{ name: 'Long', songs }]));
+  await app.tapButtons(/^Long/, 'Start');
+  await page.getByTestId('song-notes').hover();
+  await page.mouse.wheel(0, 300);
+  await expect(page.getByTestId('song-notes')).toHaveJSProperty('scrollTop', 300);
+  await app.tapScores(null);
+  await expect(page.getByTestId('song-notes')).toHaveJSProperty('scrollTop', 0);
+});

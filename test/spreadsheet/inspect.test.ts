@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import importCases from '../fixtures/spreadsheets/expected.json';
 import { FIXTURE_DIRECTORY } from './helpers';
-import { runScript } from './runScript';
+import { runScript } from '../support/runScript';
 
 function inspectFixture(fileName) {
   return runScript('dev/scripts/inspectSpreadsheet.ts', join(FIXTURE_DIRECTORY, fileName));

@@ -61,7 +61,7 @@ describe('matchHeader', () => {
   });
 
   test.each(Object.keys(RESOURCES))('the field labels in %s work as headers', language => {
-    const labels = RESOURCES[language].spreadsheet.fields;
+    const labels = RESOURCES[language].app.song.fields;
 
     expect(Object.values(labels).map(label => matchHeader(label).field)).toEqual(
       Object.keys(labels),

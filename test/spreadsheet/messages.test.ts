@@ -34,6 +34,7 @@ test.each([
   ['fileTooLarge', '10 MB'],
   ['unpackedTooLarge', '100 MB'],
   ['tooManyRows', '20,000 rows'],
+  ['tooManyCells', '1,000,000 filled cells'],
 ])('the refusal %s names its limit', (code, limit) => {
   expect(formatRefusal(t, { code }).detail).toContain(limit);
 });

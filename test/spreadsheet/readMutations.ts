@@ -1,11 +1,12 @@
 // Reads mutated spreadsheets and prints how many gave each outcome. Arguments: SEED COUNT.
 import fc from 'fast-check';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 
 import { setlistFieldsSchema } from '../../src/model/setlist';
 import { songFieldsSchema } from '../../src/model/song';
 import { writeSetlists } from '../../src/spreadsheet/write/writeSpreadsheet';
 import importCases from '../fixtures/spreadsheets/expected.json';
+import { applyEdit, createEditsArbitrary } from '../support/byteEdits';
 import { catchRefusal, listSets, previewFile, readFixture } from './helpers';
 
 const [seed, numRuns] = process.argv.slice(2).map(Number);
@@ -14,20 +15,11 @@ const TOKENS = ['"', '\n', ',', '<', '>', '</row>', '<![CDATA[', '&#9999999;', '
 const exportedFile = writeSetlists(
   listSets(previewFile(readFixture('two-sets.xlsx'))),
   new Date(0),
-).file;
+);
 const files = Object.keys(importCases)
   .filter(name => importCases[name].sets)
   .map(name => ({ name, bytes: readFixture(name) }))
   .concat(exportedFile);
-
-const editArbitrary = fc.record({
-  offset: fc.noBias(fc.nat()),
-  deleteCount: fc.oneof(fc.nat(2), fc.nat(200)),
-  insertion: fc.oneof(
-    fc.uint8Array({ maxLength: 2 }),
-    fc.constantFrom(...TOKENS).map(token => strToU8(token)),
-  ),
-});
 
 const mutationArbitrary = fc.record({
   file: fc.constantFrom(...files),
@@ -39,13 +31,8 @@ const mutationArbitrary = fc.record({
     'xl/workbook.xml',
     'xl/styles.xml',
   ),
-  edits: fc.array(editArbitrary, { minLength: 1, maxLength: 4 }),
+  edits: createEditsArbitrary(TOKENS),
 });
-
-function applyEdit(bytes, { offset, deleteCount, insertion }) {
-  const start = offset % (bytes.length + 1);
-  return Buffer.concat([bytes.subarray(0, start), insertion, bytes.subarray(start + deleteCount)]);
-}
 
 function mutateFile({ file, partPath, edits }) {
   const parts = file.name.endsWith('.xlsx') ? unzipSync(file.bytes) : {};

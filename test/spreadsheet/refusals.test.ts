@@ -89,3 +89,13 @@ describe('the row limit', () => {
     ).toBe(1);
   });
 });
+
+test.each([
+  ['a CSV file', () => strToU8(`Song,Key\n${`${'1,'.repeat(1000)}\n`.repeat(1000)}`)],
+  [
+    'a workbook',
+    () => appendSheetData(`<row>${'<c><v>1</v></c>'.repeat(1000)}</row>`.repeat(1000)),
+  ],
+])('%s with too many filled cells is refused', (_, createBytes) => {
+  expect(getRefusalCode(createBytes())).toBe('tooManyCells');
+});

@@ -47,7 +47,7 @@ const libraryArbitrary = fc.uniqueArray(
 );
 
 function exportAndImport(sets) {
-  return listSets(previewFile(writeSetlists(sets, new Date(0)).file.bytes));
+  return listSets(previewFile(writeSetlists(sets, new Date(0)).bytes));
 }
 
 test('any valid library is imported as it was exported', () => {

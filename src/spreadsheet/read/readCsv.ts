@@ -4,7 +4,7 @@ import { findHeader } from '../findHeader';
 import type { Table, TableRow } from '../table';
 import { decodeText } from './decodeText';
 import { FILLED_LINE_PATTERN, parseDelimitedText } from './parseDelimitedText';
-import { enforceRowLimit } from './rowLimit';
+import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 
 /** The earliest wins a tie. A one-column list thus gets the tab, and its commas stay text. */
 const DELIMITERS = ['\t', ';', ','];
@@ -24,13 +24,14 @@ function isPlainText(sample: string): boolean {
   return controlCount <= maxControlCount && !DOCUMENT_PATTERN.test(sample);
 }
 
-/** Counts filled rows without parsing their cells. */
-function countFilledRows(text: string, delimiter: string): number {
+/** Counts filled rows and cells without parsing them. */
+function enforceSizeLimits(text: string, delimiter: string): void {
   const quotedCellPattern = new RegExp(`(^|[\\n\\${delimiter}])((?:"[^"]*")+)`, 'g');
   const singleLineRows = text.replace(quotedCellPattern, (_, prefix: string, cell: string) =>
     cell === '""' ? prefix : `${prefix}text`,
   );
-  return singleLineRows.match(FILLED_LINE_PATTERN)?.length ?? 0;
+  enforceRowLimit([singleLineRows.match(FILLED_LINE_PATTERN)?.length ?? 0]);
+  enforceCellLimit([singleLineRows], new RegExp(`[^\\n\\${delimiter}]+`, 'g'));
 }
 
 /** Returns the largest share of `rows` that are split into the same number of cells. */
@@ -89,7 +90,7 @@ export function readCsv(bytes: Uint8Array): Table {
   const text = fileText.replace(DECLARATION_PATTERN, '');
   const delimiter =
     DECLARATION_PATTERN.exec(fileText)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
-  enforceRowLimit([countFilledRows(text, delimiter)]);
+  enforceSizeLimits(text, delimiter);
   const rows = parseDelimitedText(text, delimiter);
   enforceClosedQuotes(rows, text);
   return { sheetName: null, isHidden: false, rows };

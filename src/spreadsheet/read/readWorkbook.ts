@@ -2,7 +2,7 @@ import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.
 import { read } from 'xlsx';
 
 import type { Table } from '../table';
-import { enforceRowLimit } from './rowLimit';
+import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 import { readSheetRows } from './sheetRows';
 import { unzipWorkbook } from './unzipWorkbook';
 import { countFilledXmlRows, rewriteUnsupportedXml } from './workbookXml';
@@ -14,16 +14,17 @@ import { zipUncompressed } from './zipUncompressed';
  */
 function repackWorkbook(bytes: Uint8Array): Uint8Array {
   const parts = unzipWorkbook(bytes);
-  const filledRowCounts: number[] = [];
+  const xmlTexts: string[] = [];
   for (const [path, content] of parts) {
     const xml = isomorphicDecode(content);
     const rewrittenXml = rewriteUnsupportedXml(xml);
     if (rewrittenXml !== xml) {
       parts.set(path, isomorphicEncode(rewrittenXml));
     }
-    filledRowCounts.push(countFilledXmlRows(xml));
+    xmlTexts.push(xml);
   }
-  enforceRowLimit(filledRowCounts);
+  enforceRowLimit(xmlTexts.map(countFilledXmlRows));
+  enforceCellLimit(xmlTexts, /<\/(?:\w+:)?(?:v|is)>/g);
   return zipUncompressed(parts);
 }
 

@@ -19,13 +19,6 @@ export interface WorkbookFile {
   bytes: Uint8Array;
 }
 
-export interface ExportResult {
-  /** Null when no set has a song. */
-  file: WorkbookFile | null;
-  /** The sets that the file omits: a set exists there only through its songs' rows. */
-  emptySetNames: string[];
-}
-
 const SHEET_NAME = 'Setlists';
 const TEMPLATE_FILE_NAME = 'setlists-template.xlsx';
 /** Excel's Text format, which keeps "=1+1" and "3/4" as text when the cell is edited. */
@@ -79,14 +72,10 @@ function writeWorkbook(songRows: readonly CellObject[][]): Uint8Array {
 }
 
 /** `sets` is in library order, which decides the numbers of sets that share a name. */
-export function writeSetlists(sets: readonly ExportSet[], now: Date): ExportResult {
+export function writeSetlists(sets: readonly ExportSet[], now: Date): WorkbookFile {
   const filledSets = deduplicateNames(sets.filter(set => set.songs.length > 0));
   const songRows = filledSets.flatMap(set => set.songs.map(song => createSongRow(set.name, song)));
-  const name = `setlists-${formatLocalDate(now)}.xlsx`;
-  return {
-    file: songRows.length > 0 ? { name, bytes: writeWorkbook(songRows) } : null,
-    emptySetNames: sets.filter(set => set.songs.length === 0).map(set => set.name),
-  };
+  return { name: `setlists-${formatLocalDate(now)}.xlsx`, bytes: writeWorkbook(songRows) };
 }
 
 export function writeTemplate(): WorkbookFile {

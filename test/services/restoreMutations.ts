@@ -1,0 +1,31 @@
+// Restores mutated backups and prints how many gave each outcome. Arguments: SEED COUNT.
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { BackupError, parseBackup } from '../../src/model/backup';
+import { applyEdit, createEditsArbitrary } from '../support/byteEdits';
+import { createTestStore } from '../support/storeFixtures';
+
+const TOKENS = ['"', ',', '0', '-', '1e99', 'null', '\\u0000', '\\ud800', ' ', '['.repeat(50_000)];
+
+async function restoreMutations(seed: number, numRuns: number) {
+  const backupBytes = readFileSync('test/fixtures/version1/backup.json');
+  const store = await createTestStore();
+  const outcomeCounts = { read: 0, refused: 0 };
+
+  for (const edits of fc.sample(createEditsArbitrary(TOKENS), { seed, numRuns })) {
+    try {
+      await store.replaceLibrary(parseBackup(edits.reduce(applyEdit, backupBytes)).library);
+      outcomeCounts.read += 1;
+    } catch (error) {
+      if (!(error instanceof BackupError)) {
+        throw error;
+      }
+      outcomeCounts.refused += 1;
+    }
+  }
+  console.log(JSON.stringify(outcomeCounts));
+}
+
+restoreMutations(Number(process.argv[2]), Number(process.argv[3]));
