@@ -15,7 +15,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <CenteredScrollView>
       <Content>
-        <Illustration aria-hidden>{illustration}</Illustration>
+        {illustration && <Illustration aria-hidden>{illustration}</Illustration>}
         <Column>
           <Heading $align="center">{title}</Heading>
           <BodyText $color="muted" $align="center">

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { joinDetails, joinLabels } from '../locales/formatters';
+import { joinLabels } from '../locales/formatters';
 import type { SongFields } from '../model/song';
 import { Fill, Row } from '../theme/layout';
 import { Caption, RowTitle } from '../theme/typography';
@@ -14,13 +14,14 @@ const MAX_LARGE_KEY_LENGTH = 4;
 
 interface SongLinesProps {
   song: SongSummary;
-  setlistName?: string;
+  /** Replaces the artist in the second line. */
+  details?: string;
 }
 
 /** The text of a song row: title over artist on the left, key over BPM on the right. */
-export function SongLines({ song, setlistName }: SongLinesProps): ReactNode {
+export function SongLines({ song, details }: SongLinesProps): ReactNode {
   const { t } = useTranslation();
-  const subtitle = joinDetails(song.artist, setlistName);
+  const subtitle = details ?? song.artist;
   return (
     <Fill>
       <Row>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { joinLabels } from '../locales/formatters';
+import { joinDetails, joinLabels } from '../locales/formatters';
 import type { SongListItem } from '../model/song';
 import type { SearchResult } from '../services/search/searchIndex';
 import { EmptyState } from './EmptyState';
@@ -14,22 +14,23 @@ import { describeSong, SongLines } from './SongLines';
 import { TouchableRow } from './Touchable';
 
 interface ResultRowProps extends SearchResult {
+  note?: string;
   isChecked?: boolean;
   onPress(song: SongListItem): void;
 }
 
-function ResultRow({ song, setlist, isChecked, onPress }: ResultRowProps): ReactNode {
+function ResultRow({ song, setlist, note, isChecked, onPress }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TouchableRow
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={joinLabels(describeSong(t, song), setlist.name)}
+      aria-label={joinLabels(describeSong(t, song), setlist.name, note)}
       aria-checked={isChecked}
       onPress={() => onPress(song)}
     >
       {isChecked !== undefined && <ChoiceIcon role="checkbox" isChecked={isChecked} />}
       <SetlistBadge setlist={setlist} size={30} />
-      <SongLines song={song} setlistName={setlist.name} />
+      <SongLines song={song} details={note ?? joinDetails(song.artist, setlist.name)} />
     </TouchableRow>
   );
 }
@@ -38,6 +39,8 @@ interface SongResultListProps {
   results: readonly SearchResult[];
   /** When present, the rows are checkboxes. */
   checkedSongIds?: readonly string[];
+  /** Returns text that replaces a row's artist and setlist name. */
+  getNote?(song: SongListItem): string | undefined;
   onPressSong(song: SongListItem): void;
   onEndReached?(): void;
 }
@@ -46,6 +49,7 @@ interface SongResultListProps {
 export function SongResultList({
   results,
   checkedSongIds,
+  getNote,
   onPressSong,
   onEndReached,
 }: SongResultListProps): ReactNode {
@@ -71,6 +75,7 @@ export function SongResultList({
       renderItem={({ item }) => (
         <ResultRow
           {...item}
+          note={getNote?.(item.song)}
           isChecked={checkedSongIds?.includes(item.song.id)}
           onPress={onPressSong}
         />

@@ -1,13 +1,15 @@
-import { createBackupBytes, runWithSnapshot } from '../services/snapshots';
+import { createBackupBytes, runWithSnapshot, type SnapshotCause } from '../services/snapshots';
 import { useStore } from './LibraryContext';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 
 /** Returns a function that saves a snapshot of the library and then calls `overwriteData`. */
-export function useSnapshotGuard(): (overwriteData: () => Promise<void>) => Promise<void> {
+export function useSnapshotGuard(
+  cause: SnapshotCause,
+): (overwriteData: () => Promise<void>) => Promise<void> {
   const store = useStore();
   const { snapshotDirectory } = useServices();
   const { settings } = useSettings();
   return overwriteData =>
-    runWithSnapshot(snapshotDirectory, createBackupBytes(store, settings), overwriteData);
+    runWithSnapshot(snapshotDirectory, cause, createBackupBytes(store, settings), overwriteData);
 }

@@ -33,6 +33,10 @@ function readSongs(store: Store, setlists: readonly Setlist[], minCount: number)
   return results;
 }
 
+function getSongKey({ title, artist }: SongListItem): string {
+  return JSON.stringify([title, artist]);
+}
+
 export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): ReactNode {
   const { setlistId } = route.params;
   const { t } = useTranslation();
@@ -42,6 +46,9 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
   const targetSetlist = useLiveQuery(() => store.getSetlist(setlistId));
   const sourceSetlists = useLiveQuery(() =>
     store.listSetlists().filter(setlist => setlist.id !== setlistId && setlist.songCount > 0),
+  );
+  const targetSongKeys = useLiveQuery(
+    () => new Set(store.listSongItems(setlistId).map(getSongKey)),
   );
   const [query, setQuery] = useState('');
   const [pageCount, setPageCount] = useState(1);
@@ -96,6 +103,9 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
         <SongResultList
           results={visibleResults}
           checkedSongIds={checkedSongIds}
+          getNote={song =>
+            targetSongKeys.has(getSongKey(song)) ? t('addSongs.alreadyThere') : undefined
+          }
           onPressSong={toggleSong}
           onEndReached={results ? undefined : () => setPageCount(pageCount + 1)}
         />

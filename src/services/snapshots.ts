@@ -8,13 +8,16 @@ import type { Store } from './store/store';
 export const MAX_SNAPSHOT_COUNT = 5;
 
 // The sequence number orders the files, because the device clock can move backwards.
-const FILE_NAME_PATTERN = /^snapshot-(\d+)-(\d+)\.json$/;
+const FILE_NAME_PATTERN = /^snapshot-(\d+)-(\d+)-(import|restore)\.json$/;
+
+export type SnapshotCause = 'import' | 'restore';
 
 /** A backup that the app writes automatically before it overwrites data. */
 export interface Snapshot {
   fileName: string;
   sequenceNumber: number;
   createdAtMs: number;
+  cause: SnapshotCause;
 }
 
 export function createBackupBytes(store: Store, settings: Settings): Uint8Array {
@@ -28,10 +31,11 @@ export async function listSnapshots(directory: FileDirectory): Promise<Snapshot[
   return files
     .map(file => FILE_NAME_PATTERN.exec(file.name))
     .filter(match => match !== null)
-    .map(([fileName, sequenceNumber, createdAtMs]) => ({
+    .map(([fileName, sequenceNumber, createdAtMs, cause]) => ({
       fileName,
       sequenceNumber: Number(sequenceNumber),
       createdAtMs: Number(createdAtMs),
+      cause: cause as SnapshotCause,
     }))
     .sort((a, b) => b.sequenceNumber - a.sequenceNumber);
 }
@@ -42,12 +46,13 @@ export async function listSnapshots(directory: FileDirectory): Promise<Snapshot[
  */
 export async function runWithSnapshot(
   directory: FileDirectory,
+  cause: SnapshotCause,
   backupBytes: Uint8Array,
   overwriteData: () => Promise<void>,
 ): Promise<void> {
   const olderSnapshots = await listSnapshots(directory);
   const sequenceNumber = (olderSnapshots[0]?.sequenceNumber ?? 0) + 1;
-  const fileName = `snapshot-${sequenceNumber}-${Date.now()}.json`;
+  const fileName = `snapshot-${sequenceNumber}-${Date.now()}-${cause}.json`;
   await directory.writeFile(fileName, [toBase64(backupBytes)]);
   try {
     await overwriteData();

@@ -1,5 +1,6 @@
 import { groupBy } from '../model/groupBy';
 import type { SongFields } from '../model/song';
+import { foldText } from '../model/text';
 import { getNameKey } from './names';
 import type { ParsedSong } from './parseSong';
 
@@ -15,6 +16,7 @@ const MATCH_PASSES: readonly MatchPass[] = [
   { needsArtist: true, getKey: song => `${song.title}\0${song.artist}` },
   { needsArtist: true, getKey: song => getNameKey(`${song.title}\0${song.artist}`) },
   { needsArtist: false, getKey: song => getNameKey(song.title) },
+  { needsArtist: false, getKey: song => foldText(song.title).replaceAll('’', "'") },
 ];
 
 /** Pairs parsed and stored songs one to one by title. The artist, then the order, breaks ties. */

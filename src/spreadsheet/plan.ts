@@ -8,6 +8,7 @@ import {
   type StoredSetlist,
 } from './matchSetlists';
 import { matchSongs, type StoredSong } from './matchSongs';
+import { getNameKey } from './names';
 import type { ParsedSong } from './parseSong';
 import { type ChangedSong, planUpdate } from './planUpdate';
 import type { ParsedSet } from './preview';
@@ -30,6 +31,10 @@ export interface ImportPlan<T extends StoredSetlist> {
   imports: SetlistImport[];
   questions: SetlistQuestion<T>[];
   isComplete: boolean;
+  /** The stored setlist that each set goes to, by the set's name. */
+  targetSetlists: Map<string, T>;
+  /** Create: the sets whose name a stored setlist already has. */
+  duplicateSetNames: string[];
   /** Songs that the import adds, in any mode. */
   newSongCount: number;
   /** Merge: the added songs whose title is already in their setlist. */
@@ -38,6 +43,10 @@ export interface ImportPlan<T extends StoredSetlist> {
   changedSongs: (ChangedSong & { setlistName: string })[];
   /** Update: the stored songs that match a row and do not change. */
   unchangedSongCount: number;
+  /** Update: the stored songs that match no row. */
+  omittedSongCount: number;
+  /** Update: the rows that match no song in their stored setlist. */
+  addedSongs: { title: string; setlistName: string }[];
   /** Update: the stored values under an empty cell. Independent of `clearEmptyCells`. */
   clearableValueCount: number;
   /** Update: the setlists whose stored songs change order. */
@@ -48,6 +57,14 @@ function listFields(songs: readonly ParsedSong[]): SongFields[] {
   return songs.map(song => song.fields);
 }
 
+function listDuplicateNames(
+  sets: readonly ParsedSet[],
+  setlists: readonly StoredSetlist[],
+): string[] {
+  const storedKeys = new Set(setlists.map(setlist => getNameKey(setlist.name)));
+  return sets.map(set => set.name).filter(name => storedKeys.has(getNameKey(name)));
+}
+
 export function planImport<T extends StoredSetlist>(request: ImportRequest<T>): ImportPlan<T> {
   const { sets, mode, choices, clearEmptyCells } = request;
   const setlists = mode === 'create' ? [] : request.setlists;
@@ -56,10 +73,14 @@ export function planImport<T extends StoredSetlist>(request: ImportRequest<T>): 
     imports: newSets.map(({ name, songs }) => ({ kind: 'create', name, songs: listFields(songs) })),
     questions,
     isComplete: questions.every(question => question.choice !== undefined),
+    targetSetlists: new Map(matchedSets.map(({ set, setlist }) => [set.name, setlist])),
+    duplicateSetNames: mode === 'create' ? listDuplicateNames(sets, request.setlists) : [],
     newSongCount: newSets.reduce((sum, set) => sum + set.songs.length, 0),
     duplicateSongCount: 0,
     changedSongs: [],
     unchangedSongCount: 0,
+    omittedSongCount: 0,
+    addedSongs: [],
     clearableValueCount: 0,
     reorderedSetlists: [],
   };
@@ -82,6 +103,10 @@ export function planImport<T extends StoredSetlist>(request: ImportRequest<T>): 
     plan.clearableValueCount += update.clearableValueCount;
     for (const changedSong of update.changedSongs) {
       plan.changedSongs.push({ ...changedSong, setlistName: setlist.name });
+    }
+    plan.omittedSongCount += storedSongs.length - update.matchedSongCount;
+    for (const { fields } of update.updates.filter(({ songId }) => songId === null)) {
+      plan.addedSongs.push({ title: fields.title, setlistName: setlist.name });
     }
     if (update.isReordered) {
       plan.reorderedSetlists.push(setlist);

@@ -74,3 +74,41 @@ test('the app makes no request beyond loading its own code', async ({ app, page,
   const bundledFile = new RegExp(`^${baseURL}/(assets/[\\w.-]+\\.(js|css|ttf|wasm))?$`);
   expect(requests.filter(url => !bundledFile.test(url))).toEqual([]);
 });
+
+test('a song added to a long set is scrolled into view', async ({ app }) => {
+  await app.tapButtons(/^Wedding/, 'Add song');
+  await app.enterText('Title', 'Encore');
+  await app.tapButtons('Save');
+  await expect(app.getControl(/^Encore/)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('a new setlist is scrolled into view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tapButtons('New setlist');
+  await app.enterText('Name', 'March');
+  await app.tapButtons('Save');
+  await expect(app.getControl(/^March/)).toBeInViewport({ ratio: 0.9 });
+});
+
+test('Add from other sets marks the songs that the set already has', async ({ app }) => {
+  await app.tapButtons(
+    /^Friday Gig/,
+    'Setlist menu',
+    'Duplicate',
+    /copy/,
+    'Setlist menu',
+    /^Add from/,
+  );
+  await expect(app.getControl(/^Blue Road.*Already in this set$/, 'checkbox')).toBeVisible();
+});
+
+test('the focused field and Save stay in view when the window shrinks, as for a keyboard', async ({
+  app,
+  page,
+}) => {
+  await app.tapButtons(/^Friday Gig/, /^Blue Road/);
+  await app.tapControl('Notes', 'textbox');
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(app.getControl('Notes', 'textbox')).toBeInViewport({ ratio: 1 });
+  await expect(app.getControl('Save')).toBeInViewport({ ratio: 1 });
+});

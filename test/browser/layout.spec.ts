@@ -73,6 +73,9 @@ const CONTENT_FLOWS: Flows = {
     await app.tapButtons(t('play.exit'));
     await auditState('play-exit');
     await app.tapButtons(t('play.pause'));
+    await app.getControl(t('common.resume')).waitFor();
+    await auditState('detail-paused');
+    await app.tapButtons(t('common.back'));
     await auditState('home');
     await app.tapButtons(/^W/, t('setlistDetail.start'));
     await auditState('active-session');
@@ -108,7 +111,7 @@ const CONTENT_FLOWS: Flows = {
     await app.tapButtons(t('common.close'));
     await auditState('import-columns');
     await app.tapControl(new RegExp(t('import.modes.update.label')), 'radio');
-    await app.getText(t('import.unchanged')).scrollIntoViewIfNeeded();
+    await app.getText('99').first().scrollIntoViewIfNeeded();
     await auditState('import-update');
     await app.tapButtons(t('common.back'), t('settings.title'), t('settings.export'));
     await auditState('export');

@@ -73,7 +73,7 @@ test('an Update can be undone from its automatic copy', async ({ app }) => {
   const libraryBefore = await app.readLibrary();
   await app.tapControl(/^Update/, 'radio');
   await confirmImport(app);
-  await app.tapButtons('Settings', /^Copy from/);
+  await app.tapButtons('Settings', /^Before import/);
   await expect(app.getText('Restore this backup?')).toBeVisible();
   await app.tapButtons('Restore');
   await expect(app.getText('Backup restored')).toBeVisible();
@@ -123,4 +123,22 @@ test('exporting all setlists says that an empty one is left out', async ({ app }
   await app.openApp(buildLibrary([SCORED_GIG, { name: 'Ideas', songs: [] }]));
   await app.tapButtons('Settings', 'Export to Excel');
   await expect(app.getText('“Ideas” has no songs and is left out.')).toBeVisible();
+});
+
+test('Create warns that a setlist of the same name exists', async ({ app }) => {
+  await previewFile(app, editedFile);
+  await expect(app.getText(/^This adds a second “Sunday”/)).toBeInViewport();
+});
+
+test('Update names the new songs and counts those that the file lacks', async ({ app }) => {
+  await previewFile(app, editedFile);
+  await app.tapControl(/^Update/, 'radio');
+  await expect(app.getText('New song · Sunday')).toBeVisible();
+  await expect(app.getText('2 songs are not in the file and stay at the end.')).toBeVisible();
+});
+
+test('Update treats a title with other accents as the same song', async ({ app }) => {
+  await previewFile(app, createTextFile('Sunday.csv', 'Title', 'Cafe Lights'));
+  await app.tapControl(/^Update/, 'radio');
+  expect((await confirmImport(app)).songs[0]).toMatchObject({ title: 'Cafe Lights', lastScore: 5 });
 });

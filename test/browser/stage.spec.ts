@@ -33,7 +33,7 @@ test.describe('after a jump to the last song and its score', () => {
 
 test('a count-in sounds its bars and stops by itself', async ({ app, page }) => {
   await app.tapButtons('Settings');
-  await app.tapControl('1 bar', 'radio');
+  await app.tapControl('1', 'radio');
   await app.tapButtons('Back', /^Friday Gig/, 'Start', 'Metronome');
   expect(await readClickTimesMs(page)).toEqual([0, 500, 1000, 1500]);
   await expect(app.getControl('Metronome')).toBeVisible();
@@ -96,4 +96,22 @@ test('the next song’s notes start at their top', async ({ app, page }) => {
   await expect(page.getByTestId('song-notes')).toHaveJSProperty('scrollTop', 300);
   await app.tapScores(null);
   await expect(page.getByTestId('song-notes')).toHaveJSProperty('scrollTop', 0);
+});
+
+test('an arrow shows until long notes are scrolled to their end', async ({ app, page }) => {
+  const songs = [{ title: 'Long', notes: 'A line\n'.repeat(60).trim() }];
+  await app.openApp(buildLibrary([{ name: 'Long', songs }]));
+  await app.tapButtons(/^Long/, 'Start');
+  await expect(page.getByTestId('overflow-arrow')).toBeVisible();
+  await page.getByTestId('song-notes').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByTestId('overflow-arrow')).toBeHidden();
+});
+
+test('Next keeps its position for a song without a hint or BPM', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.tapButtons(/^Friday Gig/, 'Start');
+  const initialBox = await app.getControl('Next').boundingBox();
+  await app.tapScores(null);
+  expect(await app.getControl('Next').boundingBox()).toEqual(initialBox);
 });

@@ -1,5 +1,7 @@
 import { fakeDevice } from './nativeFakes/device';
 
+import { Appearance } from 'react-native';
+
 import { phoneDevice } from '../../src/services/phone/phoneDevice';
 
 test('returns the locale tags in order of preference', () => {
@@ -20,4 +22,15 @@ test('hides the splash screen', () => {
   phoneDevice.hideSplashScreen();
 
   expect(fakeDevice.isSplashVisible).toBe(false);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+] as const)('the %s theme sets the native colour scheme to %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  phoneDevice.setNativeTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

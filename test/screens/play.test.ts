@@ -103,7 +103,7 @@ test('a confirmed exit abandons the session', async () => {
 describe('Start while another session is active', () => {
   async function startSecondSession() {
     const app = await startSession();
-    await pressButtons('Next', 'Exit', 'Pause', /^Friday Gig/, 'Start');
+    await pressButtons('Next', 'Exit', 'Pause', 'Start');
     return app;
   }
 

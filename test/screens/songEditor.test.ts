@@ -83,3 +83,10 @@ test('a song is deleted only after confirmation', async () => {
   await pressButtons('Delete');
   expect(listSongs()).toHaveLength(2);
 });
+
+test('the blank form after Save and add another closes without an error', async () => {
+  await openEditor('Add song');
+  enterText('Title', 'Encore');
+  await pressButtons('Save and add another', 'Done');
+  expect(getControl(/^Encore/)).toBeOnTheScreen();
+});

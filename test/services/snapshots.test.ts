@@ -4,7 +4,7 @@ import { listSnapshots, runWithSnapshot } from '../../src/services/snapshots';
 async function createDirectory(snapshotCount: number) {
   const directory = createMemoryDirectory();
   for (let value = 1; value <= snapshotCount; value += 1) {
-    await runWithSnapshot(directory, Uint8Array.of(value), async () => {});
+    await runWithSnapshot(directory, 'restore', Uint8Array.of(value), async () => {});
   }
   return directory;
 }
@@ -24,14 +24,16 @@ test('the last five snapshots are kept, newest first', async () => {
 test('a snapshot is the newest even if the clock moved backwards', async () => {
   const directory = await createDirectory(5);
   jest.spyOn(Date, 'now').mockReturnValue(0);
-  await runWithSnapshot(directory, Uint8Array.of(6), async () => {});
+  await runWithSnapshot(directory, 'restore', Uint8Array.of(6), async () => {});
   expect(await readFirstBytes(directory)).toEqual([6, 5, 4, 3, 2]);
 });
 
 test('a failed write evicts no snapshot', async () => {
   const directory = await createDirectory(5);
   const failWrite = () => Promise.reject(new Error('Write failed'));
-  await expect(runWithSnapshot(directory, Uint8Array.of(6), failWrite)).rejects.toThrow();
+  await expect(
+    runWithSnapshot(directory, 'restore', Uint8Array.of(6), failWrite),
+  ).rejects.toThrow();
   expect(await readFirstBytes(directory)).toEqual([5, 4, 3, 2, 1]);
 });
 
@@ -39,6 +41,8 @@ test('data is not overwritten when the snapshot cannot be saved', async () => {
   const directory = await createDirectory(0);
   jest.spyOn(directory, 'writeFile').mockRejectedValue(new Error('Disk full'));
   const overwriteData = jest.fn();
-  await expect(runWithSnapshot(directory, Uint8Array.of(1), overwriteData)).rejects.toThrow();
+  await expect(
+    runWithSnapshot(directory, 'restore', Uint8Array.of(1), overwriteData),
+  ).rejects.toThrow();
   expect(overwriteData).not.toHaveBeenCalled();
 });

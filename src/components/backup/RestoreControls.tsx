@@ -39,7 +39,9 @@ export function RestoreControls(target: RestoreTarget): ReactNode {
         <Button
           key={snapshot.fileName}
           icon="history"
-          label={t('backup.snapshotLabel', { date: formatDateTime(snapshot.createdAtMs) })}
+          label={t(`backup.snapshotLabels.${snapshot.cause}`, {
+            date: formatDateTime(snapshot.createdAtMs),
+          })}
           disabled={isBusy}
           onPress={() => restoreSnapshot(snapshot)}
         />

@@ -35,12 +35,7 @@ export function DialogFrame({ title, placement, onCancel, children }: DialogFram
           onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <Panel
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={onCancel}
-        >
+        <Panel role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onCancel}>
           {children}
         </Panel>
       </Scrim>

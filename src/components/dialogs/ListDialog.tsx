@@ -25,7 +25,7 @@ export function ListDialog<Item>({
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
       <TitleRow>
         <Fill>
-<DialogTitle title={title} />
+          <DialogTitle title={title} />
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
       </TitleRow>

@@ -38,6 +38,7 @@ export function ColumnsSection({
             table={tables[sheetIndex]!}
             layout={layouts[sheetIndex]!}
             sheet={sheet}
+            showsSheetName={filledSheets.length > 1}
             onChangeLayout={changed =>
               onChangeLayouts(
                 layouts.map((layout, index) => (index === sheetIndex ? changed : layout)),

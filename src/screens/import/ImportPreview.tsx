@@ -5,7 +5,6 @@ import { ScrollView } from 'react-native';
 import { Button, PrimaryButton } from '../../components/Button';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { Notice } from '../../components/Notice';
 import { useStore } from '../../contexts/LibraryContext';
 import { useStackNavigation } from '../../contexts/routes';
 import { useSetToast } from '../../contexts/ToastContext';
@@ -22,6 +21,7 @@ import { BodyText, Heading } from '../../theme/typography';
 import { ColumnsSection } from './ColumnsSection';
 import { ModeSection } from './ModeSection';
 import { ParsedSetList } from './ParsedSetList';
+import { PlanWarning } from './PlanWarning';
 import { ProblemsSection } from './ProblemsSection';
 import { UpdateSection } from './UpdateSection';
 import { useImportPlan } from './useImportPlan';
@@ -38,7 +38,7 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
   const store = useStore();
   const setToast = useSetToast();
   const runAction = useAction();
-  const runWithSnapshot = useSnapshotGuard();
+  const runWithSnapshot = useSnapshotGuard('import');
   const { isBusy, runWhileBusy } = useBusyState();
   const [layouts, setLayouts] = useState(() => detectLayouts(spreadsheet.tables));
   const preview = useMemo(
@@ -47,14 +47,18 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
   );
   const planState = useImportPlan(preview.sets);
   const { plan, options } = planState;
+  const isUpdate = options.mode === 'update';
   const count = preview.songCount;
   const emptyNotice = count === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
 
   async function importSongs(): Promise<void> {
     const writeImports = (): Promise<void> => store.importSetlists(plan.imports);
-    await (options.mode === 'update' ? runWithSnapshot(writeImports) : writeImports());
+    await (isUpdate ? runWithSnapshot(writeImports) : writeImports());
     navigation.popTo('Setlists');
-    setToast({ level: 'success', message: t('import.imported', { count }) });
+    setToast({
+      level: 'success',
+      message: isUpdate ? t('import.updated') : t('import.imported', { count }),
+    });
   }
 
   const totals = joinLabels(
@@ -66,13 +70,7 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
     <Button variant="accent" label={t('import.chooseAnotherFile')} onPress={onDiscard} />
   ) : (
     <>
-      {plan.duplicateSongCount > 0 && (
-        <Notice
-          level="warning"
-          message={t('import.duplicates', { count: plan.duplicateSongCount })}
-        />
-      )}
-      {!plan.isComplete && <Notice level="warning" message={t('import.unanswered')} />}
+      <PlanWarning {...planState} />
       <PrimaryButton
         label={t('import.confirm', { count })}
         disabled={!plan.isComplete}
@@ -93,7 +91,11 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
       footer={footer}
     >
       <ScrollView>
-        <ParsedSetList sets={preview.sets} setlistCount={planState.setlistCount} />
+        <ParsedSetList
+          sets={preview.sets}
+          setlistCount={planState.setlistCount}
+          targetSetlists={plan.targetSetlists}
+        />
         <PaddedColumn $gap={16}>
           {emptyNotice && (
             <Column $gap={4}>
@@ -109,7 +111,7 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
           />
           <ProblemsSection problems={preview.problems} mode={options.mode} />
           {count > 0 && <ModeSection {...planState} />}
-          {count > 0 && options.mode === 'update' && <UpdateSection {...planState} />}
+          {count > 0 && isUpdate && <UpdateSection {...planState} />}
         </PaddedColumn>
       </ScrollView>
     </Screen>

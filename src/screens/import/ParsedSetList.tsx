@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Disclosure } from '../../components/Disclosure';
 import { SetlistBadge } from '../../components/SetlistBadge';
 import { SongLines } from '../../components/SongLines';
-import { getRotationColor } from '../../model/setlist';
+import { getRotationColor, type Setlist, type SetlistColor } from '../../model/setlist';
 import type { ParsedSet } from '../../spreadsheet/preview';
 import { Row } from '../../theme/layout';
 import { PagedItems } from './PagedItems';
@@ -14,23 +14,30 @@ interface ParsedSetListProps {
   sets: readonly ParsedSet[];
   /** The number of stored setlists, which determines the colours of new ones. */
   setlistCount: number;
+  targetSetlists: ReadonlyMap<string, Setlist>;
 }
 
-export function ParsedSetList({ sets, setlistCount }: ParsedSetListProps): ReactNode {
+export function ParsedSetList({
+  sets,
+  setlistCount,
+  targetSetlists,
+}: ParsedSetListProps): ReactNode {
   const { t } = useTranslation();
+  const newSetNames = sets.map(set => set.name).filter(name => !targetSetlists.has(name));
+
+  function getColor(name: string): SetlistColor {
+    return (
+      targetSetlists.get(name)?.color ?? getRotationColor(setlistCount + newSetNames.indexOf(name))
+    );
+  }
 
   return (
     <PagedItems
       items={sets}
       initialCount={8}
-      renderItem={({ name, songs }, index) => (
+      renderItem={({ name, songs }) => (
         <Disclosure
-          leading={
-            <SetlistBadge
-              setlist={{ name, color: getRotationColor(setlistCount + index) }}
-              size={30}
-            />
-          }
+          leading={<SetlistBadge setlist={{ name, color: getColor(name) }} size={30} />}
           title={name}
           detail={t('common.songCount', { count: songs.length })}
         >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { joinLabels } from '../../locales/formatters';
+import { EXPORT_HEADERS } from '../../spreadsheet/fields';
 import type { ColumnDescription } from '../../spreadsheet/layout';
 import { createExcerpt, formatField, formatIgnoredSheet } from '../../spreadsheet/messages';
 import { Fill, Row } from '../../theme/layout';
@@ -11,7 +12,7 @@ import { BodyText, Caption } from '../../theme/typography';
 import { LayoutEditor, type LayoutEditorProps } from './LayoutEditor';
 
 /** Says how one sheet's columns are read and what is left out, and lets the user change it. */
-export function SheetColumns(props: LayoutEditorProps): ReactNode {
+export function SheetColumns(props: LayoutEditorProps & { showsSheetName: boolean }): ReactNode {
   const { sheetName, columns, ignoredColumns, ignoredReason, leadingRowCount } = props.sheet;
   const { t } = useTranslation();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
@@ -21,20 +22,33 @@ export function SheetColumns(props: LayoutEditorProps): ReactNode {
     return createExcerpt(headerText) || t('import.columnName', { letter });
   }
 
-  function describeMapping(column: ColumnDescription): string | null {
-    if (column.field === null) {
-      return null;
+  const standardFields: string[] = [];
+  const mappings: string[] = [];
+  for (const column of columns) {
+    if (column.field !== null) {
+      const field = formatField(tSpreadsheet, column.field);
+      if ([field, EXPORT_HEADERS[column.field]].includes(column.headerText)) {
+        standardFields.push(field);
+      } else {
+        mappings.push(t('import.columnMapping', { column: getColumnName(column), field }));
+      }
     }
-    const names = { column: getColumnName(column), field: formatField(tSpreadsheet, column.field) };
-    return names.column === names.field ? names.field : t('import.columnMapping', names);
   }
 
   return (
     <>
       <Row>
         <Fill>
-          {sheetName !== null && <BodyText $weight="medium">{sheetName}</BodyText>}
-          <Caption>{joinLabels(...columns.map(describeMapping)) || t('import.noColumns')}</Caption>
+          {props.showsSheetName && <BodyText $weight="medium">{sheetName}</BodyText>}
+          {mappings.length > 0 && <Caption>{joinLabels(...mappings)}</Caption>}
+          {standardFields.length > 0 && (
+            <Caption>
+              {t('import.standardColumns', { fields: joinLabels(...standardFields) })}
+            </Caption>
+          )}
+          {mappings.length + standardFields.length === 0 && (
+            <Caption>{t('import.noColumns')}</Caption>
+          )}
           {ignoredReason === null && ignoredColumns.length > 0 && (
             <Caption $color="warning" numberOfLines={6}>
               {t('import.ignoredColumns', {

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
 
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Icon } from '../../components/Icon';
 import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
 import { StatPanel } from '../../components/StatPanel';
+import { joinDetails } from '../../locales/formatters';
 import type { FieldChange } from '../../spreadsheet/planUpdate';
-import { OutlinedBox, WrappingRow } from '../../theme/layout';
-import { BodyText, Caption } from '../../theme/typography';
+import { Column, OutlinedBox, Row, WrappingRow } from '../../theme/layout';
+import { BodyText, Caption, FieldLabel } from '../../theme/typography';
 import { PagedItems } from './PagedItems';
 import type { ImportPlanState } from './useImportPlan';
 
@@ -19,19 +22,48 @@ function ChangeLine({ change }: { change: FieldChange }): ReactNode {
   const newValue = change.newValue || t('import.emptyValue');
 
   return (
-    <WrappingRow
-      $gap={4}
+    <View
       accessible
       role="group"
       aria-label={t('import.changeSpoken', { field, oldValue, newValue })}
     >
-      <Caption $weight="semiBold">{field}</Caption>
-      <Caption>{oldValue}</Caption>
-      <Icon name="arrow-right" size={18} color="accent" />
-      <Caption $weight="medium" $color="ink">
-        {newValue}
-      </Caption>
-    </WrappingRow>
+      <FieldLabel>{field}</FieldLabel>
+      <WrappingRow $gap={4}>
+        <Caption>{oldValue}</Caption>
+        <NewValueRow $gap={4}>
+          <Icon name="arrow-right" size={20} color="accent" />
+          <Caption $weight="medium" $color="ink">
+            {newValue}
+          </Caption>
+        </NewValueRow>
+      </WrappingRow>
+    </View>
+  );
+}
+
+interface SongChangesProps {
+  title: string;
+  setlistName: string;
+  /** Absent for a new song. */
+  changes?: FieldChange[];
+}
+
+function SongChanges({ title, setlistName, changes }: SongChangesProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OutlinedBox $color="line">
+      <Column>
+        <View>
+          <BodyText $weight="medium">{title}</BodyText>
+          <Caption numberOfLines={1}>
+            {joinDetails(!changes && t('songEditor.newTitle'), setlistName)}
+          </Caption>
+        </View>
+        {changes?.map(change => (
+          <ChangeLine key={change.field} change={change} />
+        ))}
+      </Column>
+    </OutlinedBox>
   );
 }
 
@@ -60,19 +92,19 @@ export function UpdateSection({ options, plan, updateOptions }: ImportPlanState)
       {reorderedCount > 0 && (
         <Notice level="info" message={t('import.reordered', { count: reorderedCount })} />
       )}
+      {plan.omittedSongCount > 0 && (
+        <Notice level="info" message={t('import.omitted', { count: plan.omittedSongCount })} />
+      )}
       <PagedItems
-        items={plan.changedSongs}
+        items={[...plan.changedSongs, ...plan.addedSongs]}
         initialCount={10}
-        renderItem={({ title, setlistName, changes }) => (
-          <OutlinedBox $color="line">
-            <BodyText $weight="medium">{title}</BodyText>
-            <Caption numberOfLines={1}>{setlistName}</Caption>
-            {changes.map(change => (
-              <ChangeLine key={change.field} change={change} />
-            ))}
-          </OutlinedBox>
-        )}
+        renderItem={song => <SongChanges {...song} />}
       />
     </Section>
   );
 }
+
+const NewValueRow = styled(Row)`
+  align-items: flex-start;
+  max-width: 100%;
+`;

@@ -39,8 +39,6 @@ export function MetronomeButton({ metronome, bpm, isCompact }: MetronomeButtonPr
 }
 
 const Frame = styled(ButtonFrame)<{ $isCompact: boolean }>`
-  flex: ${({ $isCompact }) => ($isCompact ? 1.7 : 1)};
-  align-self: stretch;
   min-height: ${({ $isCompact }) => ($isCompact ? 48 : 56)}px;
   padding: 0 4px;
 `;

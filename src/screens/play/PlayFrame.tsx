@@ -32,19 +32,22 @@ export function PlayFrame({
 }: PlayFrameProps): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets();
 
+  // An absent tool leaves its slot empty, so that a habitual tap never hits another control.
+  const hintSlot = <Slot $flex={isCompact ? 1 : 1.7}>{hintButton}</Slot>;
+  const metronomeSlot = <Slot $flex={isCompact ? 1.7 : 1}>{metronomeButton}</Slot>;
+  const isSingleButtonRow = isCompact && !hasTwoColumns;
   const toolRow = (hintButton || metronomeButton) && (
     <Row>
-      {hintButton}
-      {metronomeButton}
+      {hintSlot}
+      {metronomeSlot}
     </Row>
   );
-  const isSingleButtonRow = isCompact && !hasTwoColumns;
   const stepRow = (
     <Row>
-      {backButton}
-      {isSingleButtonRow && hintButton}
-      {isSingleButtonRow && metronomeButton}
-      {nextButton}
+      <Slot $flex={1}>{backButton}</Slot>
+      {isSingleButtonRow && hintSlot}
+      {isSingleButtonRow && metronomeSlot}
+      <Slot $flex={1}>{nextButton}</Slot>
     </Row>
   );
 
@@ -87,6 +90,10 @@ export function PlayFrame({
 const Page = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.page};
+`;
+
+const Slot = styled.View<{ $flex: number }>`
+  flex: ${({ $flex }) => $flex};
 `;
 
 const Columns = styled.View`

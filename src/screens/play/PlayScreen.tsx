@@ -2,7 +2,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { ScoreButtons } from '../../components/ScoreButtons';
 import { describeSong } from '../../components/SongLines';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { useTapLock } from '../../components/useTapLock';
@@ -14,6 +13,7 @@ import { ControlButton } from './ControlButton';
 import { MetronomeButton } from './MetronomeButton';
 import { PlayFrame } from './PlayFrame';
 import { PlayTopBar } from './PlayTopBar';
+import { ScoreButtons } from './ScoreButtons';
 import { SongHeading } from './SongHeading';
 import { SongNotes } from './SongNotes';
 import { useHint } from './useHint';
@@ -72,7 +72,7 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
       scoreButtons={
         <ScoreButtons
           selectedScore={givenScore}
-          isCompact={isCompact}
+          layout={layout}
           isLocked={isLocked}
           onSelect={actions.completeSong}
         />
@@ -84,7 +84,6 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
             icon={isHintVisible ? 'lightbulb-on' : 'lightbulb-outline'}
             label={isHintVisible ? t('play.hideHint') : t('play.showHint')}
             isIconOnly={isCompact}
-            $flex={isCompact ? 1 : 1.7}
             onPress={toggleHint}
           />
         )

@@ -6,8 +6,8 @@ import { SongFacts } from '../../components/SongFacts';
 import type { Song } from '../../model/song';
 import { BodyText, Heading } from '../../theme/typography';
 import { fitTitleFontSize } from './fitTitle';
+import { SongScrollView } from './SongScrollView';
 import type { PlayLayout } from './usePlayLayout';
-import { useScrollReset } from './useScrollReset';
 import { useSongFlag } from './useSongFlag';
 
 interface SongHeadingProps {
@@ -27,7 +27,6 @@ function getMaxTitleHeight(song: Song, { isTall, hasTwoColumns }: PlayLayout): n
 /** Title, artist and facts. A tap expands clamped text. */
 export function SongHeading({ song, layout }: SongHeadingProps): ReactNode {
   const [isExpanded, setIsExpanded] = useSongFlag(song.id);
-  const scrollResetProps = useScrollReset(song.id);
   const maxTitleLineCount = layout.isTall ? 3 : 2;
   const fontSize = fitTitleFontSize(song.title, {
     width: layout.textWidth,
@@ -36,30 +35,29 @@ export function SongHeading({ song, layout }: SongHeadingProps): ReactNode {
   });
 
   return (
-    <ShrinkingScrollView {...scrollResetProps}>
-      {/* Not a control for screen readers, which read clamped text in full. */}
-      <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
-        <Heading
-          $size={fontSize}
-          $align="center"
-          numberOfLines={isExpanded ? undefined : maxTitleLineCount}
-        >
-          {song.title}
-        </Heading>
-        {song.artist !== '' && (
-          <BodyText $color="muted" $align="center" numberOfLines={isExpanded ? undefined : 1}>
-            {song.artist}
-          </BodyText>
-        )}
-      </Pressable>
+    <>
+      <ShrinkingScrollView songId={song.id}>
+        {/* Not a control for screen readers, which read clamped text in full. */}
+        <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
+          <Heading
+            $size={fontSize}
+            $align="center"
+            numberOfLines={isExpanded ? undefined : maxTitleLineCount}
+          >
+            {song.title}
+          </Heading>
+          {song.artist !== '' && (
+            <BodyText $color="muted" $align="center" numberOfLines={isExpanded ? undefined : 1}>
+              {song.artist}
+            </BodyText>
+          )}
+        </Pressable>
+      </ShrinkingScrollView>
       <SongFacts song={song} isCompact={layout.isCompact} />
-    </ShrinkingScrollView>
+    </>
   );
 }
 
-const ShrinkingScrollView = styled.ScrollView.attrs({
-  alwaysBounceVertical: false,
-  contentContainerStyle: { gap: 8 },
-})`
-  flex-grow: 0;
+const ShrinkingScrollView = styled(SongScrollView)`
+  flex-shrink: 1;
 `;

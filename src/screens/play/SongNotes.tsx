@@ -6,8 +6,8 @@ import type { Song } from '../../model/song';
 import { CORNER_RADIUS, getLineHeight } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
 import { useFontScale } from '../../theme/useFontScale';
+import { SongScrollView } from './SongScrollView';
 import { UpNext } from './UpNext';
-import { useScrollReset } from './useScrollReset';
 
 interface SongNotesProps {
   song: Song;
@@ -20,20 +20,20 @@ interface SongNotesProps {
 export function SongNotes({ song, nextSong, isHintVisible, isTall }: SongNotesProps): ReactNode {
   const fontSize = useSettings().settings.playTextSize;
   const lineHeight = getLineHeight(fontSize) * useFontScale();
-  const scrollResetProps = useScrollReset(song.id);
   const upNext = nextSong && <UpNext song={nextSong} />;
 
   return (
     <>
       {isHintVisible && (
-        <HintScrollView tabIndex={0} $lineHeight={lineHeight}>
+        <HintScrollView songId={song.id} tabIndex={0} $lineHeight={lineHeight}>
           <BodyText $size={fontSize} $weight="medium" $color="warning">
             {song.hint}
           </BodyText>
         </HintScrollView>
       )}
       <NotesScrollView
-        {...scrollResetProps}
+        songId={song.id}
+        isFilling
         testID="song-notes"
         tabIndex={0}
         $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
@@ -47,9 +47,7 @@ export function SongNotes({ song, nextSong, isHintVisible, isTall }: SongNotesPr
 }
 
 // The large flex-shrink makes a long hint scroll before the song's heading does.
-const HintScrollView = styled.ScrollView.attrs({
-  alwaysBounceVertical: false,
-  persistentScrollbar: true,
+const HintScrollView = styled(SongScrollView).attrs({
   contentContainerStyle: { paddingHorizontal: 12, paddingVertical: 4 },
 })<{ $lineHeight: number }>`
   flex-grow: 0;
@@ -59,9 +57,7 @@ const HintScrollView = styled.ScrollView.attrs({
   border-radius: ${CORNER_RADIUS}px;
 `;
 
-const NotesScrollView = styled.ScrollView.attrs({
-  alwaysBounceVertical: false,
-  persistentScrollbar: true,
+const NotesScrollView = styled(SongScrollView).attrs({
   contentContainerStyle: { flexGrow: 1, gap: 8 },
 })<{ $minHeight: number }>`
   flex: 1 0 ${({ $minHeight }) => $minHeight}px;

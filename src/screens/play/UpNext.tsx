@@ -14,7 +14,7 @@ export function UpNext({ song }: { song: Song }): ReactNode {
   return (
     <Container accessible role="group" aria-label={joinLabels(text, song.key)}>
       <Fill>
-        <BodyText $color="muted" numberOfLines={1}>
+        <BodyText $color="muted" numberOfLines={2}>
           {text}
         </BodyText>
       </Fill>
@@ -35,5 +35,5 @@ export const KeyText = styled(BodyText).attrs({
   $weight: 'semiBold',
   numberOfLines: 1,
 })`
-  max-width: 35%;
+  max-width: 42%;
 `;

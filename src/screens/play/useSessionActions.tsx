@@ -77,10 +77,10 @@ export function useSessionActions(
         { value: 'exit', label: t('play.exit'), variant: 'danger' },
       ] as const,
     });
-    if (answer === 'pause') {
-      navigation.popTo('Setlists');
-    } else if (answer === 'exit') {
+    if (answer === 'exit') {
       await store.abandonSession(sessionId);
+    }
+    if (answer !== null) {
       navigation.goBack();
     }
   }

@@ -6,7 +6,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
 import { ListIllustration } from '../../components/ListIllustration';
+import { ResumeBanner } from '../../components/ResumeBanner';
 import { ScoreDot } from '../../components/ScoreDot';
 import { useSetlistMenu } from '../../components/useSetlistMenu';
 import type { ScreenProps } from '../../contexts/routes';
@@ -24,10 +26,17 @@ export function SetlistDetailScreen({
   const { setlistId } = route.params;
   const { t } = useTranslation();
   const { formatAverage } = useFormatters();
+  const isNarrow = useNarrowLayout();
   const showSetlistMenu = useSetlistMenu();
-  const { setlist, songs } = useLiveQuery(store => {
+  const { setlist, songs, activeSession } = useLiveQuery(store => {
     const storedSetlist = store.getSetlist(setlistId);
-    return storedSetlist && { setlist: storedSetlist, songs: store.listSongItems(setlistId) };
+    return (
+      storedSetlist && {
+        setlist: storedSetlist,
+        songs: store.listSongItems(setlistId),
+        activeSession: store.getActiveSession(),
+      }
+    );
   });
   const average = getAverageScore(countScores(songs.map(song => song.lastScore)));
 
@@ -58,6 +67,9 @@ export function SetlistDetailScreen({
 
   return (
     <Screen header={header} footer={<StartControls setlistId={setlistId} songs={songs} />}>
+      {activeSession?.setlistId === setlistId && (
+        <ResumeBanner session={activeSession} setlistName={setlist.name} />
+      )}
       {songs.length > 0 ? (
         <SongList songs={songs} />
       ) : (
@@ -65,10 +77,12 @@ export function SetlistDetailScreen({
           title={t('setlistDetail.emptyTitle')}
           message={t('setlistDetail.emptyMessage')}
           illustration={
-            <ListIllustration>
-              <ScoreDot score={null} />
-              <ScoreDot score={null} />
-            </ListIllustration>
+            !isNarrow && (
+              <ListIllustration>
+                <ScoreDot score={null} />
+                <ScoreDot score={null} />
+              </ListIllustration>
+            )
           }
         >
           <Button

@@ -1,13 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItem,
 } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { LIST_BATCHING } from '../../components/listBatching';
+import { useScrollToAppended } from '../../components/useScrollToAppended';
 import { useStore } from '../../contexts/LibraryContext';
 import { useAction } from '../../contexts/useAction';
 import type { SongListItem } from '../../model/song';
@@ -33,6 +35,8 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
   // Holds a dropped row at its new index until the write settles.
   const [droppedOrder, setDroppedOrder] = useState<SongListItem[] | null>(null);
   const [failureCount, setFailureCount] = useState(0);
+  const listRef = useRef<FlatList<SongListItem>>(null);
+  const handleContentSizeChange = useScrollToAppended(listRef, songs);
   const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
   const songCount = songs.length;
 
@@ -80,6 +84,8 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
       // A dragged row disappears once auto-scroll takes its origin out of the window.
       windowSize={21}
       initialNumToRender={8}
+      ref={listRef}
+      onContentSizeChange={handleContentSizeChange}
       testID="song-list"
       data={droppedOrder ?? songs}
       keyExtractor={getSongId}

@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { FlatList } from 'react-native';
 
 import { LIST_BATCHING } from '../../components/listBatching';
+import { ResumeBanner } from '../../components/ResumeBanner';
+import { useScrollToAppended } from '../../components/useScrollToAppended';
 import { useSetlistMenu } from '../../components/useSetlistMenu';
 import { useStackNavigation } from '../../contexts/routes';
 import type { Session } from '../../model/session';
 import type { Setlist, SetlistOverview } from '../../model/setlist';
-import { ResumeBanner } from './ResumeBanner';
 import { SetlistRow } from './SetlistRow';
 
 interface SetlistListProps {
@@ -17,6 +18,8 @@ interface SetlistListProps {
 export function SetlistList({ setlists, activeSession }: SetlistListProps): ReactNode {
   const navigation = useStackNavigation();
   const showSetlistMenu = useSetlistMenu();
+  const listRef = useRef<FlatList<SetlistOverview>>(null);
+  const handleContentSizeChange = useScrollToAppended(listRef, setlists);
   const activeSetlist = setlists.find(setlist => setlist.id === activeSession?.setlistId);
 
   function openSetlist(setlist: Setlist): void {
@@ -27,7 +30,9 @@ export function SetlistList({ setlists, activeSession }: SetlistListProps): Reac
     <FlatList
       {...LIST_BATCHING}
       initialNumToRender={7}
+      ref={listRef}
       data={setlists}
+      onContentSizeChange={handleContentSizeChange}
       ListHeaderComponent={
         activeSession &&
         activeSetlist && <ResumeBanner session={activeSession} setlistName={activeSetlist.name} />

@@ -23,7 +23,7 @@ export function LibrarySettings(): ReactNode {
   const { fileExchange } = useServices();
   const { settings } = useSettings();
   const runAction = useAction();
-  const runWithSnapshot = useSnapshotGuard();
+  const runWithSnapshot = useSnapshotGuard('restore');
   const { isBusy, runWhileBusy } = useBusyState();
 
   function shareBackup(): Promise<void> {

@@ -79,7 +79,7 @@ export function MetronomeSettings(): ReactNode {
           { value: null, label: t('settings.countInOff') },
           ...COUNT_IN_BAR_COUNTS.map(count => ({
             value: count,
-            label: t('settings.barCount', { count }),
+            label: String(count),
           })),
         ]}
         selectedValue={settings.countInBars}

@@ -1,10 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useSetFocusedField } from '../../components/forms/FormScrollView';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
 import { formatKey, KEY_TONICS, type KeyMode, parseKey } from '../../model/musicalKey';
+import { Column } from '../../theme/layout';
 import { useFontScale } from '../../theme/useFontScale';
 
 interface KeyGridProps {
@@ -18,8 +21,16 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   const { t } = useTranslation();
   const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
   const [chosenMode, setChosenMode] = useState<KeyMode>('major');
+  const containerRef = useRef<View>(null);
+  const setFocusedField = useSetFocusedField();
   const selectedKey = parseKey(keyText);
   const mode = selectedKey?.mode ?? chosenMode;
+
+  // The form then scrolls the whole grid into view.
+  useEffect(() => {
+    setFocusedField(containerRef.current);
+    return () => setFocusedField(null);
+  }, [setFocusedField]);
 
   function selectMode(nextMode: KeyMode): void {
     setChosenMode(nextMode);
@@ -29,7 +40,7 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   }
 
   return (
-    <>
+    <Column ref={containerRef} collapsable={false}>
       <Grid columnCount={columnCount} role="radiogroup" aria-label={t('songEditor.chooseKey')}>
         {KEY_TONICS[mode].map((_tonic, pitchClass) => {
           const label = formatKey({ pitchClass, mode });
@@ -56,6 +67,6 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
         selectedValue={mode}
         onSelect={selectMode}
       />
-    </>
+    </Column>
   );
 }

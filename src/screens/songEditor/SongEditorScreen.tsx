@@ -81,7 +81,11 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
         label={t('songEditor.saveAndAdd')}
         onPress={() => runAction(saveAndAddAnother)}
       />
-      <Button variant="filled" label={t('common.save')} onPress={() => runAction(saveAndClose)} />
+      {addedMessage !== null && !draft.isDirty ? (
+        <Button variant="filled" label={t('common.done')} onPress={closeEditor} />
+      ) : (
+        <Button variant="filled" label={t('common.save')} onPress={() => runAction(saveAndClose)} />
+      )}
     </ButtonRow>
   );
 

@@ -2,8 +2,8 @@ import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.
 import { read } from 'xlsx';
 
 import type { Table } from '../table';
-import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 import { readSheetRows } from './sheetRows';
+import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 import { unzipWorkbook } from './unzipWorkbook';
 import { countFilledXmlRows, rewriteUnsupportedXml } from './workbookXml';
 import { zipUncompressed } from './zipUncompressed';

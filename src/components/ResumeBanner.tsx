@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { Button } from '../../components/Button';
-import { useStackNavigation } from '../../contexts/routes';
-import type { Session } from '../../model/session';
-import { Fill, OutlinedBox, Row } from '../../theme/layout';
-import { BodyText, Caption } from '../../theme/typography';
+import { useStackNavigation } from '../contexts/routes';
+import type { Session } from '../model/session';
+import { Fill, OutlinedBox, Row } from '../theme/layout';
+import { BodyText, Caption } from '../theme/typography';
+import { Button } from './Button';
 
 interface ResumeBannerProps {
   session: Session;

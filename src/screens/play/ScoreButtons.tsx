@@ -2,23 +2,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import { type Score, SCORES } from '../model/score';
-import { Row } from '../theme/layout';
-import { CORNER_RADIUS } from '../theme/metrics';
-import { type ColorToken, getScoreColor } from '../theme/palettes';
-import { BodyText } from '../theme/typography';
-import { Touchable } from './Touchable';
+import { Touchable } from '../../components/Touchable';
+import { type Score, SCORES } from '../../model/score';
+import { Row } from '../../theme/layout';
+import { CORNER_RADIUS } from '../../theme/metrics';
+import { type ColorToken, getScoreColor } from '../../theme/palettes';
+import { BodyText } from '../../theme/typography';
+import type { PlayLayout } from './usePlayLayout';
+
+function getButtonHeight({ isCompact, isTall, hasTwoColumns }: PlayLayout): number {
+  if (isTall && hasTwoColumns) {
+    return 112;
+  }
+  return isCompact ? 56 : 68;
+}
 
 interface ScoreButtonsProps {
   selectedScore: Score | null;
-  isCompact: boolean;
+  layout: PlayLayout;
   isLocked: boolean;
-  onSelect?(score: Score): void;
+  onSelect(score: Score): void;
 }
 
 export function ScoreButtons({
   selectedScore,
-  isCompact,
+  layout,
   isLocked,
   onSelect,
 }: ScoreButtonsProps): ReactNode {
@@ -34,10 +42,10 @@ export function ScoreButtons({
             key={score}
             aria-label={isSelected ? `${label}, ${t('scores.current')}` : label}
             isLocked={isLocked}
-            onPress={() => onSelect?.(score)}
+            onPress={() => onSelect(score)}
             $color={getScoreColor(score)}
             $isSelected={isSelected}
-            $isCompact={isCompact}
+            $minHeight={getButtonHeight(layout)}
           >
             <BodyText
               $size={34}
@@ -56,10 +64,10 @@ export function ScoreButtons({
 const ScoreTarget = styled(Touchable)<{
   $color: ColorToken;
   $isSelected: boolean;
-  $isCompact: boolean;
+  $minHeight: number;
 }>`
   flex: 1;
-  min-height: ${({ $isCompact }) => ($isCompact ? 56 : 68)}px;
+  min-height: ${({ $minHeight }) => $minHeight}px;
   align-items: center;
   justify-content: center;
   border: 2px solid ${({ theme, $color }) => theme[$color]};
