@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { Column } from '../theme/layout';
 import { BodyText, Heading } from '../theme/typography';
+import { usePhoneLandscape } from './layout/usePhoneLandscape';
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -12,10 +13,11 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills a screen that has no content. `children` are the buttons for the next step. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  const isLandscape = usePhoneLandscape();
   return (
     <CenteredScrollView>
       <Content>
-        {illustration && <Illustration aria-hidden>{illustration}</Illustration>}
+        {illustration && !isLandscape && <Illustration aria-hidden>{illustration}</Illustration>}
         <Column>
           <Heading $align="center">{title}</Heading>
           <BodyText $color="muted" $align="center">

@@ -10,7 +10,9 @@ interface PlayFrameProps {
   layout: PlayLayout;
   topBar: ReactNode;
   heading: ReactNode;
+  hint: ReactNode;
   notes: ReactNode;
+  upNext: ReactNode;
   scoreButtons: ReactNode;
   hintButton: ReactNode;
   metronomeButton: ReactNode;
@@ -20,10 +22,12 @@ interface PlayFrameProps {
 
 /** Arranges the parts of Play in one or two columns. */
 export function PlayFrame({
-  layout: { hasTwoColumns, isCompact },
+  layout: { hasTwoColumns, isCompact, isTall },
   topBar,
   heading,
+  hint,
   notes,
+  upNext,
   scoreButtons,
   hintButton,
   metronomeButton,
@@ -59,12 +63,17 @@ export function PlayFrame({
           <Pane>
             <Pane>
               {heading}
+              {isTall && hint}
+              {upNext}
               <ToastOverlay />
             </Pane>
             {toolRow}
           </Pane>
           <Pane>
-            <Pane>{notes}</Pane>
+            <Pane>
+              {!isTall && hint}
+              {notes}
+            </Pane>
             {scoreButtons}
             {stepRow}
           </Pane>
@@ -73,7 +82,9 @@ export function PlayFrame({
         <>
           <SongPane>
             {heading}
+            {hint}
             {notes}
+            {upNext}
             <ToastOverlay />
           </SongPane>
           <ControlPanel $padding={isCompact ? 8 : 12} $bottomInset={bottom}>

@@ -15,7 +15,8 @@ import { PlayFrame } from './PlayFrame';
 import { PlayTopBar } from './PlayTopBar';
 import { ScoreButtons } from './ScoreButtons';
 import { SongHeading } from './SongHeading';
-import { SongNotes } from './SongNotes';
+import { SongHint, SongNotes } from './SongNotes';
+import { UpNext } from './UpNext';
 import { useHint } from './useHint';
 import { usePlayLayout } from './usePlayLayout';
 import { usePlayState } from './usePlayState';
@@ -49,6 +50,9 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
+  // On a short screen it follows the notes, so that long notes push it out of view.
+  const upNext = nextSong && <UpNext song={nextSong} />;
+
   return (
     <PlayFrame
       layout={layout}
@@ -61,14 +65,9 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
         />
       }
       heading={<SongHeading song={song} layout={layout} />}
-      notes={
-        <SongNotes
-          song={song}
-          nextSong={nextSong}
-          isHintVisible={isHintVisible}
-          isTall={layout.isTall}
-        />
-      }
+      hint={isHintVisible && <SongHint song={song} />}
+      notes={<SongNotes song={song}>{!layout.isTall && upNext}</SongNotes>}
+      upNext={layout.isTall && upNext}
       scoreButtons={
         <ScoreButtons
           selectedScore={givenScore}

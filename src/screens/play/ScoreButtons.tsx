@@ -12,7 +12,7 @@ import type { PlayLayout } from './usePlayLayout';
 
 function getButtonHeight({ isCompact, isTall, hasTwoColumns }: PlayLayout): number {
   if (isTall && hasTwoColumns) {
-    return 112;
+    return 88;
   }
   return isCompact ? 56 : 68;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useSettings } from '../../contexts/SettingsContext';
@@ -7,50 +7,45 @@ import { CORNER_RADIUS, getLineHeight } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
 import { useFontScale } from '../../theme/useFontScale';
 import { SongScrollView } from './SongScrollView';
-import { UpNext } from './UpNext';
 
-interface SongNotesProps {
-  song: Song;
-  nextSong: Song | null;
-  isHintVisible: boolean;
-  isTall: boolean;
+function useTextMetrics(): { fontSize: number; lineHeight: number } {
+  const fontSize = useSettings().settings.playTextSize;
+  const fontScale = useFontScale();
+  return { fontSize, lineHeight: getLineHeight(fontSize) * fontScale };
 }
 
-/** The hint, the notes and "Up next", which scrolls away with the notes on a short screen. */
-export function SongNotes({ song, nextSong, isHintVisible, isTall }: SongNotesProps): ReactNode {
-  const fontSize = useSettings().settings.playTextSize;
-  const lineHeight = getLineHeight(fontSize) * useFontScale();
-  const upNext = nextSong && <UpNext song={nextSong} />;
-
+export function SongHint({ song }: { song: Song }): ReactNode {
+  const { fontSize, lineHeight } = useTextMetrics();
   return (
-    <>
-      {isHintVisible && (
-        <HintScrollView songId={song.id} tabIndex={0} $lineHeight={lineHeight}>
-          <BodyText $size={fontSize} $weight="medium" $color="warning">
-            {song.hint}
-          </BodyText>
-        </HintScrollView>
-      )}
-      <NotesScrollView
-        songId={song.id}
-        isFilling
-        testID="song-notes"
-        tabIndex={0}
-        $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
-      >
-        {song.notes !== '' && <BodyText $size={fontSize}>{song.notes}</BodyText>}
-        {!isTall && upNext}
-      </NotesScrollView>
-      {isTall && upNext}
-    </>
+    <HintScrollView songId={song.id} tabIndex={0} $lineHeight={lineHeight}>
+      <BodyText $size={fontSize} $weight="medium" $color="warning">
+        {song.hint}
+      </BodyText>
+    </HintScrollView>
   );
 }
 
-// The large flex-shrink makes a long hint scroll before the song's heading does.
+/** Keeps two lines in view. `children` follow the notes, and scroll with them. */
+export function SongNotes({ song, children }: PropsWithChildren<{ song: Song }>): ReactNode {
+  const { fontSize, lineHeight } = useTextMetrics();
+  return (
+    <NotesScrollView
+      songId={song.id}
+      isFilling
+      testID="song-notes"
+      tabIndex={0}
+      $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
+    >
+      {song.notes !== '' && <BodyText $size={fontSize}>{song.notes}</BodyText>}
+      {children}
+    </NotesScrollView>
+  );
+}
+
+// The large flex-shrink makes a long hint scroll before the song's title does.
 const HintScrollView = styled(SongScrollView).attrs({
   contentContainerStyle: { paddingHorizontal: 12, paddingVertical: 4 },
 })<{ $lineHeight: number }>`
-  flex-grow: 0;
   flex-shrink: 1000;
   min-height: ${({ $lineHeight }) => $lineHeight + 12}px;
   border: 2px solid ${({ theme }) => theme.warning};
