@@ -32,7 +32,13 @@ const ScalableText = styled.Text.attrs(({ theme }) => ({
   maxFontSizeMultiplier: theme.maxFontScale,
 }))<TextStyleProps>``;
 
-export const Heading = styled(ScalableText).attrs({ role: 'heading' })`
+// Beyond this, one long word of a heading is wider than a phone.
+const MAX_HEADING_FONT_SCALE = 1.5;
+
+export const Heading = styled(ScalableText).attrs(({ theme }) => ({
+  role: 'heading',
+  maxFontSizeMultiplier: Math.min(theme.maxFontScale, MAX_HEADING_FONT_SCALE),
+}))`
   ${createTextStyle(30, 'semiBold', 'ink')}
 `;
 

@@ -8,7 +8,8 @@ import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
 import type { Draft } from '../../drafts/useDraft';
 import type { SongFields, SongInput } from '../../model/song';
-import { Column, Fill, Row } from '../../theme/layout';
+import { Column, WrappingRow } from '../../theme/layout';
+import { useFontScale } from '../../theme/useFontScale';
 import type { InputRefs } from './inputRefs';
 import { KeyGrid } from './KeyGrid';
 import { TapTempoButton } from './TapTempoButton';
@@ -23,6 +24,7 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
   const { t } = useTranslation();
   const { values, errors, setField } = draft;
   const { titleRef, artistRef, startChordRef, keyRef, bpmRef, hintRef, notesRef } = inputRefs;
+  const fontScale = useFontScale();
   const [isKeyGridOpen, setIsKeyGridOpen] = useState(false);
 
   function toggleKeyGrid(): void {
@@ -52,7 +54,7 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
       />
       <Column>
         <TopAlignedRow>
-          <Fill>
+          <HalfField $fontScale={fontScale}>
             <TextField
               ref={startChordRef}
               label={t('song.fields.startChord')}
@@ -61,8 +63,8 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
               onChangeText={text => setField('startChord', text)}
               nextInputRef={keyRef}
             />
-          </Fill>
-          <Fill>
+          </HalfField>
+          <HalfField $fontScale={fontScale}>
             <TextField
               ref={keyRef}
               label={t('song.fields.key')}
@@ -79,7 +81,7 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
                 />
               }
             />
-          </Fill>
+          </HalfField>
         </TopAlignedRow>
         {isKeyGridOpen && <KeyGrid keyText={values.key} onSelect={text => setField('key', text)} />}
       </Column>
@@ -115,6 +117,11 @@ export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode 
   );
 }
 
-const TopAlignedRow = styled(Row)`
+const TopAlignedRow = styled(WrappingRow)`
   align-items: flex-start;
+`;
+
+// With large system fonts, each takes a row of its own.
+const HalfField = styled.View<{ $fontScale: number }>`
+  flex: 1 1 ${({ $fontScale }) => 136 * $fontScale}px;
 `;
