@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import { openStore } from '../src/services/store/openStore';
+import { BaselineApp } from './bench/BaselineApp';
 import { addDemoLibrary } from './library/demoLibrary';
 import { createBrowserServices } from './standIns/browserServices';
 
@@ -28,4 +29,6 @@ if (parameters.has('demo')) {
 // A phone has its fonts before the first frame.
 await Promise.all(Array.from(document.fonts, font => font.load()));
 
-createRoot(document.getElementById('app')!).render(<App services={services} />);
+createRoot(document.getElementById('app')!).render(
+  parameters.has('baseline') ? <BaselineApp /> : <App services={services} />,
+);

@@ -1,4 +1,4 @@
-export const EMPTY_VALUE = '—';
+const EMPTY_VALUE = '—';
 
 export interface Formatters {
   formatAverage(average: number | null): string;

@@ -17,7 +17,7 @@ export const SONG_TEXT_MAX_LENGTHS = {
   notes: 4000,
 } as const;
 
-export const bpmSchema = z
+const bpmSchema = z
   .int('invalidBpm' satisfies FieldErrorCode)
   .min(MIN_BPM)
   .max(MAX_BPM)

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../model/settings';
 import type { KeyValueStorage } from './services';
 
-export const SETTINGS_KEY = 'settings';
+const SETTINGS_KEY = 'settings';
 
 export async function loadSettings(storage: KeyValueStorage): Promise<Settings> {
   try {

@@ -70,3 +70,21 @@ test('the list scrolls at its edge, also after a drag that moved nothing', async
   await page.mouse.up();
   await pollPosition(app, 'Song 4').toBeGreaterThan(9);
 });
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger drags a song', async ({ app, page }) => {
+    const devTools = await page.context().newCDPSession(page);
+    const { x, y } = (await getHandle(app, 'Song 0').boundingBox())!;
+    for (let offset = 0; offset <= 2 * ROW_HEIGHT; offset += 7) {
+      await devTools.send('Input.dispatchTouchEvent', {
+        type: offset === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: x + 24, y: y + ROW_HEIGHT / 2 + offset }],
+      });
+      await waitForFrames(app);
+    }
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await pollPosition(app, 'Song 0').toBe(2);
+  });
+});

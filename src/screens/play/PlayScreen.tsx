@@ -39,6 +39,7 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
 
   useAndroidBack(actions.requestExit);
 
+  // The cleanup runs when the song changes.
   useEffect(() => stopMetronome, [song.id, stopMetronome]);
 
   useEffect(() => {

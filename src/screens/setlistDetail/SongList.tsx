@@ -78,7 +78,7 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
 
   return (
     <DraggableFlatList
-      // After a failed write only a remount returns the dragged rows to their places.
+      // After a failed write only a remount returns the dragged rows to their positions.
       key={failureCount}
       {...LIST_BATCHING}
       // A dragged row disappears once auto-scroll takes its origin out of the window.

@@ -6,7 +6,7 @@ import type { FileDirectory } from '../files';
 
 const PARTIAL_FILE_NAME = '.partial';
 
-export async function deleteIfExists(path: string): Promise<void> {
+async function deleteIfExists(path: string): Promise<void> {
   if (await fileSystem.exists(path)) {
     await fileSystem.unlink(path);
   }
