@@ -14,7 +14,10 @@ export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
   return {
     async openConnection() {
       const { Database } = await sqlJsPromise;
+      const start = performance.now();
       const database = new Database(await get<Uint8Array>(DATABASE_KEY));
+      // The launch benchmark subtracts this, because a phone does not read the whole file.
+      performance.measure('database-load', { start });
       const connection = createSqlJsConnection(database);
       return {
         ...connection,

@@ -1,2 +1,2 @@
 /** FlatList props that keep each batch of off-screen rows short, so that a tap never waits long. */
-export const LIST_BATCHING = { maxToRenderPerBatch: 4, windowSize: 5 };
+export const LIST_BATCHING = { maxToRenderPerBatch: 4, windowSize: 3 };

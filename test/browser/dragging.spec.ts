@@ -71,6 +71,12 @@ test('the list scrolls at its edge, also after a drag that moved nothing', async
   await pollPosition(app, 'Song 4').toBeGreaterThan(9);
 });
 
+test('a row stays visible while it is dragged across many screens', async ({ app }) => {
+  await startDrag(app, 'Song 4', 3.5 * ROW_HEIGHT);
+  await expect(app.getText('Song 79')).toBeInViewport({ timeout: 120_000 });
+  await expect(app.getText('Song 4')).toBeInViewport();
+});
+
 test.describe('with a touch screen', () => {
   test.use({ hasTouch: true });
 

@@ -16,6 +16,7 @@ import type { SongListItem } from '../../model/song';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useFontScale } from '../../theme/useFontScale';
 import { SongRow } from './SongRow';
+import { useDragWindow } from './useDragWindow';
 
 // Dragging needs equal row heights: two lines of text at the system's font scale, plus padding.
 const ROW_TEXT_HEIGHT = 48;
@@ -37,6 +38,7 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
   const [failureCount, setFailureCount] = useState(0);
   const listRef = useRef<FlatList<SongListItem>>(null);
   const handleContentSizeChange = useScrollToAppended(listRef, songs);
+  const dragWindowProps = useDragWindow();
   const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
   const songCount = songs.length;
 
@@ -81,8 +83,7 @@ export function SongList({ songs }: { songs: SongListItem[] }): ReactNode {
       // After a failed write only a remount returns the dragged rows to their positions.
       key={failureCount}
       {...LIST_BATCHING}
-      // A dragged row disappears once auto-scroll takes its origin out of the window.
-      windowSize={21}
+      {...dragWindowProps}
       initialNumToRender={8}
       ref={listRef}
       onContentSizeChange={handleContentSizeChange}
