@@ -111,7 +111,7 @@ const CONTENT_FLOWS: Flows = {
     await app.tapButtons(t('common.close'));
     await auditState('import-columns');
     await app.tapControl(new RegExp(t('import.modes.update.label')), 'radio');
-    await app.getText('99').first().scrollIntoViewIfNeeded();
+    await app.page.getByRole('group', { name: /99$/ }).scrollIntoViewIfNeeded();
     await auditState('import-update');
     await app.tapButtons(t('common.back'), t('settings.title'), t('settings.export'));
     await auditState('export');
