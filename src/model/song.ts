@@ -54,8 +54,11 @@ export const songSchema = songFieldsSchema.extend({
 });
 
 export type SongFields = z.infer<typeof songFieldsSchema>;
+export type SongField = keyof SongFields;
 export type SongInput = z.input<typeof songInputSchema>;
 export type Song = z.infer<typeof songSchema>;
+
+export const SONG_FIELDS: readonly SongField[] = songFieldsSchema.keyof().options;
 
 /** The columns that lists and play orders need. Omits the long text fields. */
 export type SongListItem = Pick<

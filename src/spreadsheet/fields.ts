@@ -1,9 +1,6 @@
-import { type SongFields, songFieldsSchema } from '../model/song';
+import type { SongField } from '../model/song';
 
-export type SongField = keyof SongFields;
 export type ColumnField = 'setlist' | SongField;
-
-export const SONG_FIELDS: readonly SongField[] = songFieldsSchema.keyof().options;
 
 /** The header row of an exported file, in column order. The same in every language. */
 export const EXPORT_HEADERS: Record<ColumnField, string> = {

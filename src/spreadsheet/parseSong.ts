@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import {
+  SONG_FIELDS,
   SONG_TEXT_MAX_LENGTHS,
+  type SongField,
   type SongFields,
   type SongInput,
   songInputSchema,
 } from '../model/song';
 import { normalizeText, truncateText } from '../model/text';
-import { SONG_FIELDS, type SongField } from './fields';
 import type { Layout } from './layout';
 import type { ProblemDetail, ProblemReporter } from './problems';
 import type { TableRow } from './table';

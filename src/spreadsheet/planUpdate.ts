@@ -1,6 +1,5 @@
 import type { SongUpdate } from '../model/setlistImport';
-import type { SongFields } from '../model/song';
-import { SONG_FIELDS, type SongField } from './fields';
+import { SONG_FIELDS, type SongField, type SongFields } from '../model/song';
 import { matchSongs, type StoredSong } from './matchSongs';
 import type { ParsedSong } from './parseSong';
 

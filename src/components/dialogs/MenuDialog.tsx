@@ -14,7 +14,6 @@ export interface MenuItem<Value> {
   /** An icon or a swatch. */
   leading?: ReactNode;
   isCurrent?: boolean;
-  isDisabled?: boolean;
 }
 
 export interface Menu<Value> {
@@ -36,7 +35,6 @@ export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Val
         <TouchableRow
           aria-label={joinLabels(item.label, item.description)}
           accessibilityState={{ selected: item.isCurrent }}
-          disabled={item.isDisabled}
           onPress={() => onClose(item.value)}
         >
           {item.leading}

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { BodyText, Caption } from '../../theme/typography';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -64,6 +65,6 @@ const Target = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  min-height: 48px;
+  min-height: ${MIN_TARGET_SIZE}px;
   padding: 6px 0;
 `;

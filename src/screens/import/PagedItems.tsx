@@ -11,7 +11,7 @@ const PAGE_SIZE = 30;
 interface PagedItemsProps<Item> {
   items: readonly Item[];
   initialCount: number;
-  renderItem(item: Item, index: number): ReactNode;
+  renderItem(item: Item): ReactNode;
 }
 
 /** Shows the first items and a button for more, so that the sections below stay within reach. */
@@ -27,7 +27,7 @@ export function PagedItems<Item>({
   return (
     <>
       {items.slice(0, visibleCount).map((item, index) => (
-        <Fragment key={index}>{renderItem(item, index)}</Fragment>
+        <Fragment key={index}>{renderItem(item)}</Fragment>
       ))}
       {hiddenCount > 0 && (
         <MoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>

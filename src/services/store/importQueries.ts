@@ -1,12 +1,10 @@
 import { getRotationColor } from '../../model/setlist';
 import type { SetlistImport, SongUpdate } from '../../model/setlistImport';
-import { songFieldsSchema } from '../../model/song';
+import { SONG_FIELDS } from '../../model/song';
 import { countSetlists, createSetlist } from './setlistQueries';
 import { appendSongs, listSongs, saveSong } from './songQueries';
 import type { SqlConnection } from './sqlDriver';
 import { requireRow, updateRow } from './sqlHelpers';
-
-const SONG_FIELD_NAMES = songFieldsSchema.keyof().options;
 
 function updateSongs(db: SqlConnection, setlistId: string, updates: readonly SongUpdate[]): void {
   const addedSongs = updates.filter(update => update.songId === null).map(({ fields }) => fields);
@@ -17,7 +15,7 @@ function updateSongs(db: SqlConnection, setlistId: string, updates: readonly Son
     const id = songId ?? addedSongIds.pop()!;
     const song = requireRow(remainingSongs.get(id), 'songs', id);
     remainingSongs.delete(id);
-    if (SONG_FIELD_NAMES.some(name => song[name] !== fields[name])) {
+    if (SONG_FIELDS.some(name => song[name] !== fields[name])) {
       saveSong(db, id, fields);
     }
     return song;
