@@ -7,6 +7,7 @@ const { DocumentDirectoryPath } = fakeFileSystem.constants;
 const DATABASE_NAME = 'setmark.sqlite';
 const DATABASE_PATH = `${DocumentDirectoryPath}/${DATABASE_NAME}`;
 const DAMAGED_CONTENT = 'not a database '.repeat(100);
+const SYNCHRONOUS_FULL = 2;
 
 async function openWithOneSong() {
   const connection = await phoneSqlDriver.openConnection();
@@ -71,11 +72,15 @@ describe('commitTransaction', () => {
 });
 
 describe('openConnection', () => {
-  test('sets synchronous to EXTRA and enables fullfsync', async () => {
+  test.each([
+    ['locking_mode', 'exclusive'],
+    ['journal_mode', 'wal'],
+    ['synchronous', SYNCHRONOUS_FULL],
+    ['fullfsync', 1],
+  ])('sets PRAGMA %s to %p', async (name, expected) => {
     const connection = await phoneSqlDriver.openConnection();
 
-    expect(connection.execute('PRAGMA synchronous')).toEqual([{ synchronous: 3 }]);
-    expect(connection.execute('PRAGMA fullfsync')).toEqual([{ fullfsync: 1 }]);
+    expect(connection.execute(`PRAGMA ${name}`)).toEqual([{ [name]: expected }]);
   });
 
   test('closes a native handle that a JavaScript reload left in a transaction', async () => {

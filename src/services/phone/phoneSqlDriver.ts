@@ -8,13 +8,17 @@ const DATABASE_NAME = 'setmark.sqlite';
 // The main file is last, so that an interrupted archive never pairs a new file with an old journal.
 const DATABASE_FILE_SUFFIXES = ['-journal', '-wal', '-shm', ''];
 
-// Neither PRAGMA writes to the file. The journal mode stays DELETE: in WAL mode, closing the
-// connection would checkpoint into a damaged file.
-const DURABILITY_PRAGMAS = [
-  // FULL does not sync the journal's deletion, so a power loss could roll back the last commit.
-  'PRAGMA synchronous = EXTRA',
+const CONNECTION_PRAGMAS = [
+  // Must be first. WAL then needs no shared-memory file, so the library opens on a full disk.
+  'PRAGMA locking_mode = EXCLUSIVE',
+  // nitro-sqlite's default for WAL is NORMAL, where a power loss rolls back the last commits.
+  'PRAGMA synchronous = FULL',
   // On iOS, plain fsync does not flush the storage controller's cache.
   'PRAGMA fullfsync = ON',
+  // A tap waits for its commit: one sync with WAL, five with a durable rollback journal.
+  'PRAGMA journal_mode = WAL',
+  // Shrinks the log after a restore or a large import.
+  'PRAGMA journal_size_limit = 5000000',
 ];
 
 // Module state, because nitro-sqlite allows one handle per database name in the process.
@@ -63,7 +67,7 @@ export const phoneSqlDriver: SqlDriver = {
     activeDatabase = open({ name: DATABASE_NAME });
     const connection = createConnection(activeDatabase);
     try {
-      DURABILITY_PRAGMAS.forEach(pragma => connection.execute(pragma));
+      CONNECTION_PRAGMAS.forEach(pragma => connection.execute(pragma));
     } catch (error) {
       connection.close();
       throw error;
