@@ -18,6 +18,8 @@ export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
       const database = new Database(await get<Uint8Array>(DATABASE_KEY));
       // The launch benchmark subtracts this, because a phone does not read the whole file.
       performance.measure('database-load', { start });
+      // sql.js would emulate a journal file and its locks in JavaScript, with no gain in safety.
+      database.run('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');
       const connection = createSqlJsConnection(database);
       return {
         ...connection,
