@@ -4,8 +4,37 @@ import { useTranslation } from 'react-i18next';
 import type { SongFields } from '../model/song';
 import { Row } from '../theme/layout';
 import { BodyText } from '../theme/typography';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { StatCell, StatPanelFrame } from './StatPanel';
+
+interface FactProps {
+  label: string;
+  icon: IconName;
+  value: string;
+  fontSize: number;
+  hasLabel: boolean;
+}
+
+function Fact({ label, icon, value, fontSize, hasLabel }: FactProps): ReactNode {
+  const valueText = (
+    <BodyText $size={fontSize} $weight="semiBold">
+      {value}
+    </BodyText>
+  );
+  return (
+    <StatCell accessible role="group" aria-label={`${label} ${value}`}>
+      {hasLabel && <BodyText $color="muted">{label}</BodyText>}
+      {hasLabel ? (
+        valueText
+      ) : (
+        <Row $gap={4}>
+          <Icon name={icon} size={20} color="muted" />
+          {valueText}
+        </Row>
+      )}
+    </StatCell>
+  );
+}
 
 interface SongFactsProps {
   song: Pick<SongFields, 'startChord' | 'key' | 'bpm'>;
@@ -35,16 +64,8 @@ export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
 
   return (
     <StatPanelFrame>
-      {facts.map(({ label, icon, value }) => (
-        <StatCell key={label} accessible role="group" aria-label={`${label} ${value}`}>
-          {hasLabels && <BodyText $color="muted">{label}</BodyText>}
-          <Row $gap={4}>
-            {!hasLabels && <Icon name={icon} size={20} color="muted" />}
-            <BodyText $size={fontSize} $weight="semiBold">
-              {value}
-            </BodyText>
-          </Row>
-        </StatCell>
+      {facts.map(fact => (
+        <Fact key={fact.label} {...fact} fontSize={fontSize} hasLabel={hasLabels} />
       ))}
     </StatPanelFrame>
   );

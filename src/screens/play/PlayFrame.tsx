@@ -55,10 +55,12 @@ export function PlayFrame({
     </Row>
   );
 
-  return (
-    <Page style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      {topBar}
-      {hasTwoColumns ? (
+  const pageInsets = { paddingTop: top, paddingLeft: left, paddingRight: right };
+
+  if (hasTwoColumns) {
+    return (
+      <Page style={pageInsets}>
+        {topBar}
         <Columns style={{ marginBottom: bottom }}>
           <Pane>
             <Pane>
@@ -78,22 +80,24 @@ export function PlayFrame({
             {stepRow}
           </Pane>
         </Columns>
-      ) : (
-        <>
-          <SongPane>
-            {heading}
-            {hint}
-            {notes}
-            {upNext}
-            <ToastOverlay />
-          </SongPane>
-          <ControlPanel $padding={isCompact ? 8 : 12} $bottomInset={bottom}>
-            {!isSingleButtonRow && toolRow}
-            {scoreButtons}
-            {stepRow}
-          </ControlPanel>
-        </>
-      )}
+      </Page>
+    );
+  }
+  return (
+    <Page style={pageInsets}>
+      {topBar}
+      <SongPane>
+        {heading}
+        {hint}
+        {notes}
+        {upNext}
+        <ToastOverlay />
+      </SongPane>
+      <ControlPanel $padding={isCompact ? 8 : 12} $bottomInset={bottom}>
+        {!isSingleButtonRow && toolRow}
+        {scoreButtons}
+        {stepRow}
+      </ControlPanel>
     </Page>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Touchable } from '../../components/Touchable';
+import { joinLabels } from '../../locales/formatters';
 import { type Score, SCORES } from '../../model/score';
 import { Row } from '../../theme/layout';
 import { CORNER_RADIUS } from '../../theme/metrics';
@@ -24,39 +25,45 @@ interface ScoreButtonsProps {
   onSelect(score: Score): void;
 }
 
-export function ScoreButtons({
+function ScoreButton({
+  score,
   selectedScore,
   layout,
   isLocked,
   onSelect,
-}: ScoreButtonsProps): ReactNode {
+}: ScoreButtonsProps & { score: Score }): ReactNode {
+  const { t } = useTranslation();
+  const isSelected = score === selectedScore;
+  const color = getScoreColor(score);
+
+  return (
+    <ScoreTarget
+      aria-label={joinLabels(
+        String(score),
+        t(`scores.names.${score}`),
+        isSelected && t('scores.current'),
+      )}
+      isLocked={isLocked}
+      onPress={() => onSelect(score)}
+      $color={color}
+      $isSelected={isSelected}
+      $minHeight={getButtonHeight(layout)}
+    >
+      <BodyText $size={34} $weight="semiBold" $color={isSelected ? 'onAccent' : color}>
+        {score}
+      </BodyText>
+    </ScoreTarget>
+  );
+}
+
+export function ScoreButtons(props: ScoreButtonsProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Row role="group" aria-label={t('scores.groupLabel')}>
-      {SCORES.map(score => {
-        const isSelected = score === selectedScore;
-        const label = `${score}, ${t(`scores.names.${score}`)}`;
-        return (
-          <ScoreTarget
-            key={score}
-            aria-label={isSelected ? `${label}, ${t('scores.current')}` : label}
-            isLocked={isLocked}
-            onPress={() => onSelect(score)}
-            $color={getScoreColor(score)}
-            $isSelected={isSelected}
-            $minHeight={getButtonHeight(layout)}
-          >
-            <BodyText
-              $size={34}
-              $weight="semiBold"
-              $color={isSelected ? 'onAccent' : getScoreColor(score)}
-            >
-              {score}
-            </BodyText>
-          </ScoreTarget>
-        );
-      })}
+      {SCORES.map(score => (
+        <ScoreButton key={score} score={score} {...props} />
+      ))}
     </Row>
   );
 }
