@@ -2,11 +2,13 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import accentDataUrl from '../../assets/sounds/click_accent.wav?inline';
 import plainDataUrl from '../../assets/sounds/click_plain.wav?inline';
+import { waitForPaint } from '../../src/contexts/waitForPaint';
 import type { AudioPlayer } from '../../src/services/clicker/audioPlayer';
 import type { Clicker } from '../../src/services/clicker/clicker';
 import type { ClickKind } from '../../src/services/clicker/clickSamples';
 import { createClicker } from '../../src/services/clicker/createClicker';
 import { SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
+import type { FileDirectory } from '../../src/services/files';
 import { createMemoryDirectory } from './memoryDirectory';
 
 const SAMPLE_DATA_URLS: Record<ClickKind, string> = { plain: plainDataUrl, accent: accentDataUrl };
@@ -59,7 +61,12 @@ function createWebAudioPlayer(source: AudioBufferSourceNode, durationSeconds: nu
 
 /** The app's own Clicker, with its tracks kept in memory and played through Web Audio. */
 export function createBrowserClicker(): Clicker {
-  const trackDirectory = createMemoryDirectory();
+  const memoryDirectory = createMemoryDirectory();
+  const trackDirectory: FileDirectory = {
+    ...memoryDirectory,
+    // A phone's file calls run on another thread, so the tap is painted before they resolve.
+    listFiles: () => waitForPaint().then(memoryDirectory.listFiles),
+  };
   let context: AudioContext | undefined;
 
   async function loadPlayer(trackName: string): Promise<AudioPlayer> {
