@@ -1,6 +1,6 @@
 import styled, { css } from 'styled-components/native';
 
-import { CORNER_RADIUS, MAX_CONTENT_WIDTH, type Spacing } from './metrics';
+import { CORNER_RADIUS, MAX_CONTENT_WIDTH, PAGE_PADDING, type Spacing } from './metrics';
 import type { ColorToken } from './palettes';
 
 export const Fill = styled.View`
@@ -22,7 +22,7 @@ export const Column = styled.View<{ $gap?: Spacing }>`
 `;
 
 export const PaddedColumn = styled(Column)`
-  padding: 16px;
+  padding: ${PAGE_PADDING}px;
 `;
 
 export const ReadableColumn = styled.View`

@@ -1,21 +1,28 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useContentWidth } from '../../components/layout/useContentWidth';
 import { SCORES, SCORES_DESCENDING } from '../../model/score';
-import { Fill, Row } from '../../theme/layout';
+import { Row } from '../../theme/layout';
+import { PAGE_PADDING } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
 import { useFontScale } from '../../theme/useFontScale';
 import type { ChartPoint, ChartSeries } from './chartSeries';
 
 const BAND_HEIGHT = 32;
+const AXIS_WIDTH = 10;
+const AXIS_GAP = 8;
 const EDGE_PADDING = 10;
 const DIAMOND_PATH = 'm0 -5 l5 5 l-5 5 l-5 -5 z';
 
+/** Fills the width of a padded page. */
 export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
   const theme = useTheme();
-  const [width, setWidth] = useState(0);
-  const bandHeight = BAND_HEIGHT * useFontScale();
+  const fontScale = useFontScale();
+  const axisWidth = AXIS_WIDTH * fontScale;
+  const width = useContentWidth() - 2 * PAGE_PADDING - axisWidth - AXIS_GAP;
+  const bandHeight = BAND_HEIGHT * fontScale;
   const height = bandHeight * SCORES.length;
 
   const getY = (score: number): number => height - (score - 0.5) * bandHeight;
@@ -24,46 +31,44 @@ export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
   const formatPoint = (point: ChartPoint): string => `${getX(point)},${getY(point.averageScore)}`;
 
   return (
-    <Row>
-      <Axis style={{ height }}>
+    <Row $gap={AXIS_GAP}>
+      <Axis style={{ minWidth: axisWidth, height }}>
         {SCORES_DESCENDING.map(score => (
           <Caption key={score}>{score}</Caption>
         ))}
       </Axis>
-      <Fill onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-        <Svg width={width} height={height}>
-          <Path
-            d={SCORES.map(score => `M0 ${getY(score)} H${width}`).join(' ')}
-            stroke={theme.line}
+      <Svg width={width} height={height}>
+        <Path
+          d={SCORES.map(score => `M0 ${getY(score)} H${width}`).join(' ')}
+          stroke={theme.line}
+        />
+        {fullPoints.length > 1 && (
+          <Polyline
+            points={fullPoints.map(formatPoint).join(' ')}
+            fill="none"
+            stroke={theme.accent}
+            strokeWidth={3}
+            strokeLinejoin="round"
           />
-          {fullPoints.length > 1 && (
-            <Polyline
-              points={fullPoints.map(formatPoint).join(' ')}
-              fill="none"
-              stroke={theme.accent}
-              strokeWidth={3}
-              strokeLinejoin="round"
-            />
-          )}
-          {fullPoints.map(point => (
-            <Circle
-              key={point.xFraction}
-              cx={getX(point)}
-              cy={getY(point.averageScore)}
-              r={4.5}
-              fill={theme.accent}
-            />
-          ))}
-          {retryPoints.length > 0 && (
-            <Path
-              d={retryPoints.map(point => `M${formatPoint(point)} ${DIAMOND_PATH}`).join(' ')}
-              fill={theme.page}
-              stroke={theme.warning}
-              strokeWidth={2}
-            />
-          )}
-        </Svg>
-      </Fill>
+        )}
+        {fullPoints.map(point => (
+          <Circle
+            key={point.xFraction}
+            cx={getX(point)}
+            cy={getY(point.averageScore)}
+            r={4.5}
+            fill={theme.accent}
+          />
+        ))}
+        {retryPoints.length > 0 && (
+          <Path
+            d={retryPoints.map(point => `M${formatPoint(point)} ${DIAMOND_PATH}`).join(' ')}
+            fill={theme.page}
+            stroke={theme.warning}
+            strokeWidth={2}
+          />
+        )}
+      </Svg>
     </Row>
   );
 }
