@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countScores, isWeakScore, type Score, sumScoreCounts } from '../model/score';
+import { countWeakScores, sumScoreCounts } from '../model/score';
 import { Column } from '../theme/layout';
-import { ScoreDistribution } from './ScoreDistribution';
+import { ScoreDistribution, type ScoreDistributionProps } from './ScoreDistribution';
 import { StatPanel } from './StatPanel';
 
-/** How many of the songs with these last `scores` are ready, weak and unscored. */
-export function Readiness({ scores }: { scores: readonly (Score | null)[] }): ReactNode {
+/** How many songs are ready, weak and unscored. */
+export function Readiness({ scoreCounts, songCount }: ScoreDistributionProps): ReactNode {
   const { t } = useTranslation();
-  const scoreCounts = countScores(scores);
   const scoredCount = sumScoreCounts(scoreCounts);
-  const weakCount = scores.filter(isWeakScore).length;
+  const weakCount = countWeakScores(scoreCounts);
 
   return (
     <Column>
@@ -19,10 +18,10 @@ export function Readiness({ scores }: { scores: readonly (Score | null)[] }): Re
         stats={[
           { label: t('progress.ready'), count: scoredCount - weakCount, color: 'score5' },
           { label: t('progress.weak'), count: weakCount, color: 'score2' },
-          { label: t('progress.unscored'), count: scores.length - scoredCount },
+          { label: t('progress.unscored'), count: songCount - scoredCount },
         ]}
       />
-      <ScoreDistribution scoreCounts={scoreCounts} songCount={scores.length} />
+      <ScoreDistribution scoreCounts={scoreCounts} songCount={songCount} />
     </Column>
   );
 }

@@ -5,7 +5,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { type ScoreCounts, SCORES_DESCENDING, sumScoreCounts } from '../model/score';
 import { getScoreColor } from '../theme/palettes';
 
-interface ScoreDistributionProps {
+export interface ScoreDistributionProps {
   scoreCounts: ScoreCounts;
   songCount: number;
 }

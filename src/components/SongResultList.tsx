@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -19,7 +19,7 @@ interface ResultRowProps extends SearchResult {
   onPress(song: SongListItem): void;
 }
 
-function ResultRow({ song, setlist, note, isChecked, onPress }: ResultRowProps): ReactNode {
+function ResultRowBase({ song, setlist, note, isChecked, onPress }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TouchableRow
@@ -35,7 +35,11 @@ function ResultRow({ song, setlist, note, isChecked, onPress }: ResultRowProps):
   );
 }
 
+const ResultRow = memo(ResultRowBase);
+
 interface SongResultListProps {
+  /** The list scrolls to its best match when this changes. */
+  query: string;
   results: readonly SearchResult[];
   /** When present, the rows are checkboxes. */
   checkedSongIds?: readonly string[];
@@ -47,6 +51,7 @@ interface SongResultListProps {
 
 /** Songs from several setlists, each marked with its setlist. */
 export function SongResultList({
+  query,
   results,
   checkedSongIds,
   getNote,
@@ -54,6 +59,11 @@ export function SongResultList({
   onEndReached,
 }: SongResultListProps): ReactNode {
   const { t } = useTranslation();
+  const listRef = useRef<FlatList<SearchResult>>(null);
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   if (results.length === 0) {
     return (
@@ -67,8 +77,10 @@ export function SongResultList({
   return (
     <FlatList
       {...LIST_BATCHING}
+      ref={listRef}
       data={results}
-      keyExtractor={result => result.song.id}
+      // By index, so that new results update the mounted rows instead of replacing them.
+      keyExtractor={(_result, index) => String(index)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReached={onEndReached}

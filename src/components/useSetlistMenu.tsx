@@ -4,7 +4,7 @@ import { useStore } from '../contexts/LibraryContext';
 import { useStackNavigation } from '../contexts/routes';
 import { useSetToast } from '../contexts/ToastContext';
 import { useAction } from '../contexts/useAction';
-import type { Setlist } from '../model/setlist';
+import type { SetlistItem } from '../model/setlist';
 import { useDialogs } from './dialogs/useDialogs';
 import { Icon } from './Icon';
 
@@ -20,7 +20,7 @@ const MENU_ITEMS = [
 type MenuAction = (typeof MENU_ITEMS)[number]['action'];
 
 /** Returns a function that shows a setlist's menu and runs the chosen action. */
-export function useSetlistMenu(): (setlist: Setlist) => Promise<void> {
+export function useSetlistMenu(): (setlist: SetlistItem) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const store = useStore();

@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal/es6';
 import { useCallback, useRef, useState } from 'react';
 
 import type { Store } from '../services/store/store';
 import { useStore } from './LibraryContext';
 
 /**
- * Returns the result of `query`, and runs it again after each write. A covered screen does not
- * query; it catches up when it regains focus.
+ * Returns the result of `query`, and runs it again after each write. An equal result keeps its
+ * identity. A covered screen does not query; it catches up when it regains focus.
  *
  * Only the first `query` is used, so it may capture only values that are constant for the screen,
  * such as route parameters. It returns null when its subject was deleted; the last result then
@@ -24,7 +25,10 @@ export function useLiveQuery<Result>(query: (store: Store) => Result | null): Re
         if (revisionRef.current !== store.getRevision()) {
           revisionRef.current = store.getRevision();
           // Inside the updater, a failed read reaches the error boundary instead of the writer.
-          setResult(previousResult => queryRef.current(store) ?? previousResult);
+          setResult(previousResult => {
+            const nextResult = queryRef.current(store) ?? previousResult;
+            return isEqual(nextResult, previousResult) ? previousResult : nextResult;
+          });
         }
       }
       refreshResult();

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -12,19 +12,23 @@ import { useStore } from './LibraryContext';
 import { useSetToast } from './ToastContext';
 import { waitForPaint } from './waitForPaint';
 
-interface SongSearch {
-  /** Null while `query` is blank, and until the first search completes. */
-  results: SearchResult[] | null;
-  /** Starts to build the index before the first keystroke needs it. */
-  prepareIndex(): void;
+export interface SongSearch {
+  query: string;
+  results: SearchResult[];
 }
 
-export function useSongSearch(query: string): SongSearch {
+/**
+ * Calls `onSearch` with each completed search, or with null while `query` is blank. Returns a
+ * function that starts to build the index before the first keystroke needs it.
+ */
+export function useSongSearch(
+  query: string,
+  onSearch: (search: SongSearch | null) => void,
+): () => void {
   const { t } = useTranslation();
   const store = useStore();
   const setToast = useSetToast();
   const cacheRef = useRef<{ revision: number; index: Promise<SearchIndex | null> } | null>(null);
-  const [results, setResults] = useState<SearchResult[] | null>(null);
   const trimmedQuery = query.trim();
 
   const getIndex = useCallback(() => {
@@ -43,20 +47,20 @@ export function useSongSearch(query: string): SongSearch {
   useFocusEffect(
     useCallback(() => {
       if (trimmedQuery === '') {
-        setResults(null);
+        onSearch(null);
         return;
       }
       const controller = new AbortController();
       waitForPaint().then(async () => {
         const index = await getIndex();
-        const matches = index && (await searchSongs(index, trimmedQuery, controller.signal));
+        const results = index && (await searchSongs(index, trimmedQuery, controller.signal));
         if (!controller.signal.aborted) {
-          startTransition(() => setResults(matches));
+          startTransition(() => onSearch(results && { query: trimmedQuery, results }));
         }
       });
       return () => controller.abort();
-    }, [trimmedQuery, getIndex]),
+    }, [trimmedQuery, getIndex, onSearch]),
   );
 
-  return { results, prepareIndex: getIndex };
+  return getIndex;
 }

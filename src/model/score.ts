@@ -27,6 +27,10 @@ export function sumScoreCounts(counts: ScoreCounts): number {
   return SCORES.reduce((sum, score) => sum + counts[score], 0);
 }
 
+export function countWeakScores(counts: ScoreCounts): number {
+  return SCORES.filter(isWeakScore).reduce((sum, score) => sum + counts[score], 0);
+}
+
 /** Returns null when there are no scores. */
 export function getAverageScore(counts: ScoreCounts): number | null {
   const scoredCount = sumScoreCounts(counts);

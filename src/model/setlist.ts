@@ -40,7 +40,10 @@ export const setlistSchema = setlistFieldsSchema.extend({
 export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
 export type Setlist = z.infer<typeof setlistSchema>;
 
-export interface SetlistOverview extends Setlist {
+/** What identifies a setlist on screen. */
+export type SetlistItem = Pick<Setlist, 'id' | 'name' | 'color'>;
+
+export interface SetlistOverview extends SetlistItem {
   songCount: number;
   scoreCounts: ScoreCounts;
 }

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { PrimaryButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { SearchField } from '../components/forms/SearchField';
 import { Icon } from '../components/Icon';
+import { DeferredContent } from '../components/layout/DeferredContent';
 import { Header } from '../components/layout/Header';
 import { Screen } from '../components/layout/Screen';
 import { SongResultList } from '../components/SongResultList';
+import { SongSearchField } from '../components/SongSearchField';
 import { useStore } from '../contexts/LibraryContext';
 import type { ScreenProps } from '../contexts/routes';
 import { useSetToast } from '../contexts/ToastContext';
 import { useAction } from '../contexts/useAction';
 import { useLiveQuery } from '../contexts/useLiveQuery';
-import { useSongSearch } from '../contexts/useSongSearch';
-import type { Setlist } from '../model/setlist';
+import type { SongSearch } from '../contexts/useSongSearch';
+import type { SetlistItem } from '../model/setlist';
 import type { SongListItem } from '../model/song';
 import type { SearchResult } from '../services/search/searchIndex';
 import type { Store } from '../services/store/store';
@@ -22,7 +23,11 @@ import type { Store } from '../services/store/store';
 const PAGE_SIZE = 100;
 
 /** Reads whole setlists until there are at least `minCount` songs. */
-function readSongs(store: Store, setlists: readonly Setlist[], minCount: number): SearchResult[] {
+function readSongs(
+  store: Store,
+  setlists: readonly SetlistItem[],
+  minCount: number,
+): SearchResult[] {
   const results: SearchResult[] = [];
   for (const setlist of setlists) {
     if (results.length >= minCount) {
@@ -50,18 +55,17 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
   const targetSongKeys = useLiveQuery(
     () => new Set(store.listSongItems(setlistId).map(getSongKey)),
   );
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState<SongSearch | null>(null);
   const [pageCount, setPageCount] = useState(1);
   const [checkedSongIds, setCheckedSongIds] = useState<string[]>([]);
-  const { results, prepareIndex } = useSongSearch(query);
   const hasSources = sourceSetlists.length > 0;
   const count = checkedSongIds.length;
 
   const visibleResults = useMemo(
     () =>
-      results?.filter(result => result.setlist.id !== setlistId) ??
+      search?.results.filter(result => result.setlist.id !== setlistId) ??
       readSongs(store, sourceSetlists, pageCount * PAGE_SIZE),
-    [results, setlistId, store, sourceSetlists, pageCount],
+    [search, setlistId, store, sourceSetlists, pageCount],
   );
 
   function toggleSong(song: SongListItem): void {
@@ -84,9 +88,7 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
           subtitle={targetSetlist.name}
           setlistColor={targetSetlist.color}
         >
-          {hasSources && (
-            <SearchField query={query} onChangeQuery={setQuery} onFocus={prepareIndex} />
-          )}
+          {hasSources && <SongSearchField onSearch={setSearch} />}
         </Header>
       }
       footer={
@@ -100,15 +102,18 @@ export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): 
       }
     >
       {hasSources ? (
-        <SongResultList
-          results={visibleResults}
-          checkedSongIds={checkedSongIds}
-          getNote={song =>
-            targetSongKeys.has(getSongKey(song)) ? t('addSongs.alreadyThere') : undefined
-          }
-          onPressSong={toggleSong}
-          onEndReached={results ? undefined : () => setPageCount(pageCount + 1)}
-        />
+        <DeferredContent>
+          <SongResultList
+            query={search?.query ?? ''}
+            results={visibleResults}
+            checkedSongIds={checkedSongIds}
+            getNote={song =>
+              targetSongKeys.has(getSongKey(song)) ? t('addSongs.alreadyThere') : undefined
+            }
+            onPressSong={toggleSong}
+            onEndReached={search ? undefined : () => setPageCount(pageCount + 1)}
+          />
+        </DeferredContent>
       ) : (
         <EmptyState
           illustration={<Icon name="playlist-plus" size={64} color="outline" />}

@@ -1,7 +1,17 @@
-import { countScores, getAverageScore, isWeakScore, SCORES } from '../../src/model/score';
+import {
+  countScores,
+  countWeakScores,
+  getAverageScore,
+  isWeakScore,
+  SCORES,
+} from '../../src/model/score';
 
 test('scores of 3 or lower are weak, and no score is not', () => {
   expect([...SCORES, null].filter(isWeakScore)).toEqual([1, 2, 3]);
+});
+
+test('countWeakScores counts every score of 3 or lower', () => {
+  expect(countWeakScores(countScores([1, 3, 3, 4, 5, null]))).toBe(3);
 });
 
 test('the average ignores missing scores', () => {

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 
 import { Disclosure } from '../../components/Disclosure';
 import { Icon } from '../../components/Icon';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { SheetIllustration } from '../../components/SheetIllustration';
@@ -41,25 +42,27 @@ export function HelpScreen(): ReactNode {
 
   return (
     <Screen header={<Header title={t('common.help')} />}>
-      <ScrollView>
-        {TOPICS.map(({ name, icon, Illustration }, index) => (
-          <Disclosure
-            key={name}
-            leading={<Icon name={icon} size={28} color="accent" />}
-            title={tHelp(`${name}.title`)}
-            isInitiallyExpanded={index === 0}
-          >
-            <TopicBody $gap={12}>
-              <Illustration />
-              {tHelp(`${name}.body`, TEXT_VALUES)
-                .split('\n')
-                .map(paragraph => (
-                  <BodyText key={paragraph}>{paragraph}</BodyText>
-                ))}
-            </TopicBody>
-          </Disclosure>
-        ))}
-      </ScrollView>
+      <DeferredContent>
+        <ScrollView>
+          {TOPICS.map(({ name, icon, Illustration }, index) => (
+            <Disclosure
+              key={name}
+              leading={<Icon name={icon} size={28} color="accent" />}
+              title={tHelp(`${name}.title`)}
+              isInitiallyExpanded={index === 0}
+            >
+              <TopicBody $gap={12}>
+                <Illustration />
+                {tHelp(`${name}.body`, TEXT_VALUES)
+                  .split('\n')
+                  .map(paragraph => (
+                    <BodyText key={paragraph}>{paragraph}</BodyText>
+                  ))}
+              </TopicBody>
+            </Disclosure>
+          ))}
+        </ScrollView>
+      </DeferredContent>
     </Screen>
   );
 }

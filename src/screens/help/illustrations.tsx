@@ -87,7 +87,7 @@ export function MetronomeIllustration(): ReactNode {
 }
 
 export function ProgressIllustration(): ReactNode {
-  return <Readiness scores={[5, 5, 5, 4, 4, 3, 2, null]} />;
+  return <Readiness scoreCounts={{ 1: 0, 2: 1, 3: 1, 4: 2, 5: 3 }} songCount={8} />;
 }
 
 export function SearchIllustration(): ReactNode {

@@ -5,16 +5,15 @@ import { View } from 'react-native';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Section } from '../../components/layout/Section';
 import { SetlistBadge } from '../../components/SetlistBadge';
-import type { SetlistOverview } from '../../model/setlist';
 import type { SetlistQuestion } from '../../spreadsheet/matchSetlists';
 import { OutlinedBox } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
-import type { ImportPlanState } from './useImportPlan';
+import type { ImportPlanState, ImportTarget } from './useImportPlan';
 
 const MODES = ['create', 'merge', 'update'] as const;
 
 interface TargetQuestionProps {
-  question: SetlistQuestion<SetlistOverview>;
+  question: SetlistQuestion<ImportTarget>;
   onAnswer(setlistId: string | null): void;
 }
 

@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Disclosure } from '../../components/Disclosure';
 import { SetlistBadge } from '../../components/SetlistBadge';
 import { SongLines } from '../../components/SongLines';
-import { getRotationColor, type Setlist, type SetlistColor } from '../../model/setlist';
+import { getRotationColor, type SetlistColor, type SetlistItem } from '../../model/setlist';
 import type { ParsedSet } from '../../spreadsheet/preview';
 import { Row } from '../../theme/layout';
 import { PagedItems } from './PagedItems';
@@ -14,7 +14,7 @@ interface ParsedSetListProps {
   sets: readonly ParsedSet[];
   /** The number of stored setlists, which determines the colours of new ones. */
   setlistCount: number;
-  targetSetlists: ReadonlyMap<string, Setlist>;
+  targetSetlists: ReadonlyMap<string, SetlistItem>;
 }
 
 export function ParsedSetList({

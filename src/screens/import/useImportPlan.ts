@@ -6,6 +6,11 @@ import type { SetlistChoices } from '../../spreadsheet/matchSetlists';
 import { type ImportMode, type ImportPlan, planImport } from '../../spreadsheet/plan';
 import type { ParsedSet } from '../../spreadsheet/preview';
 
+/** `position` distinguishes setlists that have the same name. */
+export interface ImportTarget extends SetlistOverview {
+  position: number;
+}
+
 interface ImportOptions {
   mode: ImportMode;
   choices: SetlistChoices;
@@ -15,14 +20,16 @@ interface ImportOptions {
 export interface ImportPlanState {
   setlistCount: number;
   options: ImportOptions;
-  plan: ImportPlan<SetlistOverview>;
+  plan: ImportPlan<ImportTarget>;
   updateOptions(changes: Partial<ImportOptions>): void;
 }
 
 export function useImportPlan(sets: readonly ParsedSet[]): ImportPlanState {
   const store = useStore();
   // Not a live query: the only write while this screen is open is the import that closes it.
-  const [setlists] = useState(store.listSetlists);
+  const [setlists] = useState(() =>
+    store.listSetlists().map((setlist, position) => ({ ...setlist, position })),
+  );
   const [options, setOptions] = useState<ImportOptions>({
     mode: 'create',
     choices: new Map(),

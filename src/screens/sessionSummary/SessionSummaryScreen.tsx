@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { Button, PrimaryButton } from '../../components/Button';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { LIST_BATCHING } from '../../components/listBatching';
 import { useStartSession } from '../../components/useStartSession';
 import { useTapLock } from '../../components/useTapLock';
 import type { ScreenProps } from '../../contexts/routes';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { joinDetails } from '../../locales/formatters';
+import { countWeakScores } from '../../model/score';
 import { getDurationMinutes } from '../../model/session';
-import { EntryRow } from './EntryRow';
-import { SessionFigures } from './SessionFigures';
+import { EntryList } from './EntryList';
 
 export function SessionSummaryScreen({
   navigation,
@@ -22,9 +21,8 @@ export function SessionSummaryScreen({
   const { sessionId, isFromHistory } = route.params;
   const { t } = useTranslation();
   const session = useLiveQuery(store => store.getSession(sessionId));
-  const entries = useLiveQuery(store => store.listCompletedEntries(sessionId));
-  const setlist = useLiveQuery(store => store.getSetlist(session.setlistId));
-  const weakCount = useLiveQuery(store => store.countWeakSongs(session.setlistId));
+  const setlist = useLiveQuery(store => store.getSetlistOverview(session.setlistId));
+  const weakCount = countWeakScores(setlist.scoreCounts);
   const startSession = useStartSession(setlist.id, nextSessionId =>
     navigation.replace('Play', { sessionId: nextSessionId }),
   );
@@ -63,15 +61,9 @@ export function SessionSummaryScreen({
         </>
       }
     >
-      <FlatList
-        {...LIST_BATCHING}
-        initialNumToRender={7}
-        tabIndex={0}
-        data={entries}
-        keyExtractor={entry => entry.songId}
-        ListHeaderComponent={<SessionFigures entries={entries} />}
-        renderItem={({ item }) => <EntryRow entry={item} />}
-      />
+      <DeferredContent>
+        <EntryList sessionId={sessionId} />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
@@ -15,7 +16,7 @@ import type { ScreenProps } from '../../contexts/routes';
 import { useFormatters } from '../../contexts/useFormatters';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { joinDetails } from '../../locales/formatters';
-import { countScores, getAverageScore } from '../../model/score';
+import { getAverageScore } from '../../model/score';
 import { SongList } from './SongList';
 import { StartControls } from './StartControls';
 
@@ -28,23 +29,15 @@ export function SetlistDetailScreen({
   const { formatAverage } = useFormatters();
   const isNarrow = useNarrowLayout();
   const showSetlistMenu = useSetlistMenu();
-  const { setlist, songs, activeSession } = useLiveQuery(store => {
-    const storedSetlist = store.getSetlist(setlistId);
-    return (
-      storedSetlist && {
-        setlist: storedSetlist,
-        songs: store.listSongItems(setlistId),
-        activeSession: store.getActiveSession(),
-      }
-    );
-  });
-  const average = getAverageScore(countScores(songs.map(song => song.lastScore)));
+  const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId));
+  const { activeSession } = useLiveQuery(store => ({ activeSession: store.getActiveSession() }));
+  const average = getAverageScore(setlist.scoreCounts);
 
   const header = (
     <Header
       title={setlist.name}
       subtitle={joinDetails(
-        t('common.songCount', { count: songs.length }),
+        t('common.songCount', { count: setlist.songCount }),
         average !== null && t('scores.confidenceValue', { value: formatAverage(average) }),
       )}
       setlistColor={setlist.color}
@@ -66,12 +59,14 @@ export function SetlistDetailScreen({
   );
 
   return (
-    <Screen header={header} footer={<StartControls setlistId={setlistId} songs={songs} />}>
+    <Screen header={header} footer={<StartControls setlist={setlist} />}>
       {activeSession?.setlistId === setlistId && (
         <ResumeBanner session={activeSession} setlistName={setlist.name} />
       )}
-      {songs.length > 0 ? (
-        <SongList songs={songs} />
+      {setlist.songCount > 0 ? (
+        <DeferredContent>
+          <SongList setlistId={setlistId} />
+        </DeferredContent>
       ) : (
         <EmptyState
           title={t('setlistDetail.emptyTitle')}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal/es6';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -15,15 +16,17 @@ interface SongRowProps {
   song: SongListItem;
   minHeight: number;
   isDragging: boolean;
+  getIndex(): number | undefined;
   onDragStart(): void;
   /** The screen reader's alternative to dragging. */
-  onMove(offset: -1 | 1): void;
+  onMove(song: SongListItem, targetIndex: number): void;
 }
 
-export function SongRow({
+function SongRowBase({
   song,
   minHeight,
   isDragging,
+  getIndex,
   onDragStart,
   onMove,
 }: SongRowProps): ReactNode {
@@ -41,7 +44,10 @@ export function SongRow({
           { name: 'moveUp', label: t('setlistDetail.moveUp') },
           { name: 'moveDown', label: t('setlistDetail.moveDown') },
         ]}
-        onAccessibilityAction={event => onMove(event.nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+        onAccessibilityAction={event => {
+          const offset = event.nativeEvent.actionName === 'moveUp' ? -1 : 1;
+          onMove(song, (getIndex() ?? 0) + offset);
+        }}
         onPress={() => navigation.navigate('SongEditor', { setlistId, songId })}
       >
         <ScoreDot score={lastScore} />
@@ -53,6 +59,9 @@ export function SongRow({
     </Container>
   );
 }
+
+// Compared by value, because each query returns new objects.
+export const SongRow = memo(SongRowBase, isEqual);
 
 const Container = styled.View<{ $isDragging: boolean }>`
   flex-direction: row;

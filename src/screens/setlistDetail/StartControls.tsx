@@ -7,9 +7,9 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
 import { useStartSession } from '../../components/useStartSession';
 import { useStackNavigation } from '../../contexts/routes';
-import { isWeakScore } from '../../model/score';
+import { countWeakScores } from '../../model/score';
 import type { SessionMode } from '../../model/session';
-import type { SongListItem } from '../../model/song';
+import type { SetlistOverview } from '../../model/setlist';
 
 const ORDER_OPTIONS = [
   { value: 'inOrder', icon: 'format-list-numbered' },
@@ -17,12 +17,8 @@ const ORDER_OPTIONS = [
   { value: 'hard', icon: 'fire' },
 ] as const;
 
-interface StartControlsProps {
-  setlistId: string;
-  songs: readonly SongListItem[];
-}
-
-export function StartControls({ setlistId, songs }: StartControlsProps): ReactNode {
+export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactNode {
+  const { id: setlistId, scoreCounts, songCount } = setlist;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isNarrow = useNarrowLayout();
@@ -30,8 +26,8 @@ export function StartControls({ setlistId, songs }: StartControlsProps): ReactNo
   const startSession = useStartSession(setlistId, sessionId =>
     navigation.navigate('Play', { sessionId }),
   );
-  const weakCount = songs.filter(song => isWeakScore(song.lastScore)).length;
-  const isEmpty = songs.length === 0;
+  const weakCount = countWeakScores(scoreCounts);
+  const isEmpty = songCount === 0;
 
   return (
     <>

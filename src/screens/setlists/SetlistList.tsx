@@ -7,7 +7,7 @@ import { useScrollToAppended } from '../../components/useScrollToAppended';
 import { useSetlistMenu } from '../../components/useSetlistMenu';
 import { useStackNavigation } from '../../contexts/routes';
 import type { Session } from '../../model/session';
-import type { Setlist, SetlistOverview } from '../../model/setlist';
+import type { SetlistItem, SetlistOverview } from '../../model/setlist';
 import { SetlistRow } from './SetlistRow';
 
 interface SetlistListProps {
@@ -22,7 +22,7 @@ export function SetlistList({ setlists, activeSession }: SetlistListProps): Reac
   const handleContentSizeChange = useScrollToAppended(listRef, setlists);
   const activeSetlist = setlists.find(setlist => setlist.id === activeSession?.setlistId);
 
-  function openSetlist(setlist: Setlist): void {
+  function openSetlist(setlist: SetlistItem): void {
     navigation.navigate('SetlistDetail', { setlistId: setlist.id });
   }
 

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal/es6';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -8,17 +9,17 @@ import { TouchableRow } from '../../components/Touchable';
 import { useFormatters } from '../../contexts/useFormatters';
 import { joinLabels } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';
-import type { Setlist, SetlistOverview } from '../../model/setlist';
+import type { SetlistItem, SetlistOverview } from '../../model/setlist';
 import { Fill, Row, WrappingRow } from '../../theme/layout';
 import { Caption, RowTitle } from '../../theme/typography';
 
 interface SetlistRowProps {
   setlist: SetlistOverview;
-  onPress(setlist: Setlist): void;
-  onLongPress(setlist: Setlist): void;
+  onPress(setlist: SetlistItem): void;
+  onLongPress(setlist: SetlistItem): void;
 }
 
-export function SetlistRow({ setlist, onPress, onLongPress }: SetlistRowProps): ReactNode {
+function SetlistRowBase({ setlist, onPress, onLongPress }: SetlistRowProps): ReactNode {
   const { t } = useTranslation();
   const averageScore = getAverageScore(setlist.scoreCounts);
   const average = useFormatters().formatAverage(averageScore);
@@ -58,6 +59,9 @@ export function SetlistRow({ setlist, onPress, onLongPress }: SetlistRowProps): 
     </Container>
   );
 }
+
+// Compared by value, because each query returns new objects.
+export const SetlistRow = memo(SetlistRowBase, isEqual);
 
 const Container = styled(TouchableRow)`
   padding: 16px;

@@ -2,15 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { SearchField } from '../../components/forms/SearchField';
 import { IconButton } from '../../components/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { SongResultList } from '../../components/SongResultList';
-import { useAndroidBack } from '../../components/useAndroidBack';
+import { SongSearchField } from '../../components/SongSearchField';
 import type { ScreenProps } from '../../contexts/routes';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
-import { useSongSearch } from '../../contexts/useSongSearch';
+import type { SongSearch } from '../../contexts/useSongSearch';
 import type { SongListItem } from '../../model/song';
 import { NoSetlists } from './NoSetlists';
 import { SetlistList } from './SetlistList';
@@ -21,10 +20,8 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNo
     setlists: store.listSetlists(),
     activeSession: store.getActiveSession(),
   }));
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState<SongSearch | null>(null);
   const hasSongs = setlists.some(setlist => setlist.songCount > 0);
-  const { results, prepareIndex } = useSongSearch(hasSongs ? query : '');
-  useAndroidBack(() => setQuery(''), query !== '');
 
   function openSong(song: SongListItem): void {
     navigation.navigate('SongEditor', { setlistId: song.setlistId, songId: song.id });
@@ -54,7 +51,7 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNo
         </>
       }
     >
-      {hasSongs && <SearchField query={query} onChangeQuery={setQuery} onFocus={prepareIndex} />}
+      {hasSongs && <SongSearchField onSearch={setSearch} />}
     </Header>
   );
 
@@ -65,10 +62,10 @@ export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNo
       </Screen>
     );
   }
-  if (results) {
+  if (hasSongs && search) {
     return (
       <Screen header={header}>
-        <SongResultList results={results} onPressSong={openSong} />
+        <SongResultList query={search.query} results={search.results} onPressSong={openSong} />
       </Screen>
     );
   }

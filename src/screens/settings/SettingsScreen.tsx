@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { version } from '../../../package.json';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { Column, PaddedColumn } from '../../theme/layout';
@@ -16,19 +17,21 @@ export function SettingsScreen(): ReactNode {
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>
-      <ScrollView>
-        <PaddedColumn $gap={32}>
-          <AppearanceSettings />
-          <MetronomeSettings />
-          <LibrarySettings />
-          <Column $gap={4}>
-            <BodyText $weight="medium" $align="center">
-              {t('settings.version', { version })}
-            </BodyText>
-            <Caption $align="center">{t('settings.privacy')}</Caption>
-          </Column>
-        </PaddedColumn>
-      </ScrollView>
+      <DeferredContent>
+        <ScrollView>
+          <PaddedColumn $gap={32}>
+            <AppearanceSettings />
+            <MetronomeSettings />
+            <LibrarySettings />
+            <Column $gap={4}>
+              <BodyText $weight="medium" $align="center">
+                {t('settings.version', { version })}
+              </BodyText>
+              <Caption $align="center">{t('settings.privacy')}</Caption>
+            </Column>
+          </PaddedColumn>
+        </ScrollView>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { useDraft } from '../../drafts/useDraft';
 import { type Song, type SongFields, type SongInput, songInputSchema } from '../../model/song';
 import { createInputRefs } from './inputRefs';
+import { SongDraftContext } from './SongDraftContext';
 import { SongForm } from './SongForm';
 import { SongHistory } from './SongHistory';
 import { StoredSongActions } from './StoredSongActions';
@@ -41,11 +42,12 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
   const [song] = useState(() => (songId === undefined ? null : store.getSong(songId)));
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const draft = useDraft(songInputSchema, toSongInput(song));
-  const closeEditor = useDiscardGuard(draft.isDirty);
+  const { isDirty, validateFields: validateDraft, resetFields } = draft;
+  const closeEditor = useDiscardGuard(isDirty);
   const [inputRefs] = useState(createInputRefs);
 
   function validateFields(): SongFields | null {
-    return draft.validateFields(name => inputRefs[`${name}Ref`].current?.focus());
+    return validateDraft(name => inputRefs[`${name}Ref`].current?.focus());
   }
 
   async function saveAndClose(): Promise<void> {
@@ -60,7 +62,7 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
     const fields = validateFields();
     if (fields) {
       await store.createSong(setlistId, fields);
-      draft.resetFields();
+      resetFields();
       inputRefs.titleRef.current?.focus();
       // In the header, because a toast would cover the form while the keyboard is open.
       const message = t('songEditor.added', { title: fields.title });
@@ -81,7 +83,7 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
         label={t('songEditor.saveAndAdd')}
         onPress={() => runAction(saveAndAddAnother)}
       />
-      {addedMessage !== null && !draft.isDirty ? (
+      {addedMessage !== null && !isDirty ? (
         <Button variant="filled" label={t('common.done')} onPress={closeEditor} />
       ) : (
         <Button variant="filled" label={t('common.save')} onPress={() => runAction(saveAndClose)} />
@@ -90,20 +92,22 @@ export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNod
   );
 
   return (
-    <Screen
-      header={
-        <Header
-          title={song ? t('songEditor.editTitle') : t('songEditor.newTitle')}
-          subtitle={addedMessage ?? setlist.name}
-          setlistColor={setlist.color}
-        />
-      }
-      footer={footer}
-    >
-      <FormScrollView>
-        <SongForm draft={draft} inputRefs={inputRefs} isNew={song === null} />
-        {song && <SongHistory songId={song.id} />}
-      </FormScrollView>
-    </Screen>
+    <SongDraftContext value={draft}>
+      <Screen
+        header={
+          <Header
+            title={song ? t('songEditor.editTitle') : t('songEditor.newTitle')}
+            subtitle={addedMessage ?? setlist.name}
+            setlistColor={setlist.color}
+          />
+        }
+        footer={footer}
+      >
+        <FormScrollView>
+          <SongForm inputRefs={inputRefs} isNew={song === null} />
+          {song && <SongHistory songId={song.id} />}
+        </FormScrollView>
+      </Screen>
+    </SongDraftContext>
   );
 }

@@ -6,23 +6,22 @@ import styled from 'styled-components/native';
 import { MultilineField } from '../../components/forms/MultilineField';
 import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
-import type { Draft } from '../../drafts/useDraft';
-import type { SongFields, SongInput } from '../../model/song';
+import { useRequiredContext } from '../../contexts/useRequiredContext';
 import { Column, WrappingRow } from '../../theme/layout';
 import { useFontScale } from '../../theme/useFontScale';
 import type { InputRefs } from './inputRefs';
 import { KeyGrid } from './KeyGrid';
+import { SongDraftContext } from './SongDraftContext';
 import { TapTempoButton } from './TapTempoButton';
 
 interface SongFormProps {
-  draft: Draft<SongInput, SongFields>;
   inputRefs: InputRefs;
   isNew: boolean;
 }
 
-export function SongForm({ draft, inputRefs, isNew }: SongFormProps): ReactNode {
+export function SongForm({ inputRefs, isNew }: SongFormProps): ReactNode {
   const { t } = useTranslation();
-  const { values, errors, setField } = draft;
+  const { values, errors, setField } = useRequiredContext(SongDraftContext);
   const { titleRef, artistRef, startChordRef, keyRef, bpmRef, hintRef, notesRef } = inputRefs;
   const fontScale = useFontScale();
   const [isKeyGridOpen, setIsKeyGridOpen] = useState(false);

@@ -1,18 +1,18 @@
 import Fuse from 'fuse.js';
 
-import type { Setlist } from '../../model/setlist';
+import type { SetlistItem } from '../../model/setlist';
 import type { SongListItem } from '../../model/song';
 import { foldText } from '../../model/text';
 import { createTimeSlicer } from './timeSlicer';
 
 export interface SearchResult {
   song: SongListItem;
-  setlist: Setlist;
+  setlist: SetlistItem;
 }
 
 /** The part of the Store that the index reads. */
 interface SongSource {
-  listSetlists(): Setlist[];
+  listSetlists(): SetlistItem[];
   listSongItems(setlistId: string): SongListItem[];
 }
 

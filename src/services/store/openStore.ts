@@ -46,6 +46,7 @@ function createStore(db: SqlConnection): Store {
 
     listSetlists: bindRead(setlists.listSetlists),
     getSetlist: bindRead(setlists.getSetlist),
+    getSetlistOverview: bindRead(setlists.getSetlistOverview),
     createSetlist: bindWrite(setlists.createSetlist),
     saveSetlist: bindWrite(setlists.saveSetlist),
     duplicateSetlist: bindWrite(setlists.duplicateSetlist),
@@ -54,7 +55,6 @@ function createStore(db: SqlConnection): Store {
 
     listSongs: bindRead(songs.listSongs),
     listSongItems: bindRead(songs.listSongItems),
-    countWeakSongs: bindRead(songs.countWeakSongs),
     getSong: bindRead(songs.getSong),
     createSong: bindWrite(songs.createSong),
     saveSong: bindWrite(songs.saveSong),

@@ -6,30 +6,35 @@ import {
   type Setlist,
   type SetlistFields,
   setlistFieldsSchema,
+  type SetlistItem,
   type SetlistOverview,
 } from '../../model/setlist';
 import { appendSongs, listSongs } from './songQueries';
 import type { SqlConnection } from './sqlDriver';
 import { getTimestamp, insertRows, requireRow, selectCount, updateRow } from './sqlHelpers';
 
-type OverviewRow = Setlist & Record<'songCount' | `count${Score}`, number>;
+type OverviewRow = SetlistItem & Record<'songCount' | `count${Score}`, number>;
 
 // Each subquery counts one range of the covering index songsByScore.
 const COUNT_SONGS = 'SELECT count(*) FROM songs WHERE setlistId = setlists.id';
 const SCORE_COUNT_COLUMNS = SCORES.map(
   score => `(${COUNT_SONGS} AND lastScore = ${score}) AS count${score}`,
 ).join();
+const SELECT_OVERVIEWS = `SELECT id, name, color, (${COUNT_SONGS}) AS songCount,
+  ${SCORE_COUNT_COLUMNS} FROM setlists`;
+
+function decodeOverview(row: OverviewRow): SetlistOverview {
+  const { count1, count2, count3, count4, count5, ...setlist } = row;
+  return { ...setlist, scoreCounts: { 1: count1, 2: count2, 3: count3, 4: count4, 5: count5 } };
+}
 
 export function listSetlists(db: SqlConnection): SetlistOverview[] {
-  return db
-    .execute<OverviewRow>(
-      `SELECT *, (${COUNT_SONGS}) AS songCount, ${SCORE_COUNT_COLUMNS}
-       FROM setlists ORDER BY position`,
-    )
-    .map(({ count1, count2, count3, count4, count5, ...setlist }) => ({
-      ...setlist,
-      scoreCounts: { 1: count1, 2: count2, 3: count3, 4: count4, 5: count5 },
-    }));
+  return db.execute<OverviewRow>(`${SELECT_OVERVIEWS} ORDER BY position`).map(decodeOverview);
+}
+
+export function getSetlistOverview(db: SqlConnection, setlistId: string): SetlistOverview | null {
+  const [row] = db.execute<OverviewRow>(`${SELECT_OVERVIEWS} WHERE id = ?`, [setlistId]);
+  return row ? decodeOverview(row) : null;
 }
 
 export function getSetlist(db: SqlConnection, setlistId: string): Setlist | null {

@@ -1,6 +1,5 @@
 import uuid from 'react-native-uuid';
 
-import { MAX_WEAK_SCORE } from '../../model/score';
 import { type Song, type SongFields, songFieldsSchema, type SongListItem } from '../../model/song';
 import { removeFromActiveSession } from './sessionQueries';
 import type { SqlConnection } from './sqlDriver';
@@ -28,13 +27,6 @@ function requireSong(db: SqlConnection, songId: string): Song {
 
 function countSongs(db: SqlConnection, setlistId: string): number {
   return selectCount(db, 'songs WHERE setlistId = ?', [setlistId]);
-}
-
-export function countWeakSongs(db: SqlConnection, setlistId: string): number {
-  return selectCount(db, 'songs WHERE setlistId = ? AND lastScore <= ?', [
-    setlistId,
-    MAX_WEAK_SCORE,
-  ]);
 }
 
 /** Inserts validated `songs` under new ids at the end of the setlist, and returns the ids. */

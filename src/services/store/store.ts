@@ -30,6 +30,7 @@ export interface Store {
 
   listSetlists(): SetlistOverview[];
   getSetlist(setlistId: string): Setlist | null;
+  getSetlistOverview(setlistId: string): SetlistOverview | null;
   /** Resolves to the new setlist's id. */
   createSetlist(fields: SetlistFields): Promise<string>;
   saveSetlist(setlistId: string, fields: SetlistFields): Promise<void>;
@@ -40,7 +41,6 @@ export interface Store {
 
   listSongs(setlistId: string): Song[];
   listSongItems(setlistId: string): SongListItem[];
-  countWeakSongs(setlistId: string): number;
   getSong(songId: string): Song | null;
   /** Appends a song to the setlist and resolves to its id. */
   createSong(setlistId: string, fields: SongFields): Promise<string>;

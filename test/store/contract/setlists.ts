@@ -36,6 +36,23 @@ export function defineSetlistTests(createSeededStore: CreateSeededStore) {
     });
   });
 
+  test('getSetlistOverview counts only the songs of its setlist', async () => {
+    const { store, fridayId, playSession } = await createSeededStore();
+    await store.duplicateSetlist(fridayId, '(copy)');
+    await playSession(5, 2, 2);
+    expect(store.getSetlistOverview(fridayId)).toMatchObject({
+      name: 'Friday',
+      songCount: 4,
+      scoreCounts: { 1: 0, 2: 2, 3: 0, 4: 0, 5: 1 },
+    });
+  });
+
+  test('getSetlistOverview returns null for a deleted setlist', async () => {
+    const { store, fridayId } = await createSeededStore();
+    await store.deleteSetlist(fridayId);
+    expect(store.getSetlistOverview(fridayId)).toBeNull();
+  });
+
   test('a duplicate is listed after its original', async () => {
     const { store, fridayId } = await createSeededStore();
     await store.duplicateSetlist(fridayId, '(copy)');

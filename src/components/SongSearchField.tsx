@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import { type SongSearch, useSongSearch } from '../contexts/useSongSearch';
+import { InputBox } from './forms/InputBox';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { useAndroidBack } from './useAndroidBack';
+
+interface SongSearchFieldProps {
+  /** Receives null while the field is blank. */
+  onSearch(search: SongSearch | null): void;
+}
+
+const MAX_QUERY_LENGTH = 120;
+
+/** Holds the query itself, so that a keystroke does not re-render the screen. */
+export function SongSearchField({ onSearch }: SongSearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const prepareIndex = useSongSearch(query, onSearch);
+  useAndroidBack(() => setQuery(''), query !== '');
+
+  return (
+    <InputBox
+      aria-label={t('search.label')}
+      placeholder={t('search.label')}
+      value={query}
+      onChangeText={setQuery}
+      onFocus={prepareIndex}
+      maxLength={MAX_QUERY_LENGTH}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={
+        <IconSlot>
+          <Icon name="magnify" color="muted" />
+        </IconSlot>
+      }
+      trailing={
+        query !== '' && (
+          <IconButton icon="close" label={t('search.clear')} onPress={() => setQuery('')} />
+        )
+      }
+    />
+  );
+}
+
+const IconSlot = styled.View`
+  margin: 0 -6px 0 10px;
+`;
