@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import { countWeakScores, sumScoreCounts } from '../model/score';
 import { Column } from '../theme/layout';
 import { ScoreDistribution, type ScoreDistributionProps } from './ScoreDistribution';
@@ -8,7 +8,7 @@ import { StatPanel } from './StatPanel';
 
 /** How many songs are ready, weak and unscored. */
 export function Readiness({ scoreCounts, songCount }: ScoreDistributionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scoredCount = sumScoreCounts(scoreCounts);
   const weakCount = countWeakScores(scoreCounts);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { useStackNavigation } from '../contexts/routes';
+import { useTranslate } from '../contexts/TranslationContext';
 import type { Session } from '../model/session';
 import { Fill, OutlinedBox, Row } from '../theme/layout';
 import { BodyText, Caption } from '../theme/typography';
@@ -14,7 +14,7 @@ interface ResumeBannerProps {
 }
 
 export function ResumeBanner({ session, setlistName }: ResumeBannerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import { Row } from '../theme/layout';
 import { CORNER_RADIUS } from '../theme/metrics';
 import { Caption } from '../theme/typography';
@@ -15,7 +15,7 @@ const COLUMNS = [
 
 /** A miniature spreadsheet with a header row. */
 export function SheetIllustration(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Table>
       {COLUMNS.map(({ field, lineWidths }) => (

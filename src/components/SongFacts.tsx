@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import type { SongFields } from '../model/song';
 import { Row } from '../theme/layout';
 import { BodyText } from '../theme/typography';
@@ -47,7 +47,7 @@ const MAX_LABELLED_CHARACTER_COUNT = 17;
 
 /** The chord, key and BPM of a song. Omits the empty ones. */
 export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const allFacts = [
     { label: t('play.chord'), icon: 'piano', value: song.startChord },
     { label: t('song.fields.key'), icon: 'music-clef-treble', value: song.key },

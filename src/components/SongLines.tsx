@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import { joinLabels } from '../locales/formatters';
 import type { SongFields } from '../model/song';
 import { Fill, Row } from '../theme/layout';
@@ -20,7 +20,7 @@ interface SongLinesProps {
 
 /** The text of a song row: title over artist on the left, key over BPM on the right. */
 export function SongLines({ song, details }: SongLinesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const subtitle = details ?? song.artist;
   return (
     <Fill>

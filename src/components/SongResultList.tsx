@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../locales/formatters';
 import type { SongListItem } from '../model/song';
 import type { SearchResult } from '../services/search/searchIndex';
@@ -20,7 +20,7 @@ interface ResultRowProps extends SearchResult {
 }
 
 function ResultRowBase({ song, setlist, note, isChecked, onPress }: ResultRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <TouchableRow
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -58,7 +58,7 @@ export function SongResultList({
   onPressSong,
   onEndReached,
 }: SongResultListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const listRef = useRef<FlatList<SearchResult>>(null);
 
   useLayoutEffect(() => {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../contexts/TranslationContext';
 import { type SongSearch, useSongSearch } from '../contexts/useSongSearch';
 import { InputBox } from './forms/InputBox';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ const MAX_QUERY_LENGTH = 120;
 
 /** Holds the query itself, so that a keystroke does not re-render the screen. */
 export function SongSearchField({ onSearch }: SongSearchFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [query, setQuery] = useState('');
   const prepareIndex = useSongSearch(query, onSearch);
   useAndroidBack(() => setQuery(''), query !== '');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { useFormatters } from '../contexts/useFormatters';
+import { useFormatters } from '../contexts/TranslationContext';
 import { CORNER_RADIUS } from '../theme/metrics';
 import type { ColorToken } from '../theme/palettes';
 import { BodyText, Caption } from '../theme/typography';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useStore } from '../contexts/LibraryContext';
 import { useStackNavigation } from '../contexts/routes';
 import { useSetToast } from '../contexts/ToastContext';
+import { useTranslate } from '../contexts/TranslationContext';
 import { useAction } from '../contexts/useAction';
 import type { SetlistItem } from '../model/setlist';
 import { useDialogs } from './dialogs/useDialogs';
@@ -21,7 +20,7 @@ type MenuAction = (typeof MENU_ITEMS)[number]['action'];
 
 /** Returns a function that shows a setlist's menu and runs the chosen action. */
 export function useSetlistMenu(): (setlist: SetlistItem) => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const store = useStore();
   const { showMenu, confirmAction } = useDialogs();

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useStore } from '../contexts/LibraryContext';
+import { useTranslate } from '../contexts/TranslationContext';
 import { useAction } from '../contexts/useAction';
 import { createPlayOrder } from '../model/playOrder';
 import type { SessionMode } from '../model/session';
@@ -14,7 +13,7 @@ export function useStartSession(
   setlistId: string,
   openSession: (sessionId: string) => void,
 ): (mode: SessionMode) => Promise<void> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const { askQuestion } = useDialogs();
   const runAction = useAction();

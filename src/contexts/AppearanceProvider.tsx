@@ -8,6 +8,7 @@ import { matchLanguage } from '../model/settings';
 import { THEMES } from '../theme/palettes';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
+import { TranslationProvider } from './TranslationContext';
 
 /** Provides the theme and the language, from the settings or else from the device. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
@@ -26,7 +27,7 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
     <I18nextProvider i18n={i18n}>
       <ThemeProvider theme={THEMES[colorScheme]}>
         <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-        {children}
+        <TranslationProvider>{children}</TranslationProvider>
       </ThemeProvider>
     </I18nextProvider>
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSetToast } from './ToastContext';
+import { useTranslate } from './TranslationContext';
 
 export type RunAction = (action: () => Promise<unknown>, failureMessage?: string) => Promise<void>;
 
@@ -11,7 +11,7 @@ export type RunAction = (action: () => Promise<unknown>, failureMessage?: string
  * harmless, it ignores calls while an action is pending or after the screen has lost focus.
  */
 export function useAction(): RunAction {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const setToast = useSetToast();
   const isPendingRef = useRef(false);

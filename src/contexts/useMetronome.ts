@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
 import { useSetToast } from './ToastContext';
+import { useTranslate } from './TranslationContext';
 
 export interface Metronome {
   isRunning: boolean;
@@ -18,7 +18,7 @@ export interface Metronome {
 
 /** The metronome stops when its component unmounts, loses focus or goes to the background. */
 export function useMetronome(): Metronome {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { clicker } = useServices();
   const { beatsPerBar, accentFirstBeat, metronomeVolume } = useSettings().settings;
   const setToast = useSetToast();

@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, useCallback, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   buildSearchIndex,
@@ -10,6 +9,7 @@ import {
 import { searchSongs } from '../services/search/searchSongs';
 import { useStore } from './LibraryContext';
 import { useSetToast } from './ToastContext';
+import { useTranslate } from './TranslationContext';
 import { waitForPaint } from './waitForPaint';
 
 export interface SongSearch {
@@ -25,7 +25,7 @@ export function useSongSearch(
   query: string,
   onSearch: (search: SongSearch | null) => void,
 ): () => void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const setToast = useSetToast();
   const cacheRef = useRef<{ revision: number; index: Promise<SearchIndex | null> } | null>(null);

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PrimaryButton } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -12,6 +11,7 @@ import { SongSearchField } from '../components/SongSearchField';
 import { useStore } from '../contexts/LibraryContext';
 import type { ScreenProps } from '../contexts/routes';
 import { useSetToast } from '../contexts/ToastContext';
+import { useTranslate } from '../contexts/TranslationContext';
 import { useAction } from '../contexts/useAction';
 import { useLiveQuery } from '../contexts/useLiveQuery';
 import type { SongSearch } from '../contexts/useSongSearch';
@@ -44,7 +44,7 @@ function getSongKey({ title, artist }: SongListItem): string {
 
 export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): ReactNode {
   const { setlistId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const setToast = useSetToast();
   const runAction = useAction();

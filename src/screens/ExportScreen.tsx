@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { PrimaryButton } from '../components/Button';
@@ -12,6 +11,7 @@ import { SetlistBadge } from '../components/SetlistBadge';
 import { useStore } from '../contexts/LibraryContext';
 import type { ScreenProps } from '../contexts/routes';
 import { useServices } from '../contexts/ServicesContext';
+import { useTranslate } from '../contexts/TranslationContext';
 import { useAction } from '../contexts/useAction';
 import { useBusyState } from '../contexts/useBusyState';
 import { useLiveQuery } from '../contexts/useLiveQuery';
@@ -21,7 +21,7 @@ import { Caption } from '../theme/typography';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const { setlistId: initialId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const { fileExchange } = useServices();
   const runAction = useAction();

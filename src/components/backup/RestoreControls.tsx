@@ -1,8 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { listSnapshots, MAX_SNAPSHOT_COUNT, type Snapshot } from '../../services/snapshots';
 import { Caption } from '../../theme/typography';
 import { Button } from '../Button';
@@ -11,7 +10,7 @@ import { type RestoreTarget, useRestore } from './useRestore';
 
 /** Restores a backup file or one of the automatic snapshots. */
 export function RestoreControls(target: RestoreTarget): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { snapshotDirectory } = useServices();
   const { formatDateTime } = useFormatters();
   const { isBusy, restoreFromFile, restoreSnapshot } = useRestore(target);

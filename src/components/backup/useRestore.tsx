@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useSetToast } from '../../contexts/ToastContext';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useBusyState } from '../../contexts/useBusyState';
-import { useFormatters } from '../../contexts/useFormatters';
 import {
   type Backup,
   BackupError,
@@ -36,7 +34,7 @@ interface Restore {
 type ReadBytes = () => Promise<Uint8Array | undefined>;
 
 export function useRestore(target: RestoreTarget): Restore {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { fileExchange, snapshotDirectory } = useServices();
   const { updateSettings } = useSettings();
   const { formatDateTime } = useFormatters();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import { Fill, ListRow } from '../../theme/layout';
 import { IconButton } from '../IconButton';
 import { LIST_BATCHING } from '../listBatching';
@@ -19,7 +19,7 @@ export function ListDialog<Item>({
   onCancel,
   ...listProps
 }: ListDialogProps<Item>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import { PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 import { Button, type ButtonVariant } from '../Button';
@@ -30,7 +30,7 @@ export function QuestionDialog<Value>({
   cancelLabel,
   onClose,
 }: QuestionDialogProps<Value>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <DialogFrame title={title} placement="center" onCancel={() => onClose(null)}>

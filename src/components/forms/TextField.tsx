@@ -1,7 +1,7 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type TextInput, type View } from 'react-native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { FieldError } from '../../drafts/draftReducer';
 import { MAX_BPM, MIN_BPM } from '../../model/song';
 import { Column, Fill, Row } from '../../theme/layout';
@@ -27,7 +27,7 @@ export function TextField({
   nextInputRef,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const containerRef = useRef<View>(null);
   const setFocusedField = useSetFocusedField();
   const errorMessage =

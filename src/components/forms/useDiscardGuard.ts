@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useDialogs } from '../dialogs/useDialogs';
 
 /**
@@ -9,7 +9,7 @@ import { useDialogs } from '../dialogs/useDialogs';
  * the editor without asking, for use after a save.
  */
 export function useDiscardGuard(isDirty: boolean): () => void {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { confirmAction } = useDialogs();
   const isSavedRef = useRef(false);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { SetlistColor } from '../../model/setlist';
 import { ReadableColumn, Row } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -32,7 +32,7 @@ export function Header({
   setlistColor,
   children,
 }: HeaderProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const isLandscape = usePhoneLandscape();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RestoreControls } from '../../components/backup/RestoreControls';
 import { PrimaryButton } from '../../components/Button';
@@ -8,10 +7,11 @@ import { Icon } from '../../components/Icon';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useLibrary } from '../../contexts/LibraryContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 
 export function LibraryErrorScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { state, retryOpen, recreateLibrary } = useLibrary();
   const runAction = useAction();
   const cause = state.status === 'newer' ? 'newer' : 'unreadable';

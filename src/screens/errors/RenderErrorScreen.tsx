@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { PrimaryButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
+import { useTranslate } from '../../contexts/TranslationContext';
 
 /** Replaces the navigator, so it cannot use Screen, dialogs or toasts. */
 export function RenderErrorScreen({ onReset }: { onReset(): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Page>
       <EmptyState

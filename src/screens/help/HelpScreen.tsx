@@ -9,6 +9,7 @@ import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { SheetIllustration } from '../../components/SheetIllustration';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { MAX_BPM, MIN_BPM } from '../../model/song';
 import { LIMIT_VALUES } from '../../spreadsheet/limits';
 import { PaddedColumn } from '../../theme/layout';
@@ -37,7 +38,7 @@ const TOPICS = [
 const TEXT_VALUES = { ...LIMIT_VALUES, minBpm: MIN_BPM, maxBpm: MAX_BPM };
 
 export function HelpScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tHelp } = useTranslation('help');
 
   return (

@@ -11,6 +11,7 @@ import { ScoreDot } from '../../components/ScoreDot';
 import { SongFacts } from '../../components/SongFacts';
 import { StatPanelFrame } from '../../components/StatPanel';
 import { Swatch } from '../../components/Swatch';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { SCORES_DESCENDING } from '../../model/score';
 import { SETLIST_COLORS } from '../../model/setlist';
@@ -28,7 +29,7 @@ export function PlayIllustration(): ReactNode {
 }
 
 export function ScoreLegend(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tHelp } = useTranslation('help');
   return (
     <Column>
@@ -56,7 +57,7 @@ export function ScoreLegend(): ReactNode {
 }
 
 export function HardModeIllustration(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Panel>
       {CONTRASTING_SONGS.map(({ key, bpm }, index) => (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/layout/Section';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { Layout } from '../../spreadsheet/layout';
 import type { SheetSummary } from '../../spreadsheet/preview';
 import type { Table } from '../../spreadsheet/table';
@@ -22,7 +22,7 @@ export function ColumnsSection({
   sheets,
   onChangeLayouts,
 }: ColumnsSectionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const filledSheets = [...sheets.entries()].filter(([, sheet]) => sheet.ignoredReason !== 'empty');
   if (filledSheets.length === 0) {
     return null;

@@ -9,6 +9,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { SheetIllustration } from '../../components/SheetIllustration';
 import { useServices } from '../../contexts/ServicesContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useBusyState } from '../../contexts/useBusyState';
 import { FileTooLargeError } from '../../services/files';
@@ -26,7 +27,7 @@ function toSpreadsheetError(error: unknown): SpreadsheetError {
 }
 
 export function FileChooser({ onRead }: { onRead(spreadsheet: Spreadsheet): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   const { fileExchange } = useServices();
   const runAction = useAction();

@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useStore } from '../../contexts/LibraryContext';
 import { useStackNavigation } from '../../contexts/routes';
 import { useSetToast } from '../../contexts/ToastContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useBusyState } from '../../contexts/useBusyState';
 import { useSnapshotGuard } from '../../contexts/useSnapshotGuard';
@@ -32,7 +33,7 @@ interface ImportPreviewProps {
 }
 
 export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   const navigation = useStackNavigation();
   const store = useStore();

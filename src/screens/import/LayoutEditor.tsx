@@ -7,6 +7,7 @@ import { useDialogs } from '../../components/dialogs/useDialogs';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Icon } from '../../components/Icon';
 import { TouchableRow } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import { COLUMN_FIELDS, type ColumnField } from '../../spreadsheet/fields';
 import {
@@ -35,7 +36,7 @@ export function LayoutEditor({
   sheet,
   onChangeLayout,
 }: LayoutEditorProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   const { showMenu } = useDialogs();
   const hasHeader = layout.headerRowNumber !== null;

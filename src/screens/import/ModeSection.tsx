@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Section } from '../../components/layout/Section';
 import { SetlistBadge } from '../../components/SetlistBadge';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { SetlistQuestion } from '../../spreadsheet/matchSetlists';
 import { OutlinedBox } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
@@ -18,7 +18,7 @@ interface TargetQuestionProps {
 }
 
 function TargetQuestion({ question, onAnswer }: TargetQuestionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { name, candidates, choice } = question;
   const label = t('import.whichSetlist', { name });
 
@@ -54,7 +54,7 @@ function TargetQuestion({ question, onAnswer }: TargetQuestionProps): ReactNode 
 }
 
 export function ModeSection({ options, plan, updateOptions }: ImportPlanState): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Section title={t('import.modeTitle')}>

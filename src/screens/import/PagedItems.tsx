@@ -1,8 +1,8 @@
 import { Fragment, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Touchable } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
 
@@ -20,7 +20,7 @@ export function PagedItems<Item>({
   initialCount,
   renderItem,
 }: PagedItemsProps<Item>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [visibleCount, setVisibleCount] = useState(initialCount);
   const hiddenCount = items.length - visibleCount;
 

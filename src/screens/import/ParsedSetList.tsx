@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Disclosure } from '../../components/Disclosure';
 import { SetlistBadge } from '../../components/SetlistBadge';
 import { SongLines } from '../../components/SongLines';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { getRotationColor, type SetlistColor, type SetlistItem } from '../../model/setlist';
 import type { ParsedSet } from '../../spreadsheet/preview';
 import { Row } from '../../theme/layout';
@@ -22,7 +22,7 @@ export function ParsedSetList({
   setlistCount,
   targetSetlists,
 }: ParsedSetListProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const newSetNames = sets.map(set => set.name).filter(name => !targetSetlists.has(name));
 
   function getColor(name: string): SetlistColor {

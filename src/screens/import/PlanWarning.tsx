@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { ImportPlanState } from './useImportPlan';
 
 /** What the user should know before confirming. Shown beside the confirm button. */
 export function PlanWarning({ plan }: ImportPlanState): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [name] = plan.duplicateSetNames;
 
   if (!plan.isComplete) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { formatProblem } from '../../spreadsheet/messages';
 import type { ImportMode } from '../../spreadsheet/plan';
@@ -15,7 +16,7 @@ interface ProblemsSectionProps {
 }
 
 export function ProblemsSection({ problems, mode }: ProblemsSectionProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   if (problems.length === 0) {
     return null;

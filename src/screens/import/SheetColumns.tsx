@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { EXPORT_HEADERS } from '../../spreadsheet/fields';
 import type { ColumnDescription } from '../../spreadsheet/layout';
@@ -14,7 +15,7 @@ import { LayoutEditor, type LayoutEditorProps } from './LayoutEditor';
 /** Says how one sheet's columns are read and what is left out, and lets the user change it. */
 export function SheetColumns(props: LayoutEditorProps & { showsSheetName: boolean }): ReactNode {
   const { sheetName, columns, ignoredColumns, ignoredReason, leadingRowCount } = props.sheet;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   const [isEditing, setIsEditing] = useState(false);
 

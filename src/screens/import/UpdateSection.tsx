@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -8,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Section } from '../../components/layout/Section';
 import { Notice } from '../../components/Notice';
 import { StatPanel } from '../../components/StatPanel';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails } from '../../locales/formatters';
 import type { FieldChange } from '../../spreadsheet/planUpdate';
 import { Column, OutlinedBox, Row, WrappingRow } from '../../theme/layout';
@@ -16,7 +16,7 @@ import { PagedItems } from './PagedItems';
 import type { ImportPlanState } from './useImportPlan';
 
 function ChangeLine({ change }: { change: FieldChange }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const field = t(`song.fields.${change.field}`);
   const oldValue = change.oldValue || t('import.emptyValue');
   const newValue = change.newValue || t('import.emptyValue');
@@ -49,7 +49,7 @@ interface SongChangesProps {
 }
 
 function SongChanges({ title, setlistName, changes }: SongChangesProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <OutlinedBox $color="line">
       <Column>
@@ -68,7 +68,7 @@ function SongChanges({ title, setlistName, changes }: SongChangesProps): ReactNo
 }
 
 export function UpdateSection({ options, plan, updateOptions }: ImportPlanState): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const reorderedCount = plan.reorderedSetlists.length;
 
   return (

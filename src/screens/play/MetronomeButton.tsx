@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { ButtonFrame } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { Metronome } from '../../contexts/useMetronome';
 import { BeatIndicator } from './BeatIndicator';
 
@@ -15,7 +15,7 @@ interface MetronomeButtonProps {
 }
 
 export function MetronomeButton({ metronome, bpm, isCompact }: MetronomeButtonProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { beatsPerBar, countInBars } = useSettings().settings;
   const { isRunning, downbeatTimeMs, toggleMetronome } = metronome;
 

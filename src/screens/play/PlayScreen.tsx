@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { describeSong } from '../../components/SongLines';
@@ -7,6 +6,7 @@ import { useAndroidBack } from '../../components/useAndroidBack';
 import { useTapLock } from '../../components/useTapLock';
 import type { ScreenProps } from '../../contexts/routes';
 import { useServices } from '../../contexts/ServicesContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useMetronome } from '../../contexts/useMetronome';
 import { joinLabels } from '../../locales/formatters';
 import { ControlButton } from './ControlButton';
@@ -23,7 +23,7 @@ import { usePlayState } from './usePlayState';
 import { useSessionActions } from './useSessionActions';
 
 export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { device } = useServices();
   const { sessionId } = route.params;
   const { session, setlist, song, givenScore, nextSong } = usePlayState(sessionId);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Bar } from 'react-native-progress';
 import styled, { useTheme } from 'styled-components/native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { SetlistColor } from '../../model/setlist';
 import { Fill, Row } from '../../theme/layout';
@@ -27,7 +27,7 @@ export function PlayTopBar({
   onExit,
   onShowRunningOrder,
 }: PlayTopBarProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const theme = useTheme();
   const progressText = t('play.progress', { current, total });
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
@@ -7,6 +6,7 @@ import { ListDialog } from '../../components/dialogs/ListDialog';
 import { Icon } from '../../components/Icon';
 import { TouchableRow } from '../../components/Touchable';
 import { useStore } from '../../contexts/LibraryContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { Session } from '../../model/session';
 import type { SongListItem } from '../../model/song';
@@ -38,7 +38,7 @@ interface RunningOrderDialogProps {
 }
 
 export function RunningOrderDialog({ session, onClose }: RunningOrderDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const [items] = useState(() => readOrderItems(store, session));
   const lineHeight = getLineHeight(useTheme().minFontSize) * useFontScale();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Touchable } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { type Score, SCORES } from '../../model/score';
 import { Row } from '../../theme/layout';
@@ -32,7 +32,7 @@ function ScoreButton({
   isLocked,
   onSelect,
 }: ScoreButtonsProps & { score: Score }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isSelected = score === selectedScore;
   const color = getScoreColor(score);
 
@@ -57,7 +57,7 @@ function ScoreButton({
 }
 
 export function ScoreButtons(props: ScoreButtonsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Row role="group" aria-label={t('scores.groupLabel')}>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { Song } from '../../model/song';
 import { Fill, Row } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 
 export function UpNext({ song }: { song: Song }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const text = t('play.upNext', { title: song.title });
 
   return (

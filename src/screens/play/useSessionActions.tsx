@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useShowDialog } from '../../components/dialogs/DialogProvider';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { useStore } from '../../contexts/LibraryContext';
 import { useStackNavigation } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import type { Score } from '../../model/score';
 import { RunningOrderDialog } from './RunningOrderDialog';
@@ -21,7 +20,7 @@ export function useSessionActions(
   songId: string,
   currentIndex: number,
 ): SessionActions {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const store = useStore();
   const showDialog = useShowDialog();

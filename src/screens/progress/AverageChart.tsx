@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import type { SessionOverview } from '../../model/progress';
 import { Row, WrappingRow } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
@@ -14,7 +13,7 @@ import { createChartSeries } from './chartSeries';
 
 /** `sessions` are newest first. */
 export function AverageChart({ sessions }: { sessions: readonly SessionOverview[] }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAverage, formatDate } = useFormatters();
   const scoredSessions = sessions.filter(session => session.averageScore !== null).reverse();
   const series = createChartSeries(scoredSessions);

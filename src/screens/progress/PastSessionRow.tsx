@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { TouchableRow } from '../../components/Touchable';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { SessionOverview } from '../../model/progress';
 import { Fill } from '../../theme/layout';
@@ -15,7 +14,7 @@ interface PastSessionRowProps {
 }
 
 export function PastSessionRow({ session, onPress }: PastSessionRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAverage, formatDateTime } = useFormatters();
   const date = formatDateTime(session.startedAt);
   const average = formatAverage(session.averageScore);

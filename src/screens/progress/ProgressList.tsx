@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -7,6 +6,7 @@ import { ListSectionTitle, Section } from '../../components/layout/Section';
 import { LIST_BATCHING } from '../../components/listBatching';
 import { Readiness } from '../../components/Readiness';
 import { useStackNavigation } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { suggestPractice } from '../../model/progress';
 import type { SetlistOverview } from '../../model/setlist';
@@ -18,7 +18,7 @@ import { SuggestionRow } from './SuggestionRow';
 /** A setlist's figures and practice suggestions, above its past sessions. */
 export function ProgressList({ setlist }: { setlist: SetlistOverview }): ReactNode {
   const { id: setlistId, scoreCounts, songCount } = setlist;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const sessions = useLiveQuery(store => store.listPastSessions(setlistId));
   const suggestions = useLiveQuery(store =>

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import type { ScreenProps } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { ProgressList } from './ProgressList';
 
 export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
   const { setlistId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId));
 
   return (

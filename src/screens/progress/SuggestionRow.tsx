@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScoreDot } from '../../components/ScoreDot';
 import { TouchableRow } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { PracticeSuggestion } from '../../model/progress';
 import { isWeakScore } from '../../model/score';
@@ -15,7 +15,7 @@ interface SuggestionRowProps {
 }
 
 export function SuggestionRow({ suggestion, onPress }: SuggestionRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { title, lastScore, neededHint, staleDayCount } = suggestion;
   const reasons = [
     isWeakScore(lastScore) && t('progress.reasons.lowScore'),

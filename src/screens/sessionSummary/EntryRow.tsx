@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/Icon';
 import { ScoreDot } from '../../components/ScoreDot';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { CompletedEntry } from '../../model/session';
 import { Fill, ListRow } from '../../theme/layout';
@@ -24,7 +24,7 @@ function describeChange(t: TFunction, { score, previousScore }: CompletedEntry):
 }
 
 export function EntryRow({ entry }: { entry: CompletedEntry }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const change = describeChange(t, entry);
   const label = joinLabels(
     entry.title,

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { StatPanel } from '../../components/StatPanel';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import {
   countScores,
   getAverageScore,
@@ -22,7 +21,7 @@ interface SessionFiguresProps {
 }
 
 export function SessionFigures({ entries }: SessionFiguresProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAverage, formatInteger } = useFormatters();
   const scoreCounts = countScores(entries.map(entry => entry.score));
   const playedCount = sumScoreCounts(scoreCounts);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, PrimaryButton } from '../../components/Button';
 import { DeferredContent } from '../../components/layout/DeferredContent';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { useStartSession } from '../../components/useStartSession';
 import { useTapLock } from '../../components/useTapLock';
 import type { ScreenProps } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { joinDetails } from '../../locales/formatters';
 import { countWeakScores } from '../../model/score';
@@ -19,7 +19,7 @@ export function SessionSummaryScreen({
   route,
 }: ScreenProps<'SessionSummary'>): ReactNode {
   const { sessionId, isFromHistory } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const session = useLiveQuery(store => store.getSession(sessionId));
   const setlist = useLiveQuery(store => store.getSetlistOverview(session.setlistId));
   const weakCount = countWeakScores(setlist.scoreCounts);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,7 +12,7 @@ import { ResumeBanner } from '../../components/ResumeBanner';
 import { ScoreDot } from '../../components/ScoreDot';
 import { useSetlistMenu } from '../../components/useSetlistMenu';
 import type { ScreenProps } from '../../contexts/routes';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { joinDetails } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';
@@ -25,7 +24,7 @@ export function SetlistDetailScreen({
   route,
 }: ScreenProps<'SetlistDetail'>): ReactNode {
   const { setlistId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatAverage } = useFormatters();
   const isNarrow = useNarrowLayout();
   const showSetlistMenu = useSetlistMenu();

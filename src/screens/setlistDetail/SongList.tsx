@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { DragEndParams } from 'react-native-draggable-flatlist';
 import useLatestCallback from 'use-latest-callback';
 
 import { useStore } from '../../contexts/LibraryContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import type { SongListItem } from '../../model/song';
@@ -12,7 +12,7 @@ import { DraggableSongList } from './DraggableSongList';
 
 /** A setlist's songs. Saves each change of their order. */
 export function SongList({ setlistId }: { setlistId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const runAction = useAction();
   const songs = useLiveQuery(() => store.listSongItems(setlistId));

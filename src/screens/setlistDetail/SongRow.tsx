@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/Icon';
@@ -8,6 +7,7 @@ import { ScoreDot } from '../../components/ScoreDot';
 import { describeSong, SongLines } from '../../components/SongLines';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { SongListItem } from '../../model/song';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -30,7 +30,7 @@ function SongRowBase({
   onDragStart,
   onMove,
 }: SongRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const { id: songId, setlistId, lastScore } = song;
   const scoreLabel =

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, PrimaryButton } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,6 +6,7 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
 import { useStartSession } from '../../components/useStartSession';
 import { useStackNavigation } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { countWeakScores } from '../../model/score';
 import type { SessionMode } from '../../model/session';
 import type { SetlistOverview } from '../../model/setlist';
@@ -19,7 +19,7 @@ const ORDER_OPTIONS = [
 
 export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactNode {
   const { id: setlistId, scoreCounts, songCount } = setlist;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const isNarrow = useNarrowLayout();
   const [mode, setMode] = useState<SessionMode>('inOrder');

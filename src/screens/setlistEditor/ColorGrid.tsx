@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { Grid } from '../../components/layout/Grid';
 import { Section } from '../../components/layout/Section';
 import { Swatch } from '../../components/Swatch';
 import { Touchable } from '../../components/Touchable';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { SETLIST_COLOR_NAMES, SETLIST_COLORS, type SetlistColor } from '../../model/setlist';
 
 interface ColorGridProps {
@@ -14,7 +14,7 @@ interface ColorGridProps {
 }
 
 export function ColorGrid({ selectedColor, onSelect }: ColorGridProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Section title={t('setlistEditor.color')}>

@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { PrimaryButton } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useStore } from '../../contexts/LibraryContext';
 import type { ScreenProps } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useDraft } from '../../drafts/useDraft';
 import { getRotationColor, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
@@ -23,7 +23,7 @@ function readInitialFields(store: Store, setlistId?: string): SetlistFields {
 
 export function SetlistEditorScreen({ route }: ScreenProps<'SetlistEditor'>): ReactNode {
   const { setlistId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const runAction = useAction();
   const [initialFields] = useState(() => readInitialFields(store, setlistId));

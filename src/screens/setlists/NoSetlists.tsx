@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, PrimaryButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListIllustration } from '../../components/ListIllustration';
 import { Swatch } from '../../components/Swatch';
 import { useStackNavigation } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { SETLIST_COLORS } from '../../model/setlist';
 
 export function NoSetlists(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
 
   return (

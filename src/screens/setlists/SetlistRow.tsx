@@ -1,12 +1,11 @@
 import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { ScoreDistribution } from '../../components/ScoreDistribution';
 import { SetlistBadge } from '../../components/SetlistBadge';
 import { TouchableRow } from '../../components/Touchable';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';
 import type { SetlistItem, SetlistOverview } from '../../model/setlist';
@@ -20,7 +19,7 @@ interface SetlistRowProps {
 }
 
 function SetlistRowBase({ setlist, onPress, onLongPress }: SetlistRowProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const averageScore = getAverageScore(setlist.scoreCounts);
   const average = useFormatters().formatAverage(averageScore);
   const songCount = t('common.songCount', { count: setlist.songCount });

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SongResultList } from '../../components/SongResultList';
 import { SongSearchField } from '../../components/SongSearchField';
 import type { ScreenProps } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import type { SongSearch } from '../../contexts/useSongSearch';
 import type { SongListItem } from '../../model/song';
@@ -15,7 +15,7 @@ import { NoSetlists } from './NoSetlists';
 import { SetlistList } from './SetlistList';
 
 export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { setlists, activeSession } = useLiveQuery(store => ({
     setlists: store.listSetlists(),
     activeSession: store.getActiveSession(),

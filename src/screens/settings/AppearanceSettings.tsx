@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Section } from '../../components/layout/Section';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { PLAY_TEXT_SIZES, THEME_SETTINGS } from '../../model/settings';
 import { Column } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
@@ -10,7 +10,7 @@ import { LanguagePicker } from './LanguagePicker';
 import { useSettingsForm } from './useSettingsForm';
 
 export function AppearanceSettings(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { settings, changeSettings } = useSettingsForm();
 
   return (

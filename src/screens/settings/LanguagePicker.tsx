@@ -1,9 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
+import { useTranslate } from '../../contexts/TranslationContext';
 import { type Language, LANGUAGES } from '../../model/settings';
 import { OutlinedBox } from '../../theme/layout';
 import { FONT_FAMILIES, MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -26,7 +26,7 @@ interface LanguagePickerProps {
 }
 
 export function LanguagePicker({ selectedLanguage, onSelect }: LanguagePickerProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const theme = useTheme();
   const colors = { color: theme.ink, backgroundColor: theme.page };
 

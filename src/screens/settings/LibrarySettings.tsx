@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RestoreControls } from '../../components/backup/RestoreControls';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import { useStore } from '../../contexts/LibraryContext';
 import { useStackNavigation } from '../../contexts/routes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useBusyState } from '../../contexts/useBusyState';
 import { useSnapshotGuard } from '../../contexts/useSnapshotGuard';
@@ -17,7 +17,7 @@ import { createBackupBytes } from '../../services/snapshots';
 import { Caption } from '../../theme/typography';
 
 export function LibrarySettings(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const store = useStore();
   const { fileExchange } = useServices();

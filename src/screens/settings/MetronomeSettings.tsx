@@ -1,6 +1,5 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
@@ -8,7 +7,7 @@ import { Button } from '../../components/Button';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Section } from '../../components/layout/Section';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useMetronome } from '../../contexts/useMetronome';
 import { COUNT_IN_BAR_COUNTS, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from '../../model/settings';
 import { Fill, Row } from '../../theme/layout';
@@ -21,7 +20,7 @@ const PREVIEW_BPM = 120;
 const PREVIEW_BAR_COUNT = 1;
 
 export function MetronomeSettings(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const theme = useTheme();
   const { formatPercent } = useFormatters();
   const { settings, changeSettings } = useSettingsForm();

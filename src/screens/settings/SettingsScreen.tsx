@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { version } from '../../../package.json';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { Column, PaddedColumn } from '../../theme/layout';
 import { BodyText, Caption } from '../../theme/typography';
 import { AppearanceSettings } from './AppearanceSettings';
@@ -13,7 +13,7 @@ import { LibrarySettings } from './LibrarySettings';
 import { MetronomeSettings } from './MetronomeSettings';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { Button } from '../../components/Button';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { Fill, Row } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 
@@ -15,7 +15,7 @@ interface StepperProps {
 }
 
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const accessibilityValue = { text: String(value) };
 
   return (

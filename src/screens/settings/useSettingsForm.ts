@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useSettings } from '../../contexts/SettingsContext';
 import { useSetToast } from '../../contexts/ToastContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { Settings } from '../../model/settings';
 
 interface SettingsForm {
@@ -11,7 +10,7 @@ interface SettingsForm {
 
 /** Unlike useAction, it accepts a change while the previous one is still being saved. */
 export function useSettingsForm(): SettingsForm {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { settings, updateSettings } = useSettings();
   const setToast = useSetToast();
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useSetFocusedField } from '../../components/forms/FormScrollView';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { formatKey, KEY_TONICS, type KeyMode, parseKey } from '../../model/musicalKey';
 import { Column } from '../../theme/layout';
 import { useFontScale } from '../../theme/useFontScale';
@@ -18,7 +18,7 @@ interface KeyGridProps {
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
 
 export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
   const [chosenMode, setChosenMode] = useState<KeyMode>('major');
   const containerRef = useRef<View>(null);

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { Button, PrimaryButton } from '../../components/Button';
@@ -10,6 +9,7 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useStore } from '../../contexts/LibraryContext';
 import type { ScreenProps } from '../../contexts/routes';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { useDraft } from '../../drafts/useDraft';
@@ -35,7 +35,7 @@ function toSongInput(song: Song | null): SongInput {
 
 export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNode {
   const { setlistId, songId } = route.params;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const runAction = useAction();
   const setlist = useLiveQuery(() => store.getSetlist(setlistId));

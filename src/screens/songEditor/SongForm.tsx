@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 
 import { MultilineField } from '../../components/forms/MultilineField';
 import { TextField } from '../../components/forms/TextField';
 import { IconButton } from '../../components/IconButton';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useRequiredContext } from '../../contexts/useRequiredContext';
 import { Column, WrappingRow } from '../../theme/layout';
 import { useFontScale } from '../../theme/useFontScale';
@@ -20,7 +20,7 @@ interface SongFormProps {
 }
 
 export function SongForm({ inputRefs, isNew }: SongFormProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { values, errors, setField } = useRequiredContext(SongDraftContext);
   const { titleRef, artistRef, startChordRef, keyRef, bpmRef, hintRef, notesRef } = inputRefs;
   const fontScale = useFontScale();

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Section } from '../../components/layout/Section';
 import { ScoreDot } from '../../components/ScoreDot';
-import { useFormatters } from '../../contexts/useFormatters';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { WrappingRow } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
@@ -11,7 +10,7 @@ import { Caption } from '../../theme/typography';
 const MAX_ENTRY_COUNT = 7;
 
 export function SongHistory({ songId }: { songId: string }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDate } = useFormatters();
   const entries = useLiveQuery(store => store.listRecentEntries(songId, MAX_ENTRY_COUNT).reverse());
   const latestEntry = entries.at(-1);

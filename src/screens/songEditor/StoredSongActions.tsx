@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -9,6 +8,7 @@ import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
 import { SetlistBadge } from '../../components/SetlistBadge';
 import { useStore } from '../../contexts/LibraryContext';
 import { useSetToast } from '../../contexts/ToastContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../contexts/useAction';
 import type { Song, SongFields } from '../../model/song';
 
@@ -24,7 +24,7 @@ export function StoredSongActions({
   validateFields,
   closeEditor,
 }: StoredSongActionsProps): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const store = useStore();
   const { showMenu, confirmAction } = useDialogs();
   const setToast = useSetToast();

@@ -1,11 +1,11 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { addTap, estimateBpm } from '../../model/tapTempo';
 
 export function TapTempoButton({ onTempo }: { onTempo(bpm: number): void }): ReactNode {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tapTimesMsRef = useRef<number[]>([]);
 
   function recordTap(): void {
