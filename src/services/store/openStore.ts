@@ -85,7 +85,7 @@ function createStore(db: SqlConnection): Store {
   };
 }
 
-/** Opens and migrates the database. On failure the file is left unchanged. */
+/** Opens and migrates the database. On failure its content is left unchanged. */
 export async function openStore(driver: SqlDriver): Promise<Store> {
   const db = await driver.openConnection();
   try {
