@@ -66,6 +66,16 @@ if (Platform.OS === 'android') {
       expect(screen.getByText('Exit this session?')).toBeOnTheScreen();
     });
 
+    test('clears a search before it leaves the screen', async () => {
+      await createAndStartSetlist();
+      await pressHardwareBack();
+      await pressButtons('Pause', 'Setlist menu', 'Duplicate');
+      await pressButtons(/^Friday Gig \(copy\)/, 'Setlist menu', 'Add from other sets');
+      enterText('Search songs', 'tide');
+      await pressHardwareBack();
+      expect(screen.getByLabelText('Search songs')).toHaveDisplayValue('');
+    });
+
     test('closes a dialog first', async () => {
       await createAndStartSetlist();
       await pressButtons(/^Song 1/);
