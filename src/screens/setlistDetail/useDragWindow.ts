@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
 
+import { LIST_BATCHING } from '../../components/listBatching';
+
 const MIN_ROWS_PER_SCREEN = 4;
 
 interface DragWindowProps {
@@ -17,7 +19,7 @@ export function useDragWindow(): DragWindowProps {
   const [extraScreenCount, setExtraScreenCount] = useState(0);
 
   return {
-    windowSize: 3 + 2 * extraScreenCount,
+    windowSize: LIST_BATCHING.windowSize + 2 * extraScreenCount,
     onDragBegin(index) {
       originIndexRef.current = index;
       setExtraScreenCount(0);
