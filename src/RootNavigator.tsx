@@ -8,7 +8,7 @@ import { DialogProvider } from './components/dialogs/DialogProvider';
 import { useLibrary } from './contexts/LibraryContext';
 import type { RouteParams } from './contexts/routes';
 import { useServices } from './contexts/ServicesContext';
-import { AddSongsScreen } from './screens/AddSongsScreen';
+import { AddSongsScreen } from './screens/addSongs/AddSongsScreen';
 import { ErrorBoundary } from './screens/errors/ErrorBoundary';
 import { LibraryErrorScreen } from './screens/errors/LibraryErrorScreen';
 import { ExportScreen } from './screens/ExportScreen';
