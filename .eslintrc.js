@@ -15,7 +15,8 @@ const NATIVE_SERVICE_LIBRARIES = [
   'react-native-sound',
 ];
 
-const UI_LAYERS = ['screens', 'components', 'contexts', 'drafts', 'theme'];
+const SHARED_UI_LAYERS = ['queries', 'hooks', 'contexts', 'drafts', 'theme'];
+const UI_LAYERS = ['navigation', 'screens', 'components', ...SHARED_UI_LAYERS];
 
 function restrictImports(files, directories, libraries = NATIVE_SERVICE_LIBRARIES) {
   const group = [...['dev', 'test', ...directories].map(name => `**/${name}/**`), ...libraries];
@@ -67,10 +68,13 @@ module.exports = {
       },
     },
     restrictImports(['src/**'], []),
-    restrictImports(['src/{components,contexts,drafts,theme}/**'], ['screens']),
+    restrictImports(['src/components/**'], ['screens']),
+    restrictImports([`src/{${SHARED_UI_LAYERS}}/**`], ['screens', 'components']),
     restrictImports(['src/services/**'], UI_LAYERS),
     restrictImports(['src/services/phone/**'], UI_LAYERS, []),
-    restrictImports(['src/{model,spreadsheet}/**'], [...UI_LAYERS, 'services']),
+    restrictImports(['src/database/**'], [...UI_LAYERS, 'services', 'exchange']),
+    restrictImports(['src/exchange/**'], [...UI_LAYERS, 'services', 'database']),
+    restrictImports(['src/model/**'], [...UI_LAYERS, 'services', 'database', 'exchange']),
     { files: ['test/**'], env: { jest: true, node: true } },
   ],
 };

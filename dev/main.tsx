@@ -4,7 +4,7 @@ import { clear } from 'idb-keyval';
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
-import { openStore } from '../src/services/store/openStore';
+import { openStore } from '../src/database/openStore';
 import { BaselineApp } from './bench/BaselineApp';
 import { addDemoLibrary } from './library/demoLibrary';
 import { createBrowserServices } from './standIns/browserServices';

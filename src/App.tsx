@@ -7,7 +7,7 @@ import { LibraryProvider } from './contexts/LibraryContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
-import { RootNavigator } from './RootNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
 
 export function App({ services }: { services: Services }): ReactNode {

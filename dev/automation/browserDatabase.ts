@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
+import { readLibrary, replaceLibrary } from '../../src/database/libraryQueries';
+import { migrateDatabase } from '../../src/database/migrations/migrateDatabase';
 import type { Library } from '../../src/model/library';
-import { readLibrary, replaceLibrary } from '../../src/services/store/libraryQueries';
-import { migrateDatabase } from '../../src/services/store/migrations';
 import { createSqlJsConnection } from '../standIns/sqlJsConnection';
 
 declare global {

@@ -1,6 +1,6 @@
+import type { Store } from '../../src/database/store';
 import type { Library } from '../../src/model/library';
 import { SETLIST_COLORS } from '../../src/model/setlist';
-import type { Store } from '../../src/services/store/store';
 import { buildLibrary } from './buildLibrary';
 import demoSongs from './demoSongs.json';
 

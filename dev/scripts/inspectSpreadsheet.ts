@@ -2,19 +2,19 @@
 import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
-import { createI18n } from '../../src/locales/createI18n';
-import { SpreadsheetError } from '../../src/spreadsheet/errors';
-import { detectLayouts } from '../../src/spreadsheet/layout';
-import { MAX_FILE_BYTE_COUNT } from '../../src/spreadsheet/limits';
+import { SpreadsheetError } from '../../src/exchange/errors';
+import { MAX_FILE_BYTE_COUNT } from '../../src/exchange/limits';
 import {
   formatEmptyPreview,
   formatIgnoredSheet,
   formatProblem,
   formatRefusal,
   type Notice,
-} from '../../src/spreadsheet/messages';
-import { createPreview, type Preview } from '../../src/spreadsheet/preview';
-import { readSpreadsheet } from '../../src/spreadsheet/read/readSpreadsheet';
+} from '../../src/exchange/messages';
+import { detectLayouts } from '../../src/exchange/parse/layout';
+import { createPreview, type Preview } from '../../src/exchange/parse/preview';
+import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { createI18n } from '../../src/locales/createI18n';
 
 const t = createI18n('en').getFixedT('en', 'spreadsheet');
 

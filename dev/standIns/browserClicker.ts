@@ -2,7 +2,7 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import accentDataUrl from '../../assets/sounds/click_accent.wav?inline';
 import plainDataUrl from '../../assets/sounds/click_plain.wav?inline';
-import { waitForPaint } from '../../src/contexts/waitForPaint';
+import { waitForPaint } from '../../src/hooks/waitForPaint';
 import type { AudioPlayer } from '../../src/services/clicker/audioPlayer';
 import type { Clicker } from '../../src/services/clicker/clicker';
 import type { ClickKind } from '../../src/services/clicker/clickSamples';

@@ -2,7 +2,7 @@ import { del, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
-import type { SqlDriver } from '../../src/services/store/sqlDriver';
+import type { SqlDriver } from '../../src/database/sqlDriver';
 import { createSqlJsConnection } from './sqlJsConnection';
 
 const DATABASE_KEY = 'database';

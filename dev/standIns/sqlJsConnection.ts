@@ -1,6 +1,6 @@
 import type { Database } from 'sql.js';
 
-import type { SqlConnection, SqlValue } from '../../src/services/store/sqlDriver';
+import type { SqlConnection, SqlValue } from '../../src/database/sqlDriver';
 
 /** Adapts an in-memory sql.js database. `close` keeps the data, as closing a file does. */
 export function createSqlJsConnection(database: Database): SqlConnection {

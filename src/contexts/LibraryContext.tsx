@@ -7,11 +7,11 @@ import {
   useState,
 } from 'react';
 
+import { openStore, recreateStore } from '../database/openStore';
+import { NewerDatabaseError, type Store } from '../database/store';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Library } from '../model/library';
-import { openStore, recreateStore } from '../services/store/openStore';
-import { NewerDatabaseError, type Store } from '../services/store/store';
 import { useServices } from './ServicesContext';
-import { useRequiredContext } from './useRequiredContext';
 
 type LibraryState = { status: 'open'; store: Store } | { status: 'unreadable' | 'newer' };
 

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Services } from '../services/services';
-import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 

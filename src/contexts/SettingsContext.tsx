@@ -9,10 +9,10 @@ import {
   useState,
 } from 'react';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { DEFAULT_SETTINGS, type Settings } from '../model/settings';
 import { loadSettings, saveSettings } from '../services/settingsStorage';
 import { useServices } from './ServicesContext';
-import { useRequiredContext } from './useRequiredContext';
 
 interface SettingsContextValue {
   settings: Settings;

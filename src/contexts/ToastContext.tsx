@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 export interface Toast {
   level: 'success' | 'error';

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import { type Formatters, getFormatters } from '../locales/formatters';
-import { useRequiredContext } from './useRequiredContext';
 
 const TranslationContext = createContext<{ t: TFunction; language: string } | null>(null);
 

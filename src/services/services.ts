@@ -1,9 +1,9 @@
 import type { HostInstance } from 'react-native';
 
+import type { SqlDriver } from '../database/sqlDriver';
 import type { Settings } from '../model/settings';
 import type { Clicker } from './clicker/clicker';
 import type { FileDirectory, FileExchange } from './files';
-import type { SqlDriver } from './store/sqlDriver';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;

@@ -1,9 +1,9 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import type { Store } from '../database/store';
 import { serializeBackup } from '../model/backup';
 import type { Settings } from '../model/settings';
 import type { FileDirectory } from './files';
-import type { Store } from './store/store';
 
 export const MAX_SNAPSHOT_COUNT = 5;
 

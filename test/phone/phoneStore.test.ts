@@ -3,8 +3,8 @@ import './nativeFakes';
 import { readFileSync } from 'node:fs';
 
 import { phoneSqlDriver } from '../../src/services/phone/phoneSqlDriver';
-import { openStore } from '../../src/services/store/openStore';
-import { defineStoreTests } from '../store/contract';
+import { openStore } from '../../src/database/openStore';
+import { defineStoreTests } from '../database/contract';
 import { fakeFileSystem } from './nativeFakes/fileSystem';
 
 defineStoreTests(async () => phoneSqlDriver);

@@ -2,8 +2,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as screenModule from '../../src/components/layout/Screen';
-import * as badgeModule from '../../src/components/SetlistBadge';
-import * as songLinesModule from '../../src/components/SongLines';
+import * as badgeModule from '../../src/components/setlist/SetlistBadge';
+import * as songLinesModule from '../../src/components/song/SongLines';
 import { renderApp } from '../support/renderApp';
 import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
 import { enterText, getControl, pressButtons, settleScreen } from '../support/screenActions';

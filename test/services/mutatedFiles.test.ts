@@ -4,7 +4,7 @@ const SEED = 7;
 const MUTATION_COUNT = 800;
 
 test.each([
-  ['spreadsheet', 'test/spreadsheet/readMutations.ts'],
+  ['spreadsheet', 'test/exchange/readMutations.ts'],
   ['backup', 'test/services/restoreMutations.ts'],
 ])('each mutated %s is read or refused, within limited memory and time', (_kind, scriptPath) => {
   const result = runScript(scriptPath, String(SEED), String(MUTATION_COUNT));

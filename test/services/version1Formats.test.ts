@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { parseBackup } from '../../src/model/backup';
 import { loadSettings } from '../../src/services/settingsStorage';
-import { openStore } from '../../src/services/store/openStore';
+import { openStore } from '../../src/database/openStore';
 import { createTestStore } from '../support/storeFixtures';
 import { createTestSqlDriver } from '../support/testSqlDriver';
 

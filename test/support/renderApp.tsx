@@ -5,7 +5,7 @@ import { App } from '../../src/App';
 import { DEFAULT_SETTINGS, type Settings } from '../../src/model/settings';
 import type { Services } from '../../src/services/services';
 import { saveSettings } from '../../src/services/settingsStorage';
-import { openStore } from '../../src/services/store/openStore';
+import { openStore } from '../../src/database/openStore';
 import { FRIDAY_GIG } from './sampleSetlists';
 import { settleScreen } from './screenActions';
 import { createTestServices } from './testServices';

@@ -1,8 +1,8 @@
 import { buildLibrary, type SetlistSpec } from '../../dev/library/buildLibrary';
 import type { Score } from '../../src/model/score';
 import type { SongFields } from '../../src/model/song';
-import { openStore } from '../../src/services/store/openStore';
-import type { Store } from '../../src/services/store/store';
+import { openStore } from '../../src/database/openStore';
+import type { Store } from '../../src/database/store';
 import { createTestSqlDriver } from './testSqlDriver';
 
 export function createSongFields(fields: Partial<SongFields> = {}): SongFields {

@@ -1,6 +1,6 @@
 import { createMemoryDirectory } from '../../dev/standIns/memoryDirectory';
 import type { ClickListener, ClickPattern } from '../../src/services/clicker/clicker';
-import type { SqlDriver } from '../../src/services/store/sqlDriver';
+import type { SqlDriver } from '../../src/database/sqlDriver';
 
 /** Records the beat times that it is asked for: one bar of them when the pattern is endless. */
 function createTestClicker() {

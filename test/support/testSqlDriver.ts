@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { createSqlJsConnection } from '../../dev/standIns/sqlJsConnection';
-import type { SqlDriver } from '../../src/services/store/sqlDriver';
+import type { SqlDriver } from '../../src/database/sqlDriver';
 
 export type TestSqlDriver = Awaited<ReturnType<typeof createTestSqlDriver>>;
 

@@ -4,8 +4,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { listSnapshots, MAX_SNAPSHOT_COUNT, type Snapshot } from '../../services/snapshots';
 import { Caption } from '../../theme/typography';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
+import { Button } from '../controls/Button';
+import { Notice } from '../layout/Notice';
 import { type RestoreTarget, useRestore } from './useRestore';
 
 /** Restores a backup file or one of the automatic snapshots. */

@@ -2,8 +2,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useSetToast } from '../../contexts/ToastContext';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useBusyState } from '../../contexts/useBusyState';
+import { useAction } from '../../hooks/useAction';
+import { useBusyState } from '../../hooks/useBusyState';
 import {
   type Backup,
   BackupError,
@@ -15,7 +15,7 @@ import type { Library } from '../../model/library';
 import { FileTooLargeError } from '../../services/files';
 import type { Snapshot } from '../../services/snapshots';
 import { useDialogs } from '../dialogs/useDialogs';
-import { Notice } from '../Notice';
+import { Notice } from '../layout/Notice';
 
 /** What a restore overwrites. */
 export interface RestoreTarget {

@@ -4,8 +4,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { CORNER_RADIUS } from '../../theme/metrics';
-import { useAndroidBack } from '../useAndroidBack';
 
 interface DialogFrameProps extends PropsWithChildren {
   title: string;

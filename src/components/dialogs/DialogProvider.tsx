@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useRequiredContext } from '../../contexts/useRequiredContext';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { Fill } from '../../theme/layout';
 import { TapBlocker } from './TapBlocker';
 

@@ -4,8 +4,8 @@ import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
 import { Fill, ListRow } from '../../theme/layout';
-import { IconButton } from '../IconButton';
-import { LIST_BATCHING } from '../listBatching';
+import { IconButton } from '../controls/IconButton';
+import { LIST_BATCHING } from '../layout/listBatching';
 import { DialogFrame } from './DialogFrame';
 import { DialogTitle } from './DialogTitle';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
 import { BodyText, Caption } from '../../theme/typography';
-import { Icon } from '../Icon';
-import { TouchableRow } from '../Touchable';
+import { Icon } from '../controls/Icon';
+import { TouchableRow } from '../controls/Touchable';
 import { ListDialog } from './ListDialog';
 
 export interface MenuItem<Value> {

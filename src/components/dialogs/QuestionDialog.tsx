@@ -4,8 +4,8 @@ import styled from 'styled-components/native';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
-import { Button, type ButtonVariant } from '../Button';
-import { ButtonRow } from '../ButtonRow';
+import { Button, type ButtonVariant } from '../controls/Button';
+import { ButtonRow } from '../controls/ButtonRow';
 import { DialogFrame } from './DialogFrame';
 import { DialogTitle } from './DialogTitle';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTapLock } from '../useTapLock';
+import { useTapLock } from '../../hooks/useTapLock';
 
 /**
  * Covers the screen for a moment after it gains focus or a dialog opens or closes. Otherwise the

@@ -5,8 +5,8 @@ import { joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { BodyText, Caption } from '../../theme/typography';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Icon } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
 
 const CHOICE_ICONS = {
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },

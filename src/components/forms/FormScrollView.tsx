@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { ScrollView, type View } from 'react-native';
 
-import { useRequiredContext } from '../../contexts/useRequiredContext';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { PaddedColumn } from '../../theme/layout';
 
 const FIELD_MARGIN = 8;

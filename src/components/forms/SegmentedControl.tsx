@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { CORNER_RADIUS, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
-import { Icon, type IconName } from '../Icon';
-import { useNarrowLayout } from '../layout/useNarrowLayout';
-import { Touchable } from '../Touchable';
+import { Icon, type IconName } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
 
 export interface SegmentedControlProps<Value> {
   label: string;

@@ -6,7 +6,7 @@ import type { FieldError } from '../../drafts/draftReducer';
 import { MAX_BPM, MIN_BPM } from '../../model/song';
 import { Column, Fill, Row } from '../../theme/layout';
 import { Caption, FieldLabel } from '../../theme/typography';
-import { Icon } from '../Icon';
+import { Icon } from '../controls/Icon';
 import { useSetFocusedField } from './FormScrollView';
 import { InputBox, type InputBoxProps } from './InputBox';
 

@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import type { SetlistColor } from '../../model/setlist';
 import { ReadableColumn, Row } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Caption, Heading } from '../../theme/typography';
-import { IconButton } from '../IconButton';
-import { useKeyboardVisible } from './useKeyboardVisible';
-import { usePhoneLandscape } from './usePhoneLandscape';
+import { IconButton } from '../controls/IconButton';
 
 interface HeaderProps extends PropsWithChildren {
   title: string;

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { Fill, ReadableColumn } from '../../theme/layout';
 import { ToastOverlay } from './ToastOverlay';
-import { useKeyboardVisible } from './useKeyboardVisible';
-import { usePhoneLandscape } from './usePhoneLandscape';
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;

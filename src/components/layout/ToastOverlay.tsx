@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentToast } from '../../contexts/ToastContext';
-import { Notice } from '../Notice';
+import { Notice } from './Notice';
 
 /**
  * Shows the current toast at the bottom of its parent. Each screen has its own, because a view

@@ -1,23 +1,23 @@
 import { type ReactNode, useState } from 'react';
 
-import { PrimaryButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { PrimaryButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
 import { DeferredContent } from '../../components/layout/DeferredContent';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { SongSearchField } from '../../components/SongSearchField';
+import { SongSearchField } from '../../components/song/SongSearchField';
 import { useStore } from '../../contexts/LibraryContext';
-import type { ScreenProps } from '../../contexts/routes';
 import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
-import type { SongSearch } from '../../contexts/useSongSearch';
+import { useAction } from '../../hooks/useAction';
 import type { SongListItem } from '../../model/song';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
+import type { SongSearch } from '../../queries/useSongSearch';
 import { SourceSongList } from './SourceSongList';
 
-export function AddSongsScreen({ navigation, route }: ScreenProps<'AddSongs'>): ReactNode {
+export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
   const store = useStore();

@@ -1,14 +1,14 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { SongResultList } from '../../components/SongResultList';
+import { SongResultList } from '../../components/song/SongResultList';
 import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
-import type { SongSearch } from '../../contexts/useSongSearch';
+import type { Store } from '../../database/store';
 import type { SetlistItem } from '../../model/setlist';
 import type { SongListItem } from '../../model/song';
+import { useLiveQuery } from '../../queries/useLiveQuery';
+import type { SongSearch } from '../../queries/useSongSearch';
 import type { SearchResult } from '../../services/search/searchIndex';
-import type { Store } from '../../services/store/store';
 
 const PAGE_SIZE = 100;
 

@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { DatabaseReadError } from '../../services/store/store';
+import { DatabaseReadError } from '../../database/store';
 import { RenderErrorScreen } from './RenderErrorScreen';
 
 interface ErrorBoundaryProps extends PropsWithChildren {

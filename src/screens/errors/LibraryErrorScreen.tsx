@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { RestoreControls } from '../../components/backup/RestoreControls';
-import { PrimaryButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { PrimaryButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useLibrary } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
+import { useAction } from '../../hooks/useAction';
 
 export function LibraryErrorScreen(): ReactNode {
   const t = useTranslate();

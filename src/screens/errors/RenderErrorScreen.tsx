@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
-import { PrimaryButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { PrimaryButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { useTranslate } from '../../contexts/TranslationContext';
 
 /** Replaces the navigator, so it cannot use Screen, dialogs or toasts. */

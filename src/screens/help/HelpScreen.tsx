@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 
-import { Disclosure } from '../../components/Disclosure';
-import { Icon } from '../../components/Icon';
+import { Disclosure } from '../../components/controls/Disclosure';
+import { Icon } from '../../components/controls/Icon';
+import { SheetIllustration } from '../../components/illustrations/SheetIllustration';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { SheetIllustration } from '../../components/SheetIllustration';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { LIMIT_VALUES } from '../../exchange/limits';
 import { MAX_BPM, MIN_BPM } from '../../model/song';
-import { LIMIT_VALUES } from '../../spreadsheet/limits';
 import { PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 import {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Section } from '../../components/layout/Section';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { Layout } from '../../spreadsheet/layout';
-import type { SheetSummary } from '../../spreadsheet/preview';
-import type { Table } from '../../spreadsheet/table';
+import type { Layout } from '../../exchange/parse/layout';
+import type { SheetSummary } from '../../exchange/parse/preview';
+import type { Table } from '../../exchange/table';
 import { PagedItems } from './PagedItems';
 import { SheetColumns } from './SheetColumns';
 

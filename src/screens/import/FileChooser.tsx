@@ -2,21 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button, PrimaryButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
+import { Button, PrimaryButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import { SheetIllustration } from '../../components/illustrations/SheetIllustration';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { SheetIllustration } from '../../components/SheetIllustration';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useBusyState } from '../../contexts/useBusyState';
+import { SpreadsheetError } from '../../exchange/errors';
+import { MAX_FILE_BYTE_COUNT } from '../../exchange/limits';
+import { type Explanation, formatRefusal } from '../../exchange/messages';
+import type { Spreadsheet } from '../../exchange/table';
+import { useAction } from '../../hooks/useAction';
+import { useBusyState } from '../../hooks/useBusyState';
 import { FileTooLargeError } from '../../services/files';
-import { SpreadsheetError } from '../../spreadsheet/errors';
-import { MAX_FILE_BYTE_COUNT } from '../../spreadsheet/limits';
-import { formatRefusal, type Notice } from '../../spreadsheet/messages';
-import type { Spreadsheet } from '../../spreadsheet/table';
 
 function toSpreadsheetError(error: unknown): SpreadsheetError {
   if (error instanceof SpreadsheetError) {
@@ -33,14 +33,14 @@ export function FileChooser({ onRead }: { onRead(spreadsheet: Spreadsheet): void
   const runAction = useAction();
   const reading = useBusyState();
   const sharing = useBusyState();
-  const [refusal, setRefusal] = useState<Notice | null>(null);
+  const [refusal, setRefusal] = useState<Explanation | null>(null);
 
   // The dynamic imports keep SheetJS out of start-up.
   async function readFile(): Promise<void> {
     try {
       const file = await fileExchange.pickFile('spreadsheet', MAX_FILE_BYTE_COUNT);
       if (file) {
-        const { readSpreadsheet } = await import('../../spreadsheet/read/readSpreadsheet');
+        const { readSpreadsheet } = await import('../../exchange/read/readSpreadsheet');
         onRead(readSpreadsheet(file.name, file.bytes));
       }
     } catch (error) {
@@ -51,7 +51,7 @@ export function FileChooser({ onRead }: { onRead(spreadsheet: Spreadsheet): void
   }
 
   async function shareTemplate(): Promise<void> {
-    const { writeTemplate } = await import('../../spreadsheet/write/writeSpreadsheet');
+    const { writeTemplate } = await import('../../exchange/write/writeSpreadsheet');
     await fileExchange.shareFile('spreadsheet', writeTemplate());
   }
 

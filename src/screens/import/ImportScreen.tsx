@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Spreadsheet } from '../../spreadsheet/table';
+import type { Spreadsheet } from '../../exchange/table';
 import { FileChooser } from './FileChooser';
 import { ImportPreview } from './ImportPreview';
 

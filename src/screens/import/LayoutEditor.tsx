@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
+import { Icon } from '../../components/controls/Icon';
+import { TouchableRow } from '../../components/controls/Touchable';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
-import { Icon } from '../../components/Icon';
-import { TouchableRow } from '../../components/Touchable';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { joinDetails, joinLabels } from '../../locales/formatters';
-import { COLUMN_FIELDS, type ColumnField } from '../../spreadsheet/fields';
+import { COLUMN_FIELDS, type ColumnField } from '../../exchange/fields';
+import { createExcerpt, formatField } from '../../exchange/messages';
 import {
   assignColumn,
   type ColumnDescription,
   type Layout,
   setHasHeader,
-} from '../../spreadsheet/layout';
-import { createExcerpt, formatField } from '../../spreadsheet/messages';
-import type { SheetSummary } from '../../spreadsheet/preview';
-import type { Table } from '../../spreadsheet/table';
+} from '../../exchange/parse/layout';
+import type { SheetSummary } from '../../exchange/parse/preview';
+import type { Table } from '../../exchange/table';
+import { joinDetails, joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
 import { BodyText, Caption } from '../../theme/typography';
 import { PagedItems } from './PagedItems';

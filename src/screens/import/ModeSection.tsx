@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Section } from '../../components/layout/Section';
-import { SetlistBadge } from '../../components/SetlistBadge';
+import { SetlistBadge } from '../../components/setlist/SetlistBadge';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { SetlistQuestion } from '../../spreadsheet/matchSetlists';
+import type { SetlistQuestion } from '../../exchange/plan/matchSetlists';
 import { OutlinedBox } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 import type { ImportPlanState, ImportTarget } from './useImportPlan';

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode, useState } from 'react';
 import styled from 'styled-components/native';
 
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';

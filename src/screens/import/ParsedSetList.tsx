@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Disclosure } from '../../components/Disclosure';
-import { SetlistBadge } from '../../components/SetlistBadge';
-import { SongLines } from '../../components/SongLines';
+import { Disclosure } from '../../components/controls/Disclosure';
+import { SetlistBadge } from '../../components/setlist/SetlistBadge';
+import { SongLines } from '../../components/song/SongLines';
 import { useTranslate } from '../../contexts/TranslationContext';
+import type { ParsedSet } from '../../exchange/parse/preview';
 import { getRotationColor, type SetlistColor, type SetlistItem } from '../../model/setlist';
-import type { ParsedSet } from '../../spreadsheet/preview';
 import { Row } from '../../theme/layout';
 import { PagedItems } from './PagedItems';
 

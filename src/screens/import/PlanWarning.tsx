@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/layout/Notice';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { ImportPlanState } from './useImportPlan';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../components/layout/Notice';
 import { Section } from '../../components/layout/Section';
-import { Notice } from '../../components/Notice';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { formatProblem } from '../../exchange/messages';
+import type { Problem } from '../../exchange/parse/problems';
+import type { ImportMode } from '../../exchange/plan/plan';
 import { joinLabels } from '../../locales/formatters';
-import { formatProblem } from '../../spreadsheet/messages';
-import type { ImportMode } from '../../spreadsheet/plan';
-import type { Problem } from '../../spreadsheet/problems';
 import { PagedItems } from './PagedItems';
 
 interface ProblemsSectionProps {

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/controls/Button';
+import { Notice } from '../../components/layout/Notice';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { EXPORT_HEADERS } from '../../exchange/fields';
+import { createExcerpt, formatField, formatIgnoredSheet } from '../../exchange/messages';
+import type { ColumnDescription } from '../../exchange/parse/layout';
 import { joinLabels } from '../../locales/formatters';
-import { EXPORT_HEADERS } from '../../spreadsheet/fields';
-import type { ColumnDescription } from '../../spreadsheet/layout';
-import { createExcerpt, formatField, formatIgnoredSheet } from '../../spreadsheet/messages';
 import { Fill, Row } from '../../theme/layout';
 import { BodyText, Caption } from '../../theme/typography';
 import { LayoutEditor, type LayoutEditorProps } from './LayoutEditor';

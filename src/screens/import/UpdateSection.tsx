@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
+import { Icon } from '../../components/controls/Icon';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
-import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/layout/Notice';
 import { Section } from '../../components/layout/Section';
-import { Notice } from '../../components/Notice';
-import { StatPanel } from '../../components/StatPanel';
+import { StatPanel } from '../../components/layout/StatPanel';
 import { useTranslate } from '../../contexts/TranslationContext';
+import type { FieldChange } from '../../exchange/plan/planUpdate';
 import { joinDetails } from '../../locales/formatters';
-import type { FieldChange } from '../../spreadsheet/planUpdate';
 import { Column, OutlinedBox, Row, WrappingRow } from '../../theme/layout';
 import { BodyText, Caption, FieldLabel } from '../../theme/typography';
 import { PagedItems } from './PagedItems';

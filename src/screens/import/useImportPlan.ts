@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 
 import { useStore } from '../../contexts/LibraryContext';
+import type { ParsedSet } from '../../exchange/parse/preview';
+import type { SetlistChoices } from '../../exchange/plan/matchSetlists';
+import { type ImportMode, type ImportPlan, planImport } from '../../exchange/plan/plan';
 import type { SetlistOverview } from '../../model/setlist';
-import type { SetlistChoices } from '../../spreadsheet/matchSetlists';
-import { type ImportMode, type ImportPlan, planImport } from '../../spreadsheet/plan';
-import type { ParsedSet } from '../../spreadsheet/preview';
 
 /** `position` distinguishes setlists that have the same name. */
 export interface ImportTarget extends SetlistOverview {

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 
 export const ControlButton = styled(Button).attrs({ fontSize: 28 })`
   gap: 4px;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { ButtonFrame } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { ButtonFrame } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
+import type { Metronome } from '../../components/metronome/useMetronome';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { Metronome } from '../../contexts/useMetronome';
 import { BeatIndicator } from './BeatIndicator';
 
 interface MetronomeButtonProps {

@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { describeSong } from '../../components/SongLines';
-import { useAndroidBack } from '../../components/useAndroidBack';
-import { useTapLock } from '../../components/useTapLock';
-import type { ScreenProps } from '../../contexts/routes';
+import { useMetronome } from '../../components/metronome/useMetronome';
+import { describeSong } from '../../components/song/SongLines';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useMetronome } from '../../contexts/useMetronome';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useTapLock } from '../../hooks/useTapLock';
 import { joinLabels } from '../../locales/formatters';
+import type { RouteProps } from '../../navigation/routes';
 import { ControlButton } from './ControlButton';
 import { MetronomeButton } from './MetronomeButton';
 import { PlayFrame } from './PlayFrame';
@@ -22,7 +22,7 @@ import { usePlayLayout } from './usePlayLayout';
 import { usePlayState } from './usePlayState';
 import { useSessionActions } from './useSessionActions';
 
-export function PlayScreen({ route }: ScreenProps<'Play'>): ReactNode {
+export function PlayScreen({ route }: RouteProps<'Play'>): ReactNode {
   const t = useTranslate();
   const { device } = useServices();
   const { sessionId } = route.params;

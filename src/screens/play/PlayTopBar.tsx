@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Bar } from 'react-native-progress';
 import styled, { useTheme } from 'styled-components/native';
 
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { Icon } from '../../components/controls/Icon';
+import { IconButton } from '../../components/controls/IconButton';
+import { Touchable } from '../../components/controls/Touchable';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { SetlistColor } from '../../model/setlist';

@@ -2,19 +2,19 @@ import { type ReactNode, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 
+import { Icon } from '../../components/controls/Icon';
+import { TouchableRow } from '../../components/controls/Touchable';
 import { ListDialog } from '../../components/dialogs/ListDialog';
-import { Icon } from '../../components/Icon';
-import { TouchableRow } from '../../components/Touchable';
 import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
+import type { Store } from '../../database/store';
+import { useFontScale } from '../../hooks/useFontScale';
 import { joinLabels } from '../../locales/formatters';
 import type { Session } from '../../model/session';
 import type { SongListItem } from '../../model/song';
-import type { Store } from '../../services/store/store';
 import { Fill } from '../../theme/layout';
 import { getLineHeight } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
-import { useFontScale } from '../../theme/useFontScale';
 import { KeyText } from './UpNext';
 
 const ROW_PADDING = 24;

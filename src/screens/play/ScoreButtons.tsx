@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/controls/Touchable';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { type Score, SCORES } from '../../model/score';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import styled from 'styled-components/native';
 
-import { SongFacts } from '../../components/SongFacts';
+import { SongFacts } from '../../components/song/SongFacts';
 import type { Song } from '../../model/song';
 import { BodyText, Heading } from '../../theme/typography';
 import { fitTitleFontSize } from './fitTitle';

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useSettings } from '../../contexts/SettingsContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Song } from '../../model/song';
 import { CORNER_RADIUS, getLineHeight } from '../../theme/metrics';
 import { BodyText } from '../../theme/typography';
-import { useFontScale } from '../../theme/useFontScale';
 import { SongScrollView } from './SongScrollView';
 
 function useTextMetrics(): { fontSize: number; lineHeight: number } {

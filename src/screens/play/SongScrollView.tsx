@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/controls/Icon';
 
 const OVERFLOW_TOLERANCE = 8;
 

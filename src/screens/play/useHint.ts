@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { useStore } from '../../contexts/LibraryContext';
-import { useAction } from '../../contexts/useAction';
+import { useAction } from '../../hooks/useAction';
 import type { Song } from '../../model/song';
 import { useSongFlag } from './useSongFlag';
 

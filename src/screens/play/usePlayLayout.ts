@@ -1,6 +1,6 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useFontScale } from '../../theme/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 
 export interface PlayLayout {
   hasTwoColumns: boolean;

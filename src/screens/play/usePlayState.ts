@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { useStore } from '../../contexts/LibraryContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
 import type { Score } from '../../model/score';
 import type { Session } from '../../model/session';
 import type { Setlist } from '../../model/setlist';
 import type { Song } from '../../model/song';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 
 interface PlayState {
   session: Session;

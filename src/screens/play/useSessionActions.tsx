@@ -1,10 +1,10 @@
 import { useShowDialog } from '../../components/dialogs/DialogProvider';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { useStore } from '../../contexts/LibraryContext';
-import { useStackNavigation } from '../../contexts/routes';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
+import { useAction } from '../../hooks/useAction';
 import type { Score } from '../../model/score';
+import { useStackNavigation } from '../../navigation/routes';
 import { RunningOrderDialog } from './RunningOrderDialog';
 
 export interface SessionActions {

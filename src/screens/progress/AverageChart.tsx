@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
+import { Icon } from '../../components/controls/Icon';
+import { Notice } from '../../components/layout/Notice';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import type { SessionOverview } from '../../model/progress';
 import { Row, WrappingRow } from '../../theme/layout';

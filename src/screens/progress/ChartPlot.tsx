@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 
-import { useContentWidth } from '../../components/layout/useContentWidth';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useFontScale } from '../../hooks/useFontScale';
 import { SCORES, SCORES_DESCENDING } from '../../model/score';
 import { Row } from '../../theme/layout';
 import { PAGE_PADDING } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
-import { useFontScale } from '../../theme/useFontScale';
 import type { ChartPoint, ChartSeries } from './chartSeries';
 
 const BAND_HEIGHT = 32;

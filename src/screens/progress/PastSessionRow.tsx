@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../components/Icon';
-import { TouchableRow } from '../../components/Touchable';
+import { Icon } from '../../components/controls/Icon';
+import { TouchableRow } from '../../components/controls/Touchable';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { SessionOverview } from '../../model/progress';

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
+import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { ListSectionTitle, Section } from '../../components/layout/Section';
-import { LIST_BATCHING } from '../../components/listBatching';
-import { Readiness } from '../../components/Readiness';
-import { useStackNavigation } from '../../contexts/routes';
+import { Readiness } from '../../components/setlist/Readiness';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { suggestPractice } from '../../model/progress';
 import type { SetlistOverview } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { PaddedColumn } from '../../theme/layout';
 import { AverageChart } from './AverageChart';
 import { PastSessionRow } from './PastSessionRow';

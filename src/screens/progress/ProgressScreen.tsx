@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import type { ScreenProps } from '../../contexts/routes';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { ProgressList } from './ProgressList';
 
-export function ProgressScreen({ route }: ScreenProps<'Progress'>): ReactNode {
+export function ProgressScreen({ route }: RouteProps<'Progress'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
   const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId));

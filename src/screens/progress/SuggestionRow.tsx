@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ScoreDot } from '../../components/ScoreDot';
-import { TouchableRow } from '../../components/Touchable';
+import { TouchableRow } from '../../components/controls/Touchable';
+import { ScoreDot } from '../../components/song/ScoreDot';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { PracticeSuggestion } from '../../model/progress';

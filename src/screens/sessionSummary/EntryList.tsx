@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { LIST_BATCHING } from '../../components/listBatching';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { LIST_BATCHING } from '../../components/layout/listBatching';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { EntryRow } from './EntryRow';
 import { SessionFigures } from './SessionFigures';
 

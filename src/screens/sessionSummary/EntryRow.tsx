@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Icon } from '../../components/Icon';
-import { ScoreDot } from '../../components/ScoreDot';
+import { Icon } from '../../components/controls/Icon';
+import { ScoreDot } from '../../components/song/ScoreDot';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { CompletedEntry } from '../../model/session';

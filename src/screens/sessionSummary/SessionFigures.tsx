@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
-import { StatPanel } from '../../components/StatPanel';
+import { StatPanel } from '../../components/layout/StatPanel';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import {
   countScores,

@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 
-import { Button, PrimaryButton } from '../../components/Button';
+import { Button, PrimaryButton } from '../../components/controls/Button';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useStartSession } from '../../components/useStartSession';
-import { useTapLock } from '../../components/useTapLock';
-import type { ScreenProps } from '../../contexts/routes';
+import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useTapLock } from '../../hooks/useTapLock';
 import { joinDetails } from '../../locales/formatters';
 import { countWeakScores } from '../../model/score';
 import { getDurationMinutes } from '../../model/session';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { EntryList } from './EntryList';
 
 export function SessionSummaryScreen({
   navigation,
   route,
-}: ScreenProps<'SessionSummary'>): ReactNode {
+}: RouteProps<'SessionSummary'>): ReactNode {
   const { sessionId, isFromHistory } = route.params;
   const t = useTranslate();
   const session = useLiveQuery(store => store.getSession(sessionId));

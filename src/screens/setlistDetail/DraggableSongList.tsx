@@ -8,11 +8,11 @@ import DraggableFlatList, {
 import type { FlatList } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 
-import { LIST_BATCHING } from '../../components/listBatching';
-import { useScrollToAppended } from '../../components/useScrollToAppended';
+import { LIST_BATCHING } from '../../components/layout/listBatching';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useScrollToAppended } from '../../hooks/useScrollToAppended';
 import type { SongListItem } from '../../model/song';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
-import { useFontScale } from '../../theme/useFontScale';
 import { SongRow } from './SongRow';
 import { useDragWindow } from './useDragWindow';
 

@@ -1,28 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
+import { ListIllustration } from '../../components/illustrations/ListIllustration';
 import { DeferredContent } from '../../components/layout/DeferredContent';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
-import { ListIllustration } from '../../components/ListIllustration';
-import { ResumeBanner } from '../../components/ResumeBanner';
-import { ScoreDot } from '../../components/ScoreDot';
-import { useSetlistMenu } from '../../components/useSetlistMenu';
-import type { ScreenProps } from '../../contexts/routes';
+import { ResumeBanner } from '../../components/session/ResumeBanner';
+import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
+import { ScoreDot } from '../../components/song/ScoreDot';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { joinDetails } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { SongList } from './SongList';
 import { StartControls } from './StartControls';
 
-export function SetlistDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'SetlistDetail'>): ReactNode {
+export function SetlistDetailScreen({ navigation, route }: RouteProps<'SetlistDetail'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
   const { formatAverage } = useFormatters();

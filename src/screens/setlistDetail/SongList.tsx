@@ -5,9 +5,9 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useAction } from '../../hooks/useAction';
 import type { SongListItem } from '../../model/song';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { DraggableSongList } from './DraggableSongList';
 
 /** A setlist's songs. Saves each change of their order. */

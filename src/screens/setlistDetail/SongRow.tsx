@@ -2,14 +2,14 @@ import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Icon } from '../../components/Icon';
-import { ScoreDot } from '../../components/ScoreDot';
-import { describeSong, SongLines } from '../../components/SongLines';
-import { Touchable } from '../../components/Touchable';
-import { useStackNavigation } from '../../contexts/routes';
+import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { ScoreDot } from '../../components/song/ScoreDot';
+import { describeSong, SongLines } from '../../components/song/SongLines';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { SongListItem } from '../../model/song';
+import { useStackNavigation } from '../../navigation/routes';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 
 interface SongRowProps {

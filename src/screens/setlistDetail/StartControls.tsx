@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, PrimaryButton } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, PrimaryButton } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
-import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
-import { useStartSession } from '../../components/useStartSession';
-import { useStackNavigation } from '../../contexts/routes';
+import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { countWeakScores } from '../../model/score';
 import type { SessionMode } from '../../model/session';
 import type { SetlistOverview } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
 
 const ORDER_OPTIONS = [
   { value: 'inOrder', icon: 'format-list-numbered' },

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { LIST_BATCHING } from '../../components/listBatching';
+import { LIST_BATCHING } from '../../components/layout/listBatching';
 
 const MIN_ROWS_PER_SCREEN = 4;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../components/Icon';
+import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
 import { Grid } from '../../components/layout/Grid';
 import { Section } from '../../components/layout/Section';
-import { Swatch } from '../../components/Swatch';
-import { Touchable } from '../../components/Touchable';
+import { Swatch } from '../../components/setlist/Swatch';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { SETLIST_COLOR_NAMES, SETLIST_COLORS, type SetlistColor } from '../../model/setlist';
 

@@ -1,19 +1,19 @@
 import { type ReactNode, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { PrimaryButton } from '../../components/Button';
+import { PrimaryButton } from '../../components/controls/Button';
 import { FormScrollView } from '../../components/forms/FormScrollView';
 import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useStore } from '../../contexts/LibraryContext';
-import type { ScreenProps } from '../../contexts/routes';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
+import type { Store } from '../../database/store';
 import { useDraft } from '../../drafts/useDraft';
+import { useAction } from '../../hooks/useAction';
 import { getRotationColor, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
-import type { Store } from '../../services/store/store';
+import type { RouteProps } from '../../navigation/routes';
 import { ColorGrid } from './ColorGrid';
 
 function readInitialFields(store: Store, setlistId?: string): SetlistFields {
@@ -21,7 +21,7 @@ function readInitialFields(store: Store, setlistId?: string): SetlistFields {
   return setlist ?? { name: '', color: getRotationColor(store.listSetlists().length) };
 }
 
-export function SetlistEditorScreen({ route }: ScreenProps<'SetlistEditor'>): ReactNode {
+export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
   const store = useStore();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Button, PrimaryButton } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListIllustration } from '../../components/ListIllustration';
-import { Swatch } from '../../components/Swatch';
-import { useStackNavigation } from '../../contexts/routes';
+import { Button, PrimaryButton } from '../../components/controls/Button';
+import { ListIllustration } from '../../components/illustrations/ListIllustration';
+import { EmptyState } from '../../components/layout/EmptyState';
+import { Swatch } from '../../components/setlist/Swatch';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { SETLIST_COLORS } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
 
 export function NoSetlists(): ReactNode {
   const t = useTranslate();

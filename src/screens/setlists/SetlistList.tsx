@@ -1,13 +1,13 @@
 import { type ReactNode, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-import { LIST_BATCHING } from '../../components/listBatching';
-import { ResumeBanner } from '../../components/ResumeBanner';
-import { useScrollToAppended } from '../../components/useScrollToAppended';
-import { useSetlistMenu } from '../../components/useSetlistMenu';
-import { useStackNavigation } from '../../contexts/routes';
+import { LIST_BATCHING } from '../../components/layout/listBatching';
+import { ResumeBanner } from '../../components/session/ResumeBanner';
+import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
+import { useScrollToAppended } from '../../hooks/useScrollToAppended';
 import type { Session } from '../../model/session';
 import type { SetlistItem, SetlistOverview } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
 import { SetlistRow } from './SetlistRow';
 
 interface SetlistListProps {

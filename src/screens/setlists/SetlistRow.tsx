@@ -2,9 +2,9 @@ import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { ScoreDistribution } from '../../components/ScoreDistribution';
-import { SetlistBadge } from '../../components/SetlistBadge';
-import { TouchableRow } from '../../components/Touchable';
+import { TouchableRow } from '../../components/controls/Touchable';
+import { ScoreDistribution } from '../../components/setlist/ScoreDistribution';
+import { SetlistBadge } from '../../components/setlist/SetlistBadge';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';

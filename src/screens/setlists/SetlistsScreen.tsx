@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { Button } from '../../components/controls/Button';
+import { IconButton } from '../../components/controls/IconButton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { SongResultList } from '../../components/SongResultList';
-import { SongSearchField } from '../../components/SongSearchField';
-import type { ScreenProps } from '../../contexts/routes';
+import { SongResultList } from '../../components/song/SongResultList';
+import { SongSearchField } from '../../components/song/SongSearchField';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
-import type { SongSearch } from '../../contexts/useSongSearch';
 import type { SongListItem } from '../../model/song';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
+import type { SongSearch } from '../../queries/useSongSearch';
 import { NoSetlists } from './NoSetlists';
 import { SetlistList } from './SetlistList';
 
-export function SetlistsScreen({ navigation }: ScreenProps<'Setlists'>): ReactNode {
+export function SetlistsScreen({ navigation }: RouteProps<'Setlists'>): ReactNode {
   const t = useTranslate();
   const { setlists, activeSession } = useLiveQuery(store => ({
     setlists: store.listSetlists(),

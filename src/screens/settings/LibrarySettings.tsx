@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 
 import { RestoreControls } from '../../components/backup/RestoreControls';
-import { Button } from '../../components/Button';
+import { useSnapshotGuard } from '../../components/backup/useSnapshotGuard';
+import { Button } from '../../components/controls/Button';
 import { Section } from '../../components/layout/Section';
 import { useStore } from '../../contexts/LibraryContext';
-import { useStackNavigation } from '../../contexts/routes';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useBusyState } from '../../contexts/useBusyState';
-import { useSnapshotGuard } from '../../contexts/useSnapshotGuard';
+import { useAction } from '../../hooks/useAction';
+import { useBusyState } from '../../hooks/useBusyState';
 import { formatLocalDate } from '../../model/localDate';
 import { sumSongCounts } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
 import { createBackupBytes } from '../../services/snapshots';
 import { Caption } from '../../theme/typography';
 

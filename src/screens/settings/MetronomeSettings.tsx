@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Section } from '../../components/layout/Section';
+import { useMetronome } from '../../components/metronome/useMetronome';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useMetronome } from '../../contexts/useMetronome';
 import { COUNT_IN_BAR_COUNTS, MAX_BEATS_PER_BAR, MIN_BEATS_PER_BAR } from '../../model/settings';
 import { Fill, Row } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { Fill, Row } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';

@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useSetFocusedField } from '../../components/forms/FormScrollView';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { formatKey, KEY_TONICS, type KeyMode, parseKey } from '../../model/musicalKey';
 import { Column } from '../../theme/layout';
-import { useFontScale } from '../../theme/useFontScale';
 
 interface KeyGridProps {
   keyText: string;

@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button, PrimaryButton } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, PrimaryButton } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { FormScrollView } from '../../components/forms/FormScrollView';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useStore } from '../../contexts/LibraryContext';
-import type { ScreenProps } from '../../contexts/routes';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
 import { useDraft } from '../../drafts/useDraft';
+import { useAction } from '../../hooks/useAction';
 import { type Song, type SongFields, type SongInput, songInputSchema } from '../../model/song';
+import type { RouteProps } from '../../navigation/routes';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { createInputRefs } from './inputRefs';
 import { SongDraftContext } from './SongDraftContext';
 import { SongForm } from './SongForm';
@@ -33,7 +33,7 @@ function toSongInput(song: Song | null): SongInput {
   };
 }
 
-export function SongEditorScreen({ route }: ScreenProps<'SongEditor'>): ReactNode {
+export function SongEditorScreen({ route }: RouteProps<'SongEditor'>): ReactNode {
   const { setlistId, songId } = route.params;
   const t = useTranslate();
   const store = useStore();

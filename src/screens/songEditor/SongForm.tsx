@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 
+import { IconButton } from '../../components/controls/IconButton';
 import { MultilineField } from '../../components/forms/MultilineField';
 import { TextField } from '../../components/forms/TextField';
-import { IconButton } from '../../components/IconButton';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useRequiredContext } from '../../contexts/useRequiredContext';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { Column, WrappingRow } from '../../theme/layout';
-import { useFontScale } from '../../theme/useFontScale';
 import type { InputRefs } from './inputRefs';
 import { KeyGrid } from './KeyGrid';
 import { SongDraftContext } from './SongDraftContext';

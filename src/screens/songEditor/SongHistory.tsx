@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Section } from '../../components/layout/Section';
-import { ScoreDot } from '../../components/ScoreDot';
+import { ScoreDot } from '../../components/song/ScoreDot';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useLiveQuery } from '../../contexts/useLiveQuery';
+import { useLiveQuery } from '../../queries/useLiveQuery';
 import { WrappingRow } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
 

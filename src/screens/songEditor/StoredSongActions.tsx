@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button } from '../../components/controls/Button';
+import { ButtonRow } from '../../components/controls/ButtonRow';
 import { useDialogs } from '../../components/dialogs/useDialogs';
-import { useKeyboardVisible } from '../../components/layout/useKeyboardVisible';
-import { useNarrowLayout } from '../../components/layout/useNarrowLayout';
-import { SetlistBadge } from '../../components/SetlistBadge';
+import { SetlistBadge } from '../../components/setlist/SetlistBadge';
 import { useStore } from '../../contexts/LibraryContext';
 import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../contexts/useAction';
+import { useAction } from '../../hooks/useAction';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import type { Song, SongFields } from '../../model/song';
 
 interface StoredSongActionsProps {

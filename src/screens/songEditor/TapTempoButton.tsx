@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from 'react';
 
-import { Button } from '../../components/Button';
+import { Button } from '../../components/controls/Button';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { addTap, estimateBpm } from '../../model/tapTempo';
 

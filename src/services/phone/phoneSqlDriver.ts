@@ -1,7 +1,7 @@
 import { DocumentDirectoryPath, exists, moveFile } from '@dr.pogodin/react-native-fs';
 import { NitroSQLite, type NitroSQLiteConnection, open } from 'react-native-nitro-sqlite';
 
-import type { SqlConnection, SqlDriver, SqlValue } from '../store/sqlDriver';
+import type { SqlConnection, SqlDriver, SqlValue } from '../../database/sqlDriver';
 
 const DATABASE_NAME = 'setmark.sqlite';
 

@@ -1,0 +1,37 @@
+import type { ColumnField } from '../fields';
+
+export type ProblemDetail =
+  | { code: 'missingTitle' }
+  | { code: 'tooManyCells' }
+  | { code: 'numberedSetHeading' }
+  | { code: 'possiblySplitCell' }
+  | { code: 'possibleHeader' }
+  | { code: 'duplicateColumn'; letter: string; text: string }
+  | { code: 'invalidCell'; field: ColumnField; text: string }
+  | { code: 'undecodableText' }
+  | { code: 'truncated'; field: ColumnField; maxLength: number };
+
+export type Problem = ProblemDetail & {
+  /** Null unless the file has several sheets with content. */
+  sheetName: string | null;
+  rowNumber: number;
+  /** A row with an error is skipped and has no other problem. A row with warnings is imported. */
+  level: 'error' | 'warning';
+};
+
+export type ProblemReporter = (detail: ProblemDetail) => void;
+
+const ERROR_CODES: readonly ProblemDetail['code'][] = [
+  'missingTitle',
+  'tooManyCells',
+  'numberedSetHeading',
+];
+
+export function createProblem(
+  sheetName: string | null,
+  rowNumber: number,
+  detail: ProblemDetail,
+): Problem {
+  const isError = ERROR_CODES.includes(detail.code);
+  return { ...detail, sheetName, rowNumber, level: isError ? 'error' : 'warning' };
+}

@@ -1,0 +1,97 @@
+import { groupBy } from '../../model/groupBy';
+import { SpreadsheetError } from '../errors';
+import { findHeader } from '../parse/findHeader';
+import type { Table, TableRow } from '../table';
+import { decodeText } from './decodeText';
+import { FILLED_LINE_PATTERN, parseDelimitedText } from './parseDelimitedText';
+import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
+
+/** The earliest wins a tie. A one-column list thus gets the tab, and its commas stay text. */
+const DELIMITERS = ['\t', ';', ','];
+const SAMPLE_LENGTH = 16_384;
+/** Excel's way to declare the delimiter. Excel does not show that line as a row. */
+const DECLARATION_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*\n/i;
+/** PDF, RTF, JSON, XML and HTML. */
+const DOCUMENT_PATTERN = /^\s*(?:%PDF-|\{\\rtf|(?:\[\s*)?\{\s*"|<(?:\?xml|!doctype|html|table))/i;
+// eslint-disable-next-line no-control-regex -- control characters are what identifies binary data
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f]/g;
+/** Random bytes are 10% control characters. A text file can have a stray one. */
+const MAX_CONTROL_CHARACTER_RATIO = 0.03;
+
+function isPlainText(sample: string): boolean {
+  const controlCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
+  const maxControlCount = Math.ceil(sample.length * MAX_CONTROL_CHARACTER_RATIO);
+  return controlCount <= maxControlCount && !DOCUMENT_PATTERN.test(sample);
+}
+
+/** Counts filled rows and cells without parsing them. */
+function enforceSizeLimits(text: string, delimiter: string): void {
+  const quotedCellPattern = new RegExp(`(^|[\\n\\${delimiter}])((?:"[^"]*")+)`, 'g');
+  const singleLineRows = text.replace(quotedCellPattern, (_, prefix: string, cell: string) =>
+    cell === '""' ? prefix : `${prefix}text`,
+  );
+  enforceRowLimit([singleLineRows.match(FILLED_LINE_PATTERN)?.length ?? 0]);
+  enforceCellLimit([singleLineRows], new RegExp(`[^\\n\\${delimiter}]+`, 'g'));
+}
+
+/** Returns the largest share of `rows` that are split into the same number of cells. */
+function getUniformity(rows: readonly TableRow[]): number {
+  const splitRows = rows.filter(row => (row.lineCellCount ?? 0) > 1);
+  const groups = [...groupBy(splitRows, row => String(row.lineCellCount)).values()];
+  return Math.max(0, ...groups.map(group => group.length / rows.length));
+}
+
+/** Prefers the delimiter that gives the best header, then one that splits most rows evenly. */
+function scoreDelimiter(sample: string, delimiter: string): number {
+  const rows = parseDelimitedText(sample, delimiter);
+  const header = findHeader(rows);
+  if (header?.row.lineCellCount === 1) {
+    // With the wrong delimiter, the line "Track,Name" would pass for the one header "Track Name".
+    return DELIMITERS.some(other => header.row.cells[0]!.includes(other)) ? 0 : header.score;
+  }
+  const uniformity = getUniformity(rows);
+  // Header scores are integers, so half of the uniformity only breaks ties between them.
+  return (header?.score ?? 0) + (uniformity > 0.5 ? uniformity / 2 : 0);
+}
+
+function detectDelimiter(sample: string): string {
+  const candidates = DELIMITERS.map(delimiter => ({
+    delimiter,
+    score: scoreDelimiter(sample, delimiter),
+  }));
+  return candidates.reduce((left, right) => (right.score > left.score ? right : left)).delimiter;
+}
+
+/**
+ * SheetJS reads the lines after an unclosed quote as one cell that starts with that quote. A
+ * correctly quoted cell with the same text differs in that its escaped form occurs in `text`.
+ */
+function enforceClosedQuotes(rows: readonly TableRow[], text: string): void {
+  let offset = 0;
+  for (const { rowNumber, cells } of rows) {
+    for (const cell of Object.values(cells)) {
+      if (cell?.startsWith('"') && cell.includes('\n')) {
+        offset = text.indexOf(`"${cell.replaceAll('"', '""')}"`, offset);
+        if (offset < 0) {
+          throw new SpreadsheetError('unclosedQuote', { rowNumber });
+        }
+      }
+    }
+  }
+}
+
+export function readCsv(bytes: Uint8Array): Table {
+  const decodedText = decodeText(bytes);
+  // SheetJS would parse any data as rows.
+  if (!isPlainText(decodedText.slice(0, SAMPLE_LENGTH))) {
+    throw new SpreadsheetError('unreadable');
+  }
+  const fileText = decodedText.replaceAll('\0', '').replace(/\r\n?/g, '\n');
+  const text = fileText.replace(DECLARATION_PATTERN, '');
+  const delimiter =
+    DECLARATION_PATTERN.exec(fileText)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  enforceSizeLimits(text, delimiter);
+  const rows = parseDelimitedText(text, delimiter);
+  enforceClosedQuotes(rows, text);
+  return { sheetName: null, isHidden: false, rows };
+}

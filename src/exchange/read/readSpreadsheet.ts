@@ -1,0 +1,37 @@
+import { SpreadsheetError } from '../errors';
+import { MAX_FILE_BYTE_COUNT } from '../limits';
+import { findHeader } from '../parse/findHeader';
+import type { Spreadsheet, Table } from '../table';
+import { readCsv } from './readCsv';
+import { readWorkbook } from './readWorkbook';
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+function readTables(fileName: string, bytes: Uint8Array): Table[] {
+  if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+    return readWorkbook(bytes);
+  }
+  const table = readCsv(bytes);
+  // Text with a workbook's name is a renamed CSV file only if it has a header.
+  if (/\.xlsx?$/i.test(fileName) && !findHeader(table.rows)) {
+    throw new SpreadsheetError('unreadable');
+  }
+  return [table];
+}
+
+/**
+ * Reads an .xlsx or CSV file into cell text. Throws only SpreadsheetError.
+ * This module evaluates SheetJS, so the app loads it with `import()`.
+ */
+export function readSpreadsheet(fileName: string, bytes: Uint8Array): Spreadsheet {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) {
+    throw new SpreadsheetError('fileTooLarge');
+  }
+  try {
+    return { fileName, tables: readTables(fileName, bytes) };
+  } catch (error) {
+    throw error instanceof SpreadsheetError
+      ? error
+      : new SpreadsheetError('unreadable', { cause: error });
+  }
+}

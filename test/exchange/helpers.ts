@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { utils, write } from 'xlsx';
+
+import { SpreadsheetError } from '../../src/exchange/errors';
+import { detectLayouts } from '../../src/exchange/parse/layout';
+import { createPreview } from '../../src/exchange/parse/preview';
+import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+
+export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/spreadsheets');
+
+export function readFixture(fileName) {
+  return new Uint8Array(readFileSync(join(FIXTURE_DIRECTORY, fileName)));
+}
+
+export function createSong(title, fields = {}) {
+  return { title, artist: '', startChord: '', key: '', bpm: null, hint: '', notes: '', ...fields };
+}
+
+/** `rowsBySheetName` maps each sheet's name to its rows of cells. */
+export function createWorkbook(rowsBySheetName, editWorkbook = _workbook => {}) {
+  const workbook = utils.book_new();
+  for (const [sheetName, rows] of Object.entries(rowsBySheetName)) {
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), sheetName);
+  }
+  editWorkbook(workbook);
+  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }));
+}
+
+export function editSheetXml(bytes, editXml) {
+  const path = 'xl/worksheets/sheet1.xml';
+  const parts = unzipSync(bytes);
+  return zipSync({ ...parts, [path]: strToU8(editXml(strFromU8(parts[path]))) });
+}
+
+export function previewFile(bytes, fileName = 'Band.xlsx') {
+  const spreadsheet = readSpreadsheet(fileName, bytes);
+  return createPreview(spreadsheet, detectLayouts(spreadsheet.tables), 'Imported songs');
+}
+
+export function previewCsv(text, fileName = 'Band.csv') {
+  return previewFile(strToU8(text), fileName);
+}
+
+export function listSets(preview) {
+  return preview.sets.map(({ name, songs }) => ({ name, songs: songs.map(song => song.fields) }));
+}
+
+export function listSongs(preview) {
+  return listSets(preview).flatMap(set => set.songs);
+}
+
+export function listTitlesBySet(preview) {
+  return listSets(preview).map(set => [set.name, set.songs.map(song => song.title)]);
+}
+
+export function listProblems(preview) {
+  return preview.problems.map(problem => [problem.rowNumber, problem.code]);
+}
+
+/** Returns the SpreadsheetError that `readFile` throws, or null when it returns. */
+export function catchRefusal(readFile) {
+  try {
+    readFile();
+    return null;
+  } catch (error) {
+    if (error instanceof SpreadsheetError) {
+      return error;
+    }
+    throw error;
+  }
+}

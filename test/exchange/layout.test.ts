@@ -1,0 +1,134 @@
+import { strToU8 } from 'fflate';
+
+import { RESOURCES } from '../../src/locales/createI18n';
+import { COLUMN_NAMES } from '../../src/exchange/parse/columnNames';
+import {
+  assignColumn,
+  describeColumns,
+  detectLayouts,
+  setHasHeader,
+} from '../../src/exchange/parse/layout';
+import { matchHeader } from '../../src/exchange/parse/matchHeader';
+import { createPreview } from '../../src/exchange/parse/preview';
+import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { createSong, listSongs } from './helpers';
+
+function readTable(text) {
+  return readSpreadsheet('Band.csv', strToU8(text)).tables[0];
+}
+
+function detectLayout(table) {
+  return detectLayouts([table])[0];
+}
+
+describe('matchHeader', () => {
+  test.each([
+    [' TRACK_NAME ', 'title'],
+    ['Nombre de la canción', 'title'],
+    ['MUSICA', 'title'],
+    ['Artist Name(s)', 'artist'],
+    ['Original artist', 'artist'],
+    ['Writer', 'artist'],
+    ['ARTISTNAME', 'artist'],
+    ['Start-Chord:', 'startChord'],
+    ['Song key', 'key'],
+    ['Tempo (BPM)', 'bpm'],
+    ['B.P.M.', 'bpm'],
+    ['Band notes', 'notes'],
+    ['Set name', 'setlist'],
+    ['Set #', 'setlist'],
+  ])('"%s" names the %s', (text, field) => {
+    expect(matchHeader(text).field).toBe(field);
+  });
+
+  test.each([
+    'Song ID',
+    'Song #',
+    'SongLength',
+    'tempo_min',
+    'Album title',
+    'GenreName',
+    'Set 1',
+    'Set order',
+  ])('"%s" names no field', text => {
+    expect(matchHeader(text)).toBeUndefined();
+  });
+
+  test.each(COLUMN_NAMES)('no name of $field also names another field', names => {
+    for (const name of `${names.common},${names.ambiguous}`.split(',')) {
+      expect([name, matchHeader(name).field]).toEqual([name, names.field]);
+    }
+  });
+
+  test.each(Object.keys(RESOURCES))('the field labels in %s work as headers', language => {
+    const labels = RESOURCES[language].app.song.fields;
+
+    expect(Object.values(labels).map(label => matchHeader(label).field)).toEqual(
+      Object.keys(labels),
+    );
+  });
+});
+
+describe('detectLayouts', () => {
+  test.each([
+    ['BPM beats Tempo', 'Song,Tempo,BPM\nLow Tide,slow,60', { title: 0, bpm: 2 }],
+    ['Song beats Name', 'Name,Song\nAnn,Low Tide', { title: 1 }],
+    ['durations are not BPM', 'Música,Tempo\nLow Tide,3:45', { title: 0 }],
+    ['running numbers are not titles', 'Song,Name\n1,Low Tide\n2,1979', { title: 1 }],
+    ['track numbers are not titles', 'Track,Name\n1,Low Tide', { title: 1 }],
+  ])('%s', (_, text, columnIndexes) => {
+    expect(detectLayout(readTable(text)).columnIndexes).toEqual(columnIndexes);
+  });
+
+  test.each([
+    ['below a title that is a column name', 'Setlist,\nSongs,\nSong,Key\nLow Tide,G', 3],
+    ['below labelled values', 'Title:,Tour\nBand:,The Ferries\n\nSong,Key\nLow Tide,G', 4],
+    ['beside empty columns', ',,,\n,,Song,Key\n,,Low Tide,G', 2],
+    ['above a wider repetition', 'Song,Key,\nLow Tide,G,\nSong,Key,BPM\nBlue Road,A,90', 1],
+  ])('finds the header %s', (_, text, rowNumber) => {
+    expect(detectLayout(readTable(text)).headerRowNumber).toBe(rowNumber);
+  });
+
+  test('does not take a song for the header', () => {
+    const table = readTable('Love Song,The Band\nName,Copper Lane\nLow Tide,The Ferries');
+
+    expect(detectLayout(table)).toEqual({ headerRowNumber: null, columnIndexes: {} });
+  });
+});
+
+describe('changing a layout', () => {
+  const layout = { headerRowNumber: null, columnIndexes: { title: 0, key: 1 } };
+
+  test('assigning a field moves it and replaces the field of its new column', () => {
+    expect(assignColumn(layout, 1, 'title').columnIndexes).toEqual({ title: 1 });
+  });
+
+  test('assigning null leaves the column out', () => {
+    expect(assignColumn(layout, 1, null).columnIndexes).toEqual({ title: 0 });
+  });
+
+  test('a table with no header is read from its first row', () => {
+    const tables = [readTable('Blue Road;G\nReady, Steady;Em')];
+
+    expect(listSongs(createPreview({ fileName: 'Band.csv', tables }, [layout], ''))).toEqual([
+      createSong('Blue Road', { key: 'G' }),
+      createSong('Ready, Steady', { key: 'Em' }),
+    ]);
+  });
+
+  test('an unrecognised first row can be made the header', () => {
+    expect(setHasHeader(readTable('\nLaulu,Laji\nLow Tide,G'), layout, true).headerRowNumber).toBe(
+      2,
+    );
+  });
+});
+
+test('describeColumns gives the letter, header, first value and field of each used column', () => {
+  const gap = ','.repeat(26);
+  const table = readTable(`Song${gap}Capo\nLow Tide\nBlue Road${gap}2`);
+
+  expect(describeColumns(table, detectLayout(table))).toEqual([
+    { columnIndex: 0, letter: 'A', headerText: 'Song', sampleText: 'Low Tide', field: 'title' },
+    { columnIndex: 26, letter: 'AA', headerText: 'Capo', sampleText: '2', field: null },
+  ]);
+});
