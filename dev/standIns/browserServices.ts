@@ -17,6 +17,9 @@ export function createBrowserServices({ savesDatabase }: { savesDatabase: boolea
     },
     device: {
       getLocaleTags: () => [...navigator.languages],
+      getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+      // Read again on each resize of the window.
+      getFontScale: () => Number(localStorage.getItem('fontScale') ?? 1),
       setKeepAwake() {},
       setNativeTheme() {},
       setAccessibilityFocus(view) {

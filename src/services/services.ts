@@ -13,6 +13,10 @@ export interface KeyValueStorage {
 export interface Device {
   /** Returns the user's preferred BCP 47 locale tags, most preferred first. */
   getLocaleTags(): string[];
+  /** Returns the current IANA time zone name. */
+  getTimeZone(): string;
+  /** Returns the factor of the system's font size setting. */
+  getFontScale(): number;
   setKeepAwake(isEnabled: boolean): void;
   /** Applies the theme to native views, such as pickers and the share sheet. */
   setNativeTheme(theme: Settings['theme']): void;

@@ -41,6 +41,8 @@ export function createTestServices<Driver extends SqlDriver>(sqlDriver: Driver) 
     },
     device: {
       getLocaleTags: jest.fn(() => ['en-GB']),
+      getTimeZone: jest.fn(() => new Intl.DateTimeFormat().resolvedOptions().timeZone),
+      getFontScale: jest.fn(() => 1),
       setKeepAwake: jest.fn(),
       setNativeTheme: jest.fn(),
       setAccessibilityFocus: jest.fn(),

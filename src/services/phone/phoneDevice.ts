@@ -1,12 +1,14 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AccessibilityInfo, Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance, PixelRatio } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { getLocales } from 'react-native-localize';
+import { getLocales, getTimeZone } from 'react-native-localize';
 
 import type { Device } from '../services';
 
 export const phoneDevice: Device = {
   getLocaleTags: () => getLocales().map(locale => locale.languageTag),
+  getTimeZone,
+  getFontScale: () => PixelRatio.getFontScale(),
 
   setKeepAwake(isEnabled) {
     if (isEnabled) {
