@@ -2,11 +2,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { CLICK_SAMPLE_FILE_NAMES, type ClickKind } from '../../src/services/clicker/clickSamples';
+import type { BeatAccent } from '../../src/model/meter';
+import { CLICK_SAMPLE_FILE_NAMES } from '../../src/services/clicker/clickSamples';
 import { BYTES_PER_FRAME, createWavHeader, SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
 
 interface ClickTone {
-  kind: ClickKind;
+  kind: BeatAccent;
   frequencyHz: number;
   /** A fraction of full scale. Below 1, because resampling on the device overshoots. */
   peakLevel: number;
@@ -15,6 +16,7 @@ interface ClickTone {
 // Most of the energy lies between 1 and 5 kHz, where hearing and phone speakers respond best.
 const CLICK_TONES: ClickTone[] = [
   { kind: 'plain', frequencyHz: 1600, peakLevel: 0.7 },
+  { kind: 'lightAccent', frequencyHz: 2000, peakLevel: 0.8 },
   { kind: 'accent', frequencyHz: 2400, peakLevel: 0.9 },
 ];
 

@@ -1,20 +1,25 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import accentDataUrl from '../../assets/sounds/click_accent.wav?inline';
+import lightAccentDataUrl from '../../assets/sounds/click_light_accent.wav?inline';
 import plainDataUrl from '../../assets/sounds/click_plain.wav?inline';
 import { waitForPaint } from '../../src/hooks/waitForPaint';
+import type { BeatAccent } from '../../src/model/meter';
 import type { AudioPlayer } from '../../src/services/clicker/audioPlayer';
 import type { Clicker } from '../../src/services/clicker/clicker';
-import type { ClickKind } from '../../src/services/clicker/clickSamples';
 import { createClicker } from '../../src/services/clicker/createClicker';
 import { SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
 import type { FileDirectory } from '../../src/services/files';
 import { createMemoryDirectory } from './memoryDirectory';
 
-const SAMPLE_DATA_URLS: Record<ClickKind, string> = { plain: plainDataUrl, accent: accentDataUrl };
+const SAMPLE_DATA_URLS: Record<BeatAccent, string> = {
+  plain: plainDataUrl,
+  lightAccent: lightAccentDataUrl,
+  accent: accentDataUrl,
+};
 
-async function readSampleFile(kind: ClickKind): Promise<Uint8Array> {
-  const [, base64 = ''] = SAMPLE_DATA_URLS[kind].split(',');
+async function readSampleFile(accent: BeatAccent): Promise<Uint8Array> {
+  const [, base64 = ''] = SAMPLE_DATA_URLS[accent].split(',');
   return fromBase64(base64);
 }
 
@@ -25,10 +30,12 @@ function createWebAudioPlayer(source: AudioBufferSourceNode, durationSeconds: nu
   let startedAtSeconds: number | null = null;
 
   return {
-    play({ volume, isLooping }) {
+    play({ volume, loopStartMs }) {
       return new Promise(resolve => {
         gainNode.gain.value = volume;
-        source.loop = isLooping;
+        source.loop = loopStartMs !== null;
+        source.loopStart = (loopStartMs ?? 0) / 1000;
+        source.loopEnd = durationSeconds;
         source.onended = () => resolve();
         source.connect(gainNode).connect(context.destination);
         source.start();
@@ -36,13 +43,22 @@ function createWebAudioPlayer(source: AudioBufferSourceNode, durationSeconds: nu
       });
     },
 
+    setVolume(volume) {
+      gainNode.gain.value = volume;
+    },
+
     async getStatus() {
       if (startedAtSeconds === null) {
         return { positionMs: 0, isPlaying: false };
       }
       const elapsedSeconds = context.currentTime - startedAtSeconds;
+      const { loopStart } = source;
+      const positionSeconds =
+        elapsedSeconds < durationSeconds
+          ? elapsedSeconds
+          : loopStart + ((elapsedSeconds - loopStart) % (durationSeconds - loopStart));
       return {
-        positionMs: (elapsedSeconds % durationSeconds) * 1000,
+        positionMs: positionSeconds * 1000,
         isPlaying: context.state === 'running' && (source.loop || elapsedSeconds < durationSeconds),
       };
     },

@@ -1,11 +1,16 @@
-import { type FileExchange, type FileKind, FileTooLargeError } from '../../src/services/files';
+import {
+  checkFileSize,
+  type FileExchange,
+  type NamedFile,
+  type PickedFileKind,
+} from '../../src/services/files';
 
-const ACCEPTED_EXTENSIONS: Record<FileKind, string> = {
-  spreadsheet: '.xlsx,.csv',
+const ACCEPTED_EXTENSIONS: Record<PickedFileKind, string> = {
+  spreadsheet: '.xlsx,.csv,.txt,.md,.json',
   backup: '.json',
 };
 
-function chooseFile(kind: FileKind): Promise<File | null> {
+function chooseFile(kind: PickedFileKind): Promise<File | null> {
   const input = document.createElement('input');
   input.type = 'file';
   input.accept = ACCEPTED_EXTENSIONS[kind];
@@ -19,21 +24,31 @@ function chooseFile(kind: FileKind): Promise<File | null> {
   }).finally(() => input.remove());
 }
 
+export async function readBrowserFile(file: File, maxByteCount: number): Promise<NamedFile> {
+  checkFileSize(file.size, maxByteCount);
+  return { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+}
+
+function downloadFile({ name, bytes }: NamedFile): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+  link.download = name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
+
 /** Picking is a file input, and sharing is a download. */
 export const browserFileExchange: FileExchange = {
   async pickFile(kind, maxByteCount) {
     const file = await chooseFile(kind);
-    if (file && file.size > maxByteCount) {
-      throw new FileTooLargeError(file.size, maxByteCount);
-    }
-    return file && { name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    return file && readBrowserFile(file, maxByteCount);
   },
 
-  async shareFile(_kind, { name, bytes }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-    link.download = name;
-    link.click();
-    URL.revokeObjectURL(link.href);
+  async shareFile(_kind, file) {
+    downloadFile(file);
+  },
+
+  async shareText(subject, text) {
+    downloadFile({ name: `${subject}.txt`, bytes: new TextEncoder().encode(text) });
   },
 };

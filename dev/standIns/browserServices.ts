@@ -1,15 +1,22 @@
+import { createPedals } from '../../src/services/pedals';
 import type { Services } from '../../src/services/services';
 import { createBrowserClicker } from './browserClicker';
 import { browserFileExchange } from './browserFileExchange';
+import { createBrowserIncomingFiles } from './browserIncomingFiles';
 import { createBrowserSqlDriver } from './browserSqlDriver';
+import { captureBrowserKeys } from './captureBrowserKeys';
 import { indexedDbDirectory } from './indexedDbDirectory';
+import { readBrowserFontFile } from './readBrowserFontFile';
 
 /** The benchmark turns `savesDatabase` off, because a phone does not pay that cost. */
 export function createBrowserServices({ savesDatabase }: { savesDatabase: boolean }): Services {
   return {
     sqlDriver: createBrowserSqlDriver(savesDatabase),
     clicker: createBrowserClicker(),
+    pedals: createPedals(captureBrowserKeys),
     fileExchange: browserFileExchange,
+    incomingFiles: createBrowserIncomingFiles(),
+    readFontFile: readBrowserFontFile,
     snapshotDirectory: indexedDbDirectory,
     settingsStorage: {
       getItem: async key => localStorage.getItem(key),
@@ -17,6 +24,7 @@ export function createBrowserServices({ savesDatabase }: { savesDatabase: boolea
     },
     device: {
       getLocaleTags: () => [...navigator.languages],
+      getRegionCode: () => new Intl.Locale(navigator.language).region ?? '',
       getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
       // Read again on each resize of the window.
       getFontScale: () => Number(localStorage.getItem('fontScale') ?? 1),

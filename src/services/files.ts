@@ -1,4 +1,6 @@
-export type FileKind = 'spreadsheet' | 'backup';
+/** 'spreadsheet' is the import picker, which also lists text files and backups. */
+export type PickedFileKind = 'spreadsheet' | 'backup';
+export type SharedFileKind = 'spreadsheet' | 'backup' | 'pdf';
 
 export interface NamedFile {
   /** Includes the extension. Empty when a document provider reports no name. */
@@ -12,15 +14,23 @@ export class FileTooLargeError extends Error {
   }
 }
 
+export function checkFileSize(byteCount: number, maxByteCount: number): void {
+  if (byteCount > maxByteCount) {
+    throw new FileTooLargeError(byteCount, maxByteCount);
+  }
+}
+
 /** The system file picker and share sheet. */
 export interface FileExchange {
   /**
    * Resolves to null when the user cancels. Rejects with FileTooLargeError, without reading the
    * file, when its size exceeds `maxByteCount`.
    */
-  pickFile(kind: FileKind, maxByteCount: number): Promise<NamedFile | null>;
+  pickFile(kind: PickedFileKind, maxByteCount: number): Promise<NamedFile | null>;
   /** Resolves whether the user shares or cancels: Android does not report which happened. */
-  shareFile(kind: FileKind, file: NamedFile): Promise<void>;
+  shareFile(kind: SharedFileKind, file: NamedFile): Promise<void>;
+  /** Shares `text` as a message. Mail apps use `subject`. Resolves as `shareFile` does. */
+  shareText(subject: string, text: string): Promise<void>;
 }
 
 export interface FileInfo {

@@ -4,6 +4,10 @@ import type { SqlDriver } from '../database/sqlDriver';
 import type { Settings } from '../model/settings';
 import type { Clicker } from './clicker/clicker';
 import type { FileDirectory, FileExchange } from './files';
+import type { IncomingFiles } from './incomingFiles';
+import type { Pedals } from './pedals';
+
+export type FontFileWeight = 'regular' | 'semiBold';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -13,6 +17,8 @@ export interface KeyValueStorage {
 export interface Device {
   /** Returns the user's preferred BCP 47 locale tags, most preferred first. */
   getLocaleTags(): string[];
+  /** Returns the upper-case ISO 3166 code of the user's region, such as 'US'. May be empty. */
+  getRegionCode(): string;
   /** Returns the current IANA time zone name. */
   getTimeZone(): string;
   /** Returns the factor of the system's font size setting. */
@@ -29,7 +35,11 @@ export interface Services {
   sqlDriver: SqlDriver;
   settingsStorage: KeyValueStorage;
   clicker: Clicker;
+  pedals: Pedals;
   fileExchange: FileExchange;
+  incomingFiles: IncomingFiles;
+  /** Resolves to the TrueType file of the app's typeface, Barlow. */
+  readFontFile(weight: FontFileWeight): Promise<Uint8Array>;
   /** Holds the automatic backups. Must not be a cache directory. */
   snapshotDirectory: FileDirectory;
   device: Device;

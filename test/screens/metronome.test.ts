@@ -21,7 +21,7 @@ test('it follows the metronome settings', async () => {
   const settings = { metronomeVolume: 0, accentFirstBeat: false, beatsPerBar: 3, countInBars: 2 };
   expect((await startMetronome(settings)).playback).toMatchObject({
     volume: 0,
-    pattern: { accentFirstBeat: false, beatsPerBar: 3, barCount: 2 },
+    pattern: { accents: ['plain', 'plain', 'plain'], barCount: 2 },
   });
 });
 

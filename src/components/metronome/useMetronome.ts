@@ -1,34 +1,97 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useSetToast } from '../../contexts/ToastContext';
+import { useCurrentToast, useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { type BeatAccent, getBarAccents } from '../../model/meter';
+import type { ClickPattern } from '../../services/clicker/clicker';
+import { findTempoStep, getTempoSteps } from '../../services/clicker/tempoSteps';
+import type { BeatClock } from './beatClock';
 
+export interface MetronomeOptions {
+  bpm: number;
+  /** '' uses the beats per bar from Settings. */
+  meter: string;
+  /** Null plays until stopped. A ramp ignores it and always plays until stopped. */
+  barCount: number | null;
+  /** When it is above `bpm`, the tempo ramps up to it and then holds. */
+  targetBpm?: number | null;
+}
+
+/** Every function but `getAccents` keeps its identity between renders. */
 export interface Metronome {
   isRunning: boolean;
-  /** The epoch time of a first beat according to the audio clock, or null until playback starts. */
-  downbeatTimeMs: SharedValue<number | null>;
-  toggleMetronome(bpm: number, barCount: number | null): void;
+  /** The audible tempo, or null when stopped. */
+  currentBpm: number | null;
+  /** For `getBarPosition`. Null while nothing is audible. */
+  beatClock: SharedValue<BeatClock | null>;
+  getAccents(meter: string): BeatAccent[];
+  /** Restarts the metronome if it is running. Restarts are debounced, so call it on every tap. */
+  startMetronome(options: MetronomeOptions): void;
   stopMetronome(): void;
+  toggleMetronome(options: MetronomeOptions): void;
+}
+
+function createPattern(options: MetronomeOptions, accents: BeatAccent[]): ClickPattern {
+  const { bpm, barCount, targetBpm = null } = options;
+  return targetBpm !== null && targetBpm > bpm
+    ? { bpm, accents, barCount: null, targetBpm }
+    : { bpm, accents, barCount, targetBpm: null };
 }
 
 /** The metronome stops when its component unmounts, loses focus or goes to the background. */
 export function useMetronome(): Metronome {
-  const t = useTranslate();
+  const errorMessage = useTranslate()('errors.metronomeUnavailable');
   const { clicker } = useServices();
   const { beatsPerBar, accentFirstBeat, metronomeVolume } = useSettings().settings;
+  const toast = useCurrentToast();
   const setToast = useSetToast();
-  const [isRunning, setIsRunning] = useState(false);
-  const downbeatTimeMs = useSharedValue<number | null>(null);
+  const [currentBpm, setCurrentBpm] = useState<number | null>(null);
+  const beatClock = useSharedValue<BeatClock | null>(null);
+  const isRunning = currentBpm !== null;
 
-  const stopMetronome = useCallback(() => {
+  function getAccents(meter: string): BeatAccent[] {
+    return getBarAccents(meter, beatsPerBar, accentFirstBeat);
+  }
+
+  const stopMetronome = useLatestCallback(() => {
     clicker.stopClicks();
-    setIsRunning(false);
-  }, [clicker]);
+    beatClock.set(null);
+    setCurrentBpm(null);
+  });
+
+  const startMetronome = useLatestCallback((options: MetronomeOptions) => {
+    const pattern = createPattern(options, getAccents(options.meter));
+    const tempoSteps = getTempoSteps(pattern);
+    if (toast?.message === errorMessage) {
+      setToast(null);
+    }
+    beatClock.set(null);
+    setCurrentBpm(pattern.bpm);
+    clicker.startClicks(pattern, metronomeVolume, {
+      onPosition(positionMs) {
+        const trackStartTimeMs = Date.now() - positionMs;
+        beatClock.set({ trackStartTimeMs, tempoSteps, beatsPerBar: pattern.accents.length });
+        setCurrentBpm(findTempoStep(tempoSteps, positionMs).bpm);
+      },
+      onEnd: stopMetronome,
+      onError() {
+        stopMetronome();
+        setToast({ level: 'error', message: errorMessage });
+      },
+    });
+  });
+
+  const toggleMetronome = useLatestCallback((options: MetronomeOptions) =>
+    isRunning ? stopMetronome() : startMetronome(options),
+  );
+
+  useEffect(() => clicker.setVolume(metronomeVolume), [clicker, metronomeVolume]);
 
   useFocusEffect(
     useCallback(() => {
@@ -44,22 +107,13 @@ export function useMetronome(): Metronome {
     }, [stopMetronome]),
   );
 
-  function toggleMetronome(bpm: number, barCount: number | null): void {
-    if (isRunning) {
-      stopMetronome();
-      return;
-    }
-    downbeatTimeMs.set(null);
-    setIsRunning(true);
-    clicker.startClicks({ bpm, beatsPerBar, accentFirstBeat, barCount }, metronomeVolume, {
-      onPosition: positionMs => downbeatTimeMs.set(Date.now() - positionMs),
-      onEnd: () => setIsRunning(false),
-      onError() {
-        setIsRunning(false);
-        setToast({ level: 'error', message: t('errors.metronomeUnavailable') });
-      },
-    });
-  }
-
-  return { isRunning, downbeatTimeMs, toggleMetronome, stopMetronome };
+  return {
+    isRunning,
+    currentBpm,
+    beatClock,
+    getAccents,
+    startMetronome,
+    stopMetronome,
+    toggleMetronome,
+  };
 }

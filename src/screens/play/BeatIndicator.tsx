@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 
+import { type BeatClock, getBarPosition } from '../../components/metronome/beatClock';
+
 const MAX_LARGE_DOT_COUNT = 4;
 const PULSE_GROWTH = 0.6;
 
@@ -43,20 +45,17 @@ function BeatDot({ beatIndex, size, barPosition }: BeatDotProps): ReactNode {
 }
 
 interface BeatIndicatorProps {
-  bpm: number;
   beatsPerBar: number;
-  downbeatTimeMs: SharedValue<number | null>;
+  beatClock: SharedValue<BeatClock | null>;
 }
 
 /** One dot per beat of the bar. Animates on the UI thread, independently of React renders. */
-export function BeatIndicator({ bpm, beatsPerBar, downbeatTimeMs }: BeatIndicatorProps): ReactNode {
+export function BeatIndicator({ beatsPerBar, beatClock }: BeatIndicatorProps): ReactNode {
   const barPosition = useSharedValue(-1);
   const dotSize = beatsPerBar > MAX_LARGE_DOT_COUNT ? 9 : 14;
 
   useFrameCallback(() => {
-    const startMs = downbeatTimeMs.get();
-    const elapsedBeats = startMs === null ? null : ((Date.now() - startMs) * bpm) / 60_000;
-    barPosition.set(elapsedBeats === null ? -1 : elapsedBeats % beatsPerBar);
+    barPosition.set(getBarPosition(beatClock.get(), Date.now()));
   });
 
   return (

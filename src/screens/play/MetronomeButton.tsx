@@ -17,17 +17,17 @@ interface MetronomeButtonProps {
 export function MetronomeButton({ metronome, bpm, isCompact }: MetronomeButtonProps): ReactNode {
   const t = useTranslate();
   const { beatsPerBar, countInBars } = useSettings().settings;
-  const { isRunning, downbeatTimeMs, toggleMetronome } = metronome;
+  const { isRunning, beatClock, toggleMetronome } = metronome;
 
   return (
     <Frame
       aria-label={isRunning ? t('play.metronomeRunning') : t('play.metronome')}
-      onPress={() => toggleMetronome(bpm, countInBars)}
+      onPress={() => toggleMetronome({ bpm, meter: '', barCount: countInBars })}
       $variant={isRunning ? 'filled' : 'accent'}
       $isCompact={isCompact}
     >
       {isRunning ? (
-        <BeatIndicator bpm={bpm} beatsPerBar={beatsPerBar} downbeatTimeMs={downbeatTimeMs} />
+        <BeatIndicator beatsPerBar={beatsPerBar} beatClock={beatClock} />
       ) : (
         <>
           <Icon name="metronome" size={30} color="accent" />

@@ -55,7 +55,9 @@ export function MetronomeSettings(): ReactNode {
           variant={isRunning ? 'filled' : 'accent'}
           icon="volume-high"
           label={t('settings.listen')}
-          onPress={() => toggleMetronome(PREVIEW_BPM, PREVIEW_BAR_COUNT)}
+          onPress={() =>
+            toggleMetronome({ bpm: PREVIEW_BPM, meter: '', barCount: PREVIEW_BAR_COUNT })
+          }
         />
       </Row>
       <ChoiceRow

@@ -1,14 +1,18 @@
+import type { BeatAccent } from '../../model/meter';
+
 export interface ClickPattern {
   bpm: number;
-  beatsPerBar: number;
-  accentFirstBeat: boolean;
-  /** The number of bars to play, or null to play until `stopClicks`. */
+  /** The end of a ramp that starts at `bpm`, or null for a constant tempo. Greater than `bpm`. */
+  targetBpm: number | null;
+  /** One for each beat of a bar. */
+  accents: readonly BeatAccent[];
+  /** The number of bars to play at the final tempo, or null to play until `stopClicks`. */
   barCount: number | null;
 }
 
 export interface ClickListener {
   /**
-   * Reports the player's position, in milliseconds since a first beat of a bar. Called when
+   * Reports the player's position, in milliseconds since the start of the track. Called when
    * playback starts and periodically afterwards, so that an animation can follow the audio clock.
    */
   onPosition(positionMs: number): void;
@@ -22,6 +26,8 @@ export interface ClickListener {
 export interface Clicker {
   /** Replaces the current playback. `volume` ranges from 0 to 1. */
   startClicks(pattern: ClickPattern, volume: number, listener: ClickListener): void;
+  /** Applies to the current playback, also while it loads. */
+  setVolume(volume: number): void;
   /** Stops and releases the player, also while it loads. Its listener is not called again. */
   stopClicks(): void;
 }

@@ -1,4 +1,4 @@
-import type { AudioPlayer, PlayerStatus, PlayOptions } from './audioPlayer';
+import type { AudioPlayer, PlayerStatus } from './audioPlayer';
 import type { ClickListener } from './clicker';
 
 /** Covers rendering, writing and loading the track. */
@@ -14,13 +14,15 @@ export const POSITION_POLL_INTERVAL_MS = 250;
 export interface Playback {
   isStopped(): boolean;
   /** Takes ownership of `player`: plays it, or releases it if the playback has already stopped. */
-  start(player: AudioPlayer, options: PlayOptions): void;
+  start(player: AudioPlayer, loopStartMs: number | null): void;
+  setVolume(volume: number): void;
   stop(): void;
   /** Stops and calls the listener's `onError`. */
   fail(error: unknown): void;
 }
 
-export function createPlayback(listener: ClickListener): Playback {
+export function createPlayback(initialVolume: number, listener: ClickListener): Playback {
+  let volume = initialVolume;
   let state: 'preparing' | 'starting' | 'playing' | 'stopped' = 'preparing';
   let activePlayer: AudioPlayer | null = null;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
@@ -77,7 +79,7 @@ export function createPlayback(listener: ClickListener): Playback {
     }
   }
 
-  function start(player: AudioPlayer, options: PlayOptions): void {
+  function start(player: AudioPlayer, loopStartMs: number | null): void {
     if (state === 'stopped') {
       player.release();
       return;
@@ -86,9 +88,14 @@ export function createPlayback(listener: ClickListener): Playback {
     activePlayer = player;
     setFailureTimeout('The player did not start', START_TIMEOUT_MS);
     schedulePoll(START_POLL_INTERVAL_MS);
-    player.play(options).then(end, fail);
+    player.play({ volume, loopStartMs }).then(end, fail);
+  }
+
+  function setVolume(newVolume: number): void {
+    volume = newVolume;
+    activePlayer?.setVolume(volume);
   }
 
   setFailureTimeout('The track was not ready', PREPARE_TIMEOUT_MS);
-  return { isStopped: () => state === 'stopped', start, stop, fail };
+  return { isStopped: () => state === 'stopped', start, setVolume, stop, fail };
 }

@@ -25,7 +25,7 @@ interface TrackSource {
 
 async function loadTrackSource(readSampleFile: ReadSampleFile): Promise<TrackSource> {
   const samples = await loadClickSamples(readSampleFile);
-  const encodedSamples = [toBase64(samples.plain), toBase64(samples.accent)];
+  const encodedSamples = Object.values(samples).map(sample => toBase64(sample));
   const hashInput = [TRACK_FORMAT_VERSION, SAMPLE_RATE_HZ, ...encodedSamples].join();
   // A version 5 UUID is derived from the SHA-1 of its input. Hermes has no crypto API.
   return { samples, hash: String(uuid.v5(hashInput, uuid.OID)) };
@@ -33,9 +33,10 @@ async function loadTrackSource(readSampleFile: ReadSampleFile): Promise<TrackSou
 
 /** iOS parses the track's path as a URL, so the name has no character that needs escaping. */
 function getTrackName(pattern: ClickPattern, sourceHash: string): string {
-  const accent = pattern.accentFirstBeat ? 'accent' : 'plain';
+  const tempo = pattern.targetBpm === null ? pattern.bpm : `${pattern.bpm}-${pattern.targetBpm}`;
+  const accentInitials = pattern.accents.map(accent => accent[0]).join('');
   const length = pattern.barCount === null ? 'loop' : `${pattern.barCount}bars`;
-  return `${pattern.bpm}bpm_${pattern.beatsPerBar}beats_${accent}_${length}_${sourceHash}.wav`;
+  return `${tempo}bpm_${accentInitials}_${length}_${sourceHash}.wav`;
 }
 
 /** Returns the oldest of `files`: those to delete so that a file of `newByteCount` bytes fits. */

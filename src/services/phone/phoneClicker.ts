@@ -1,21 +1,9 @@
-import { MainBundlePath, readFile, readFileAssets } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { Platform } from 'react-native';
-
 import type { Clicker } from '../clicker/clicker';
-import { CLICK_SAMPLE_FILE_NAMES, type ClickKind } from '../clicker/clickSamples';
+import { CLICK_SAMPLE_FILE_NAMES } from '../clicker/clickSamples';
 import { createClicker } from '../clicker/createClicker';
 import type { FileDirectory } from '../files';
+import { readBundledFile } from './bundledFiles';
 import { loadSoundPlayer } from './soundPlayer';
-
-async function readSampleFile(kind: ClickKind): Promise<Uint8Array> {
-  const fileName = CLICK_SAMPLE_FILE_NAMES[kind];
-  const base64 =
-    Platform.OS === 'android'
-      ? await readFileAssets(fileName, 'base64')
-      : await readFile(`${MainBundlePath}/${fileName}`, 'base64');
-  return fromBase64(base64);
-}
 
 /** `trackDirectoryPath` is the absolute path of `trackDirectory`, which holds only click tracks. */
 export function createPhoneClicker(
@@ -24,7 +12,7 @@ export function createPhoneClicker(
 ): Clicker {
   return createClicker({
     trackDirectory,
-    readSampleFile,
+    readSampleFile: accent => readBundledFile(CLICK_SAMPLE_FILE_NAMES[accent]),
     loadPlayer: trackName => loadSoundPlayer(`${trackDirectoryPath}/${trackName}`),
   });
 }

@@ -1,12 +1,13 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AccessibilityInfo, Appearance, PixelRatio } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getCountry, getLocales, getTimeZone } from 'react-native-localize';
 
 import type { Device } from '../services';
 
 export const phoneDevice: Device = {
   getLocaleTags: () => getLocales().map(locale => locale.languageTag),
+  getRegionCode: getCountry,
   getTimeZone,
   getFontScale: () => PixelRatio.getFontScale(),
 

@@ -1,13 +1,17 @@
 import { CachesDirectoryPath, DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
+import { createPedals } from '../pedals';
 import type { Services } from '../services';
+import { readFontFile } from './bundledFiles';
+import { capturePhoneKeys } from './capturePhoneKeys';
 import { createPhoneClicker } from './phoneClicker';
 import { phoneDevice } from './phoneDevice';
 import { createPhoneFileDirectory } from './phoneFileDirectory';
+import { createPhoneIncomingFiles } from './phoneIncomingFiles';
 import { phoneSqlDriver } from './phoneSqlDriver';
 import { pickFile } from './pickFile';
-import { shareFile } from './shareFile';
+import { shareFile, shareText } from './shareFile';
 
 // Must contain no spaces: react-native-sound does not escape paths on iOS.
 const TRACK_DIRECTORY_PATH = `${CachesDirectoryPath}/click-tracks`;
@@ -19,7 +23,10 @@ export function createPhoneServices(): Services {
     sqlDriver: phoneSqlDriver,
     settingsStorage: createAsyncStorage('settings'),
     clicker: createPhoneClicker(trackDirectory, TRACK_DIRECTORY_PATH),
-    fileExchange: { pickFile, shareFile },
+    pedals: createPedals(capturePhoneKeys),
+    fileExchange: { pickFile, shareFile, shareText },
+    incomingFiles: createPhoneIncomingFiles(),
+    readFontFile,
     snapshotDirectory: createPhoneFileDirectory(SNAPSHOT_DIRECTORY_PATH),
     device: phoneDevice,
   };

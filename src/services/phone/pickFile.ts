@@ -1,44 +1,41 @@
-import { stat, unlink } from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerOptions,
   type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
-import { type FileKind, FileTooLargeError, type NamedFile } from '../files';
+import { checkFileSize, type NamedFile, type PickedFileKind } from '../files';
 import { MIME_TYPES } from './mimeTypes';
-import { readFileBytes } from './phoneFileDirectory';
+import { readDocument } from './readDocument';
 
-// Fixed, because a provider's display name may be null or contain a path separator.
-const LOCAL_COPY_NAME = 'import';
-
-const PICKER_TYPES: Record<FileKind, string[]> = {
-  spreadsheet: [types.xlsx, types.csv].flat(),
+// On iOS, Markdown is plain text by its declaration in Info.plist.
+const PICKER_TYPES: Record<PickedFileKind, string[]> = {
+  spreadsheet: [types.xlsx, types.csv, types.plainText, types.json].flat(),
   backup: [types.json],
 };
 
 // Android providers report the type that the sender declared, which is often a generic one.
-const GENERIC_MIME_TYPES = ['application/octet-stream', 'text/plain'];
-const EXTRA_ANDROID_TYPES: Record<FileKind, string[]> = {
+const EXTRA_ANDROID_TYPES: Record<PickedFileKind, string[]> = {
   spreadsheet: [
-    ...GENERIC_MIME_TYPES,
+    'application/octet-stream',
     'application/csv',
     'text/x-csv',
+    'text/markdown',
+    'text/x-markdown',
     'application/vnd.ms-excel',
     'application/vnd.google-apps.spreadsheet',
   ],
-  backup: GENERIC_MIME_TYPES,
+  backup: ['application/octet-stream', 'text/plain'],
 };
 
 // IN_PROGRESS is the second tap of a double tap. The first call receives the file.
 const NO_SELECTION_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
-function getPickerOptions(kind: FileKind): DocumentPickerOptions {
+function getPickerOptions(kind: PickedFileKind): DocumentPickerOptions {
   if (Platform.OS === 'ios') {
     return { mode: 'import', type: PICKER_TYPES[kind] };
   }
@@ -50,7 +47,7 @@ function getPickerOptions(kind: FileKind): DocumentPickerOptions {
   };
 }
 
-async function selectDocument(kind: FileKind): Promise<DocumentPickerResponse | null> {
+async function selectDocument(kind: PickedFileKind): Promise<DocumentPickerResponse | null> {
   try {
     const [selection] = await pick(getPickerOptions(kind));
     return selection;
@@ -62,41 +59,21 @@ async function selectDocument(kind: FileKind): Promise<DocumentPickerResponse | 
   }
 }
 
-/** Returns the path of the copy, which is the only file in a new directory. */
-async function copyToCache({ uri, isVirtual }: DocumentPickerResponse): Promise<string> {
-  const conversion = isVirtual ? { convertVirtualFileToType: MIME_TYPES.spreadsheet } : {};
-  const [copy] = await keepLocalCopy({
-    destination: 'cachesDirectory',
-    files: [{ uri, fileName: LOCAL_COPY_NAME, ...conversion }],
-  });
-  if (copy.status === 'error') {
-    throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
-  }
-  // react-native-fs does not percent-decode URIs.
-  return decodeURIComponent(copy.localUri.replace('file://', ''));
-}
-
-function checkFileSize(byteCount: number | null, maxByteCount: number): void {
-  if (byteCount !== null && byteCount > maxByteCount) {
-    throw new FileTooLargeError(byteCount, maxByteCount);
-  }
-}
-
-export async function pickFile(kind: FileKind, maxByteCount: number): Promise<NamedFile | null> {
+export async function pickFile(
+  kind: PickedFileKind,
+  maxByteCount: number,
+): Promise<NamedFile | null> {
   const selection = await selectDocument(kind);
   if (!selection) {
     return null;
   }
-  checkFileSize(selection.size, maxByteCount);
-
-  const path = await copyToCache(selection);
-  try {
-    // The provider's size may be null or wrong.
-    checkFileSize((await stat(path)).size, maxByteCount);
-    const extension = selection.isVirtual ? '.xlsx' : '';
-    const name = selection.name ? `${selection.name}${extension}` : '';
-    return { name, bytes: await readFileBytes(path) };
-  } finally {
-    await unlink(path.slice(0, path.lastIndexOf('/')));
-  }
+  const { uri, name, size, isVirtual } = selection;
+  // Avoids the copy. readDocument checks again, because the provider's size may be null or wrong.
+  checkFileSize(size ?? 0, maxByteCount);
+  const conversion = isVirtual ? { convertVirtualFileToType: MIME_TYPES.spreadsheet } : {};
+  const extension = isVirtual ? '.xlsx' : '';
+  return {
+    name: name ? `${name}${extension}` : '',
+    bytes: await readDocument({ uri, ...conversion }, maxByteCount),
+  };
 }

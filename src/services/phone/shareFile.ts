@@ -2,7 +2,7 @@ import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { toBase64 } from '@exodus/bytes/base64.js';
 import Share from 'react-native-share';
 
-import type { FileKind, NamedFile } from '../files';
+import type { NamedFile, SharedFileKind } from '../files';
 import { MIME_TYPES } from './mimeTypes';
 import { createPhoneFileDirectory } from './phoneFileDirectory';
 
@@ -22,7 +22,7 @@ async function deleteExpiredExports(): Promise<void> {
   }
 }
 
-export async function shareFile(kind: FileKind, file: NamedFile): Promise<void> {
+export async function shareFile(kind: SharedFileKind, file: NamedFile): Promise<void> {
   await deleteExpiredExports();
   await exportDirectory.writeFile(file.name, [toBase64(file.bytes)]);
   await Share.open({
@@ -30,4 +30,8 @@ export async function shareFile(kind: FileKind, file: NamedFile): Promise<void> 
     type: MIME_TYPES[kind],
     failOnCancel: false,
   });
+}
+
+export async function shareText(subject: string, text: string): Promise<void> {
+  await Share.open({ subject, message: text, failOnCancel: false });
 }
