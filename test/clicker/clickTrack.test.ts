@@ -1,5 +1,6 @@
 import { COUNT_IN_BAR_COUNTS, MAX_BEATS_PER_BAR } from '../../src/model/settings';
 import { MAX_BPM, MIN_BPM } from '../../src/model/song';
+import { getLoopStartMs } from '../../src/services/clicker/beatOffsets';
 import { loadClickSamples } from '../../src/services/clicker/clickSamples';
 import { getTrackByteCount, renderTrack } from '../../src/services/clicker/clickTrack';
 import { analyzeTrack, parseWav } from './audioAnalysis';
@@ -17,6 +18,7 @@ beforeAll(async () => {
   samples = await loadClickSamples(readSampleFile);
   bundledClicks = {
     plain: analyzeTrack(Buffer.from(await readSampleFile('plain'))).clicks[0],
+    lightAccent: analyzeTrack(Buffer.from(await readSampleFile('lightAccent'))).clicks[0],
     accent: analyzeTrack(Buffer.from(await readSampleFile('accent'))).clicks[0],
   };
 });
@@ -109,6 +111,51 @@ describe.each(COUNT_IN_BAR_COUNTS)('a count-in of %i bars', barCount => {
     const { durationMs } = analyzeTrack(renderFile(pattern));
 
     expect(durationMs).toBeCloseTo((barCount * 3 * 60_000) / 97, 1);
+  });
+});
+
+test('a count-in of 6/8 has a lighter accent on its second group', () => {
+  expect(listClickKinds(createPattern({ meter: '6/8', barCount: 1 })).join(' ')).toBe(
+    'accent plain plain lightAccent plain plain',
+  );
+});
+
+describe.each([
+  { bpm: 74, targetBpm: 124, meter: '4/4' },
+  { bpm: 96, targetBpm: 97, meter: '3/4' },
+  { bpm: 179, targetBpm: 300, meter: '7/8' },
+])('a ramp from $bpm to $targetBpm in $meter', ({ bpm, targetBpm, meter }) => {
+  const pattern = createPattern({ bpm, targetBpm, meter });
+  const beatsPerBar = pattern.accents.length;
+
+  /** Returns the onsets of the whole track and of ten repetitions of its loop. */
+  function listPlayedOnsetsMs() {
+    const { onsetsMs, durationMs } = analyzeTrack(renderFile(pattern));
+    const loopStartMs = getLoopStartMs(pattern);
+    const loopOnsetsMs = onsetsMs.filter(onsetMs => onsetMs > loopStartMs - MAX_ONSET_ERROR_MS);
+    const repeatedOnsetsMs = createRange(1, 10).flatMap(repetition =>
+      loopOnsetsMs.map(onsetMs => onsetMs + repetition * (durationMs - loopStartMs)),
+    );
+    return [...onsetsMs, ...repeatedOnsetsMs];
+  }
+
+  test('gains 4 BPM every four bars and then holds, within 0.1 ms', () => {
+    let expectedMs = 0;
+    let maxErrorMs = 0;
+    listPlayedOnsetsMs().forEach((onsetMs, beatIndex) => {
+      maxErrorMs = Math.max(maxErrorMs, Math.abs(onsetMs - expectedMs));
+      const stepIndex = Math.floor(beatIndex / (4 * beatsPerBar));
+      expectedMs += 60_000 / Math.min(bpm + 4 * stepIndex, targetBpm);
+    });
+
+    expect(expectedMs).toBeGreaterThan(40 * 60_000);
+    expect(maxErrorMs).toBeLessThan(MAX_ONSET_ERROR_MS);
+  });
+
+  test('holds whole bars with their accents', () => {
+    const expectedBar = `${pattern.accents.join(' ')} `;
+
+    expect(`${listClickKinds(pattern).join(' ')} `).toMatch(new RegExp(`^(${expectedBar})+$`));
   });
 });
 

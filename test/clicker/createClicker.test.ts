@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import { createMemoryDirectory } from '../../dev/standIns/memoryDirectory';
-import { createClicker, LOAD_TIMEOUT_MS } from '../../src/services/clicker/createClicker';
+import {
+  createClicker,
+  LOAD_TIMEOUT_MS,
+  RESTART_DEBOUNCE_MS,
+} from '../../src/services/clicker/createClicker';
 import {
   POSITION_POLL_INTERVAL_MS,
   PREPARE_TIMEOUT_MS,
@@ -20,6 +24,7 @@ function createMockPlayer() {
         new Promise((resolve, reject) => Object.assign(player, { finish: resolve, fail: reject })),
     ),
     getStatus: jest.fn(async () => player.status),
+    setVolume: jest.fn(),
     release: jest.fn(),
   };
   return player;
@@ -79,13 +84,36 @@ describe('playing', () => {
   test('loops the track when barCount is null', async () => {
     const player = await startAndLoad(createPattern(), 0.5);
 
-    expect(player.play.mock.calls).toEqual([[{ volume: 0.5, isLooping: true }]]);
+    expect(player.play.mock.calls).toEqual([[{ volume: 0.5, loopStartMs: 0 }]]);
   });
 
   test('plays a count-in once', async () => {
     const player = await startAndLoad(COUNT_IN, 0.5);
 
-    expect(player.play.mock.calls).toEqual([[{ volume: 0.5, isLooping: false }]]);
+    expect(player.play.mock.calls).toEqual([[{ volume: 0.5, loopStartMs: null }]]);
+  });
+
+  test('repeats only the final tempo of a ramp', async () => {
+    const player = await startAndLoad(createPattern({ bpm: 120, targetBpm: 124 }));
+
+    expect(player.play.mock.lastCall[0].loopStartMs).toBeCloseTo(16 * 500);
+  });
+
+  test('changes the volume of the current player', async () => {
+    const player = await startAndLoad();
+
+    clicker.setVolume(0.2);
+
+    expect(player.setVolume).toHaveBeenLastCalledWith(0.2);
+  });
+
+  test('starts at a volume that was set while the player loaded', async () => {
+    clicker.startClicks(COUNT_IN, 1, listener);
+
+    clicker.setVolume(0.2);
+    await jest.advanceTimersByTimeAsync(LOAD_DURATION_MS);
+
+    expect(players[0].play.mock.lastCall[0].volume).toBe(0.2);
   });
 
   test.each([0.8, 0])("reports the player's positions at volume %d", async volume => {
@@ -211,7 +239,7 @@ describe('fast toggling', () => {
   // A step starts its BPM, or stops when the BPM is null.
   const step = fc.record({
     bpm: fc.constantFrom(null, 280, 290, 300),
-    delayMs: fc.nat(2 * LOAD_DURATION_MS),
+    delayMs: fc.oneof(fc.nat(2 * LOAD_DURATION_MS), fc.nat(2 * RESTART_DEBOUNCE_MS)),
   });
 
   async function runSteps(steps) {
@@ -259,9 +287,19 @@ describe('fast toggling', () => {
     });
   });
 
+  test('renders only the last of several quick tempo changes', async () => {
+    await startAndLoad();
+    const writeFile = jest.spyOn(trackDirectory, 'writeFile');
+
+    await runSteps([121, 122, 123].map(bpm => ({ bpm, delayMs: RESTART_DEBOUNCE_MS - 1 })));
+    await jest.advanceTimersByTimeAsync(1);
+
+    expect(writeFile.mock.calls.map(([name]) => name)).toEqual([expect.stringMatching(/^123bpm/)]);
+  });
+
   test('plays the last pattern that was started', async () => {
     await checkRandomSteps(async steps => {
-      await runSteps([...steps, { bpm: 200, delayMs: 2 * LOAD_DURATION_MS }]);
+      await runSteps([...steps, { bpm: 200, delayMs: 2 * RESTART_DEBOUNCE_MS }]);
 
       expect(loadPlayer).toHaveBeenLastCalledWith(expect.stringContaining('200bpm'));
       expect(players.at(-1).play).toHaveBeenCalledTimes(1);

@@ -39,23 +39,35 @@ test('reuses a track after a relaunch', async () => {
   expect(writeFile).not.toHaveBeenCalled();
 });
 
-test.each([{ bpm: 121 }, { beatsPerBar: 3 }, { accentFirstBeat: false }, { barCount: 2 }])(
-  'gives a pattern with %j its own track',
-  async change => {
-    const name = await cache.prepareTrack(ONE_BAR);
+test.each([
+  { bpm: 121 },
+  { beatsPerBar: 3 },
+  { accentFirstBeat: false },
+  { barCount: 2 },
+  { targetBpm: 124 },
+])('gives a pattern with %j its own track', async change => {
+  const name = await cache.prepareTrack(ONE_BAR);
 
-    expect(await cache.prepareTrack({ ...ONE_BAR, ...change })).not.toBe(name);
+  expect(await cache.prepareTrack(createPattern({ barCount: 1, ...change }))).not.toBe(name);
+});
+
+test('gives 6/8 and 6/4 separate tracks', async () => {
+  const name = await cache.prepareTrack(createPattern({ meter: '6/8', barCount: 1 }));
+
+  expect(await cache.prepareTrack(createPattern({ meter: '6/4', barCount: 1 }))).not.toBe(name);
+});
+
+test.each(['plain', 'lightAccent', 'accent'])(
+  'renames tracks when the %s sample changes',
+  async changedKind => {
+    const updatedCache = createTrackCache(directory, async kind => {
+      const file = await readSampleFile(kind);
+      return kind === changedKind ? file.fill(1, -1) : file;
+    });
+
+    expect(await updatedCache.prepareTrack(ONE_BAR)).not.toBe(await cache.prepareTrack(ONE_BAR));
   },
 );
-
-test.each(['plain', 'accent'])('renames tracks when the %s sample changes', async changedKind => {
-  const updatedCache = createTrackCache(directory, async kind => {
-    const file = await readSampleFile(kind);
-    return kind === changedKind ? file.fill(1, -1) : file;
-  });
-
-  expect(await updatedCache.prepareTrack(ONE_BAR)).not.toBe(await cache.prepareTrack(ONE_BAR));
-});
 
 test('renders a track again after the system purges it', async () => {
   const name = await cache.prepareTrack(ONE_BAR);

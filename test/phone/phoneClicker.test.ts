@@ -2,6 +2,7 @@ import { fakeFileSystem } from './nativeFakes/fileSystem';
 import { fakeSound } from './nativeFakes/sound';
 
 import { CLICK_SAMPLE_FILE_NAMES } from '../../src/services/clicker/clickSamples';
+import { RESTART_DEBOUNCE_MS } from '../../src/services/clicker/createClicker';
 import { POSITION_POLL_INTERVAL_MS, START_TIMEOUT_MS } from '../../src/services/clicker/playback';
 import { createPhoneClicker } from '../../src/services/phone/phoneClicker';
 import { createPhoneFileDirectory } from '../../src/services/phone/phoneFileDirectory';
@@ -61,6 +62,18 @@ test('ends a two-bar count-in at 120 BPM after four seconds', async () => {
   expect(fakeSound.listPlayers()).toEqual([]);
 });
 
+test('holds the final tempo of a ramp after its track ends', async () => {
+  const rampDurationMs = 8000;
+  await startAndLoad(createPattern({ bpm: 120, targetBpm: 124 }));
+  await jest.advanceTimersByTimeAsync(rampDurationMs);
+  listener.onPosition.mockClear();
+
+  await jest.advanceTimersByTimeAsync(9 * 60_000);
+
+  expect(fakeSound.listPlayers()).toMatchObject([{ isPlaying: true }]);
+  expect(Math.min(...listener.onPosition.mock.calls.flat())).toBeGreaterThanOrEqual(rampDurationMs);
+});
+
 test('releases a sound that loads after stopClicks', async () => {
   clicker.startClicks(createPattern(), 1, listener);
   await jest.advanceTimersByTimeAsync(fakeSound.loadDurationMs / 2);
@@ -76,19 +89,19 @@ test('keeps only the new player when the pattern changes', async () => {
   await startAndLoad(createPattern({ bpm: 120 }));
 
   await startAndLoad(createPattern({ bpm: 90 }));
+  await jest.advanceTimersByTimeAsync(RESTART_DEBOUNCE_MS);
 
   expect(fakeSound.listPlayers()).toMatchObject([
     { path: expect.stringContaining('90bpm'), isPlaying: true },
   ]);
 });
 
-test('ends on a phone call and does not resume after it', async () => {
+test('ends and releases the player when the system pauses it', async () => {
   await startAndLoad();
   await jest.advanceTimersByTimeAsync(POSITION_POLL_INTERVAL_MS);
 
   fakeSound.beginInterruption();
   await jest.advanceTimersByTimeAsync(POSITION_POLL_INTERVAL_MS);
-  fakeSound.endInterruption();
 
   expect(listener.onEnd).toHaveBeenCalledTimes(1);
   expect(fakeSound.listPlayers()).toEqual([]);

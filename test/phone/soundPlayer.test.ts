@@ -2,7 +2,7 @@ import { fakeFileSystem } from './nativeFakes/fileSystem';
 import { fakeSound } from './nativeFakes/sound';
 
 import { BYTES_PER_FRAME, createWavHeader, SAMPLE_RATE_HZ } from '../../src/services/clicker/wav';
-import { loadSoundPlayer } from '../../src/services/phone/soundPlayer';
+import { loadSoundPlayer, RESTART_GRACE_MS } from '../../src/services/phone/soundPlayer';
 
 const TRACK_PATH = `${fakeFileSystem.constants.CachesDirectoryPath}/track.wav`;
 const TRACK_DURATION_MS = 2000;
@@ -29,10 +29,10 @@ test('loads the file at the given path', async () => {
   expect(fakeSound.listPlayers()).toMatchObject([{ path: TRACK_PATH, isPlaying: false }]);
 });
 
-test('selects the Playback category, which ignores the silent switch', async () => {
+test('ignores the silent switch and mixes with other apps', async () => {
   await loadPlayer();
 
-  expect(fakeSound.getCategory()).toBe('Playback');
+  expect(fakeSound.getCategory()).toEqual({ name: 'Playback', mixWithOthers: true });
 });
 
 test('rejects when the file is missing', async () => {
@@ -42,7 +42,7 @@ test('rejects when the file is missing', async () => {
 test.each([0, 0.35, 1])('plays at volume %d', async volume => {
   const player = await loadPlayer();
 
-  player.play({ volume, isLooping: true });
+  player.play({ volume, loopStartMs: 0 });
 
   expect(fakeSound.listPlayers()).toMatchObject([{ volume, isPlaying: true }]);
 });
@@ -50,7 +50,7 @@ test.each([0, 0.35, 1])('plays at volume %d', async volume => {
 test('reports the position within a looping track', async () => {
   const player = await loadPlayer();
 
-  player.play({ volume: 1, isLooping: true });
+  player.play({ volume: 1, loopStartMs: 0 });
   jest.advanceTimersByTime(3 * TRACK_DURATION_MS + 250);
 
   expect(await player.getStatus()).toEqual({ positionMs: 250, isPlaying: true });
@@ -58,28 +58,70 @@ test('reports the position within a looping track', async () => {
 
 test('reports an interrupted player as not playing', async () => {
   const player = await loadPlayer();
-  player.play({ volume: 1, isLooping: true });
+  player.play({ volume: 1, loopStartMs: 0 });
 
   fakeSound.beginInterruption();
 
   expect(await player.getStatus()).toMatchObject({ isPlaying: false });
 });
 
+test('changes the volume during playback', async () => {
+  const player = await loadPlayer();
+  player.play({ volume: 1, loopStartMs: 0 });
+
+  player.setVolume(0.25);
+
+  expect(fakeSound.listPlayers()).toMatchObject([{ volume: 0.25, isPlaying: true }]);
+});
+
+describe('a loop that starts within the track', () => {
+  let player;
+
+  beforeEach(async () => {
+    player = await loadPlayer();
+    player.play({ volume: 1, loopStartMs: 500 });
+  });
+
+  test('repeats from loopStartMs', async () => {
+    await jest.advanceTimersByTimeAsync(TRACK_DURATION_MS + 100);
+
+    expect(await player.getStatus()).toEqual({ positionMs: 600, isPlaying: true });
+  });
+
+  test('is reported as playing between its end and its restart', async () => {
+    fakeSound.beginInterruption();
+    const status = player.getStatus();
+    jest.advanceTimersByTime(TRACK_DURATION_MS);
+    fakeSound.listPlayers()[0].complete(true);
+    await jest.advanceTimersByTimeAsync(RESTART_GRACE_MS);
+
+    expect(await status).toMatchObject({ isPlaying: true });
+  });
+
+  test('is reported as not playing when the system pauses it', async () => {
+    fakeSound.beginInterruption();
+    const status = player.getStatus();
+    await jest.advanceTimersByTimeAsync(RESTART_GRACE_MS);
+
+    expect(await status).toMatchObject({ isPlaying: false });
+  });
+});
+
 test('play resolves at the end of a track that does not loop', async () => {
   const player = await loadPlayer();
 
-  const completion = player.play({ volume: 1, isLooping: false });
+  const completion = player.play({ volume: 1, loopStartMs: null });
   jest.advanceTimersByTime(TRACK_DURATION_MS);
 
   await expect(completion).resolves.toBeUndefined();
 });
 
 test.each([
-  { isLooping: false, failAfterMs: TRACK_DURATION_MS / 2 },
-  { isLooping: true, failAfterMs: TRACK_DURATION_MS * 2 },
-])('play rejects on a playback error: %j', async ({ isLooping, failAfterMs }) => {
+  { loopStartMs: null, failAfterMs: TRACK_DURATION_MS / 2 },
+  { loopStartMs: 0, failAfterMs: TRACK_DURATION_MS * 2 },
+])('play rejects on a playback error: %j', async ({ loopStartMs, failAfterMs }) => {
   const player = await loadPlayer();
-  const completion = player.play({ volume: 1, isLooping });
+  const completion = player.play({ volume: 1, loopStartMs });
   jest.advanceTimersByTime(failAfterMs);
 
   fakeSound.failPlayback();
@@ -89,7 +131,7 @@ test.each([
 
 test('release frees the native player', async () => {
   const player = await loadPlayer();
-  player.play({ volume: 1, isLooping: true });
+  player.play({ volume: 1, loopStartMs: 0 });
 
   player.release();
 

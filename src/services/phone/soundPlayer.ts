@@ -54,8 +54,8 @@ function readStatus(sound: Sound): Promise<PlayerStatus> {
 
 /** `path` is absolute. iOS parses it as a URL, so it must not contain spaces. */
 export async function loadSoundPlayer(path: string): Promise<AudioPlayer> {
-  // 'Playback' ignores the iPhone's silent switch. With mixWithOthers, iOS rejects the category.
-  Sound.setCategory('Playback', false);
+  // 'Playback' ignores the iPhone's silent switch. Mixing depends on this library's patch.
+  Sound.setCategory('Playback', true);
   const sound = await loadSound(path);
   const durationMs = sound.getDuration() * MS_PER_SECOND;
   let hasPartialLoop = false;

@@ -15,7 +15,7 @@ class FakePlayer {
   onCompletion?: (isSuccess: boolean) => void;
   path: string;
   durationMs: number;
-  private pausedPositionMs = 0;
+  pausedPositionMs = 0;
   private resumedAtMs = 0;
   private endTimer?: ReturnType<typeof setTimeout>;
 
@@ -52,7 +52,7 @@ class FakePlayer {
 }
 
 const players = new Map<number, FakePlayer>();
-let category: string | null;
+let category: { name: string; mixWithOthers: boolean } | null;
 let isOutputAvailable: boolean;
 
 function canOpenFile(path: string) {
@@ -85,12 +85,11 @@ const nativeModule = {
   addListener() {},
   removeListeners() {},
   setVolume: (key: number, volume: number) => updatePlayer(key, { volume }),
+  setCurrentTime: (key: number, seconds: number) =>
+    updatePlayer(key, { pausedPositionMs: seconds * 1000 }),
 
   setCategory(name: string, mixWithOthers: boolean) {
-    // With mixWithOthers, iOS adds an option that 'Playback' rejects, and discards the error.
-    if (!IS_IOS || !mixWithOthers) {
-      category = name;
-    }
+    category = { name, mixWithOthers };
   },
 
   prepare(path: string, key: number, _options: object, callback) {
@@ -136,10 +135,8 @@ export const fakeSound = {
   /** Returns the players that are not released. */
   listPlayers: () => [...players.values()],
 
-  /** A phone call begins: players pause without calling back. */
+  /** A call begins or headphones are unplugged: players pause without calling back. */
   beginInterruption: () => players.forEach(player => player.pause()),
-  /** The call ends: players that were not released resume by themselves. */
-  endInterruption: () => players.forEach(player => player.resume()),
   failPlayback: () => players.forEach(failPlayer),
 
   /** Makes every later `play` fail to start. */
