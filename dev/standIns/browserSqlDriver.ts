@@ -26,9 +26,10 @@ export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
         async commitTransaction() {
           await connection.commitTransaction();
           if (savesDatabase) {
+            const [pragma] = connection.execute<{ foreign_keys: number }>('PRAGMA foreign_keys');
             const bytes = database.export();
             // export reopens the database, which resets its PRAGMAs.
-            database.run('PRAGMA foreign_keys = ON');
+            database.run(`PRAGMA foreign_keys = ${pragma!.foreign_keys}`);
             await set(DATABASE_KEY, bytes);
           }
         },

@@ -19,6 +19,8 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // Shrinks the log after a restore or a large import.
   'PRAGMA journal_size_limit = 5000000',
+  // Android 7 to 12 give SQLite no temporary directory, so a large statement journal would fail.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 // Module state, because nitro-sqlite allows one handle per database name in the process.
