@@ -100,7 +100,7 @@ function checkCodegen(platform: Platform, nativePackages: string[], outputDirect
   ]);
   const outputPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
   const outputNames = new Set(outputPaths.map(outputPath => path.parse(outputPath).name));
-  const specNames = nativePackages.flatMap(directory => {
+  const specNames = ['.', ...nativePackages].flatMap(directory => {
     const manifestPath = path.join(directory, 'package.json');
     return readJson<{ codegenConfig?: { name: string } }>(manifestPath).codegenConfig?.name ?? [];
   });

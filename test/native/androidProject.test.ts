@@ -5,6 +5,8 @@ import appConfig from '../../app.json';
 import { dependencies, version } from '../../package.json';
 import { LANGUAGES } from '../../src/model/settings';
 import { CLICK_SAMPLE_FILE_NAMES } from '../../src/services/clicker/clickSamples';
+import { COMMANDS_BY_KEY } from '../../src/services/pedals';
+import { MIME_TYPES } from '../../src/services/phone/mimeTypes';
 import {
   APPLICATION_ID,
   FONT_FAMILIES,
@@ -17,9 +19,10 @@ import {
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const SOURCE_DIRECTORY = 'android/app/src/main/java/com/setmark/app';
 
 const buildScript = readText('android/app/build.gradle');
-const mainActivity = readText('android/app/src/main/java/com/setmark/app/MainActivity.kt');
+const mainActivity = readText(`${SOURCE_DIRECTORY}/MainActivity.kt`);
 
 function listPermissions(manifestPath, mergeRule = undefined) {
   return readXmlElements(manifestPath, 'uses-permission')
@@ -97,6 +100,33 @@ test('does not lock the orientation', () => {
   const [activity] = readXmlElements(MANIFEST_PATH, 'activity');
 
   expect(activity).not.toHaveProperty('android:screenOrientation');
+});
+
+// Connecting a pedal changes the keyboard and the navigation.
+test.each(['density', 'fontScale', 'keyboard', 'layoutDirection', 'locale', 'navigation'])(
+  'keeps the activity when the %s changes',
+  name => {
+    const [activity] = readXmlElements(MANIFEST_PATH, 'activity');
+
+    expect(activity['android:configChanges'].split('|')).toContain(name);
+  },
+);
+
+test.each([MIME_TYPES.spreadsheet, 'text/csv'])('opens %s files from other apps', mimeType => {
+  expect(readXmlElements(MANIFEST_PATH, 'data')).toContainEqual({ 'android:mimeType': mimeType });
+});
+
+describe('the pedal module', () => {
+  test('is registered', () => {
+    expect(readText(`${SOURCE_DIRECTORY}/MainApplication.kt`)).toContain('PedalKeysPackage()');
+  });
+
+  test('reports exactly the keys that have a command', () => {
+    const source = readText(`${SOURCE_DIRECTORY}/PedalKeysModule.kt`);
+    const keyNames = Array.from(source.matchAll(/KEYCODE_\w+ to "(.+)"/g), match => match[1]);
+
+    expect(new Set(keyNames)).toEqual(new Set(Object.keys(COMMANDS_BY_KEY)));
+  });
 });
 
 test('initializes the fragment factory and the splash screen before super.onCreate', () => {

@@ -4,9 +4,10 @@ import plist from 'plist';
 import xcode from 'xcode';
 
 import appConfig from '../../app.json';
-import { version } from '../../package.json';
+import { codegenConfig, version } from '../../package.json';
 import { LANGUAGES } from '../../src/model/settings';
 import { CLICK_SAMPLE_FILE_NAMES } from '../../src/services/clicker/clickSamples';
+import { COMMANDS_BY_KEY } from '../../src/services/pedals';
 import {
   APPLICATION_ID,
   FONT_FAMILIES,
@@ -86,6 +87,32 @@ test('does not expose Documents to the Files app', () => {
   expect(info).not.toHaveProperty('UISupportsDocumentBrowser');
 });
 
+test('lets the navigator set the status bar style', () => {
+  expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+});
+
+test('receives copies of .xlsx and .csv files from other apps', () => {
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+  expect(info.CFBundleDocumentTypes.flatMap(type => type.LSItemContentTypes)).toEqual([
+    'org.openxmlformats.spreadsheetml.sheet',
+    'public.comma-separated-values-text',
+  ]);
+});
+
+describe('the pedal module', () => {
+  const source = readText('ios/Setmark/PedalKeysModule.mm');
+
+  test('is the class that codegen registers', () => {
+    expect(source).toContain(`@implementation ${codegenConfig.ios.modulesProvider.PedalKeys} `);
+  });
+
+  test('reports exactly the keys that have a command', () => {
+    const keyNames = Array.from(source.matchAll(/case \w+: return @"(.+)"/g), match => match[1]);
+
+    expect(new Set(keyNames)).toEqual(new Set(Object.keys(COMMANDS_BY_KEY)));
+  });
+});
+
 test('bundles a privacy manifest with no tracking and no collected data', () => {
   const manifestPath = resourcePaths.find(filePath => filePath.endsWith('PrivacyInfo.xcprivacy'));
 
@@ -108,10 +135,12 @@ test('defines every object that the project and its scheme reference', () => {
   );
 });
 
-test('compiles every Swift file', () => {
-  const swiftPaths = listFilePaths('ios/Setmark').filter(filePath => filePath.endsWith('.swift'));
+test('compiles every source file', () => {
+  const sourcePaths = listFilePaths('ios/Setmark').filter(filePath =>
+    /\.(swift|mm)$/.test(filePath),
+  );
 
-  expect(listBuildPhasePaths('PBXSourcesBuildPhase').sort()).toEqual(swiftPaths.sort());
+  expect(listBuildPhasePaths('PBXSourcesBuildPhase').sort()).toEqual(sourcePaths.sort());
 });
 
 test('references only resources that exist', () => {

@@ -1,5 +1,7 @@
 import { fakeAsyncStorage, fakeFileSystem, fakeSound, fakeSqlite } from './nativeFakes';
 
+import { NativeModules, Platform } from 'react-native';
+
 import { createPhoneServices } from '../../src/services/phone/phoneServices';
 import { createMockListener, createPattern } from '../clicker/clickerFixtures';
 
@@ -29,6 +31,23 @@ test('plays a click track from the cache directory', async () => {
   expect(fakeSound.listPlayers()).toMatchObject([
     { isPlaying: true, path: expect.stringContaining(CachesDirectoryPath) },
   ]);
+});
+
+test('accepts a pedal subscription in a build without the native module', () => {
+  const { pedals } = createPhoneServices();
+
+  expect(NativeModules.PedalKeys).toBeUndefined();
+  expect(() => pedals.subscribe(() => {})()).not.toThrow();
+});
+
+test('reads a font from the app bundle', async () => {
+  const path = Platform.select({
+    android: 'fonts/Barlow-SemiBold.ttf',
+    ios: 'Barlow_600SemiBold.ttf',
+  });
+  fakeFileSystem.addBundledFile(path, Uint8Array.of(0, 1, 255));
+
+  expect([...(await createPhoneServices().readFontFile('semiBold'))]).toEqual([0, 1, 255]);
 });
 
 describe('settingsStorage', () => {

@@ -45,8 +45,20 @@ test('percent-decodes the URI of the local copy', async () => {
 test.each([
   {
     kind: 'spreadsheet',
-    ios: ['org.openxmlformats.spreadsheetml.sheet', 'public.comma-separated-values-text'],
-    android: [XLSX_MIME_TYPE, 'text/csv', 'text/comma-separated-values', 'text/plain'],
+    ios: [
+      'org.openxmlformats.spreadsheetml.sheet',
+      'public.comma-separated-values-text',
+      'public.plain-text',
+      'public.json',
+    ],
+    android: [
+      XLSX_MIME_TYPE,
+      'text/csv',
+      'text/comma-separated-values',
+      'text/plain',
+      'text/markdown',
+      'application/json',
+    ],
   },
   {
     kind: 'backup',

@@ -1,7 +1,7 @@
 import { fakeFileSystem } from './nativeFakes/fileSystem';
 import { fakeShare } from './nativeFakes/share';
 
-import { shareFile } from '../../src/services/phone/shareFile';
+import { shareFile, shareText } from '../../src/services/phone/shareFile';
 
 const EXPORT_DIRECTORY_PATH = `${fakeFileSystem.constants.CachesDirectoryPath}/exports`;
 const HOUR_MS = 60 * 60 * 1000;
@@ -10,6 +10,7 @@ const FILE = { name: 'setlists-2026-03-14.xlsx', bytes: Uint8Array.of(0x50, 0x4b
 test.each([
   ['spreadsheet', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
   ['backup', 'application/json'],
+  ['pdf', 'application/pdf'],
 ])('shares a %s with its name, bytes and MIME type', async (kind, mimeType) => {
   await shareFile(kind, FILE);
 
@@ -61,4 +62,26 @@ test('deletes only the exports that are older than a day', async () => {
     `${EXPORT_DIRECTORY_PATH}/recent.xlsx`,
     `${EXPORT_DIRECTORY_PATH}/${FILE.name}`,
   ]);
+});
+
+describe('shareText', () => {
+  test('shares a message with no file', async () => {
+    const open = jest
+      .spyOn(fakeShare.nativeModule, 'open')
+      .mockResolvedValueOnce({ success: true });
+
+    await shareText('Friday Gig', '1. Blue Road');
+
+    expect(open).toHaveBeenLastCalledWith({
+      subject: 'Friday Gig',
+      message: '1. Blue Road',
+      failOnCancel: false,
+    });
+  });
+
+  test('resolves when the user cancels', async () => {
+    jest.spyOn(fakeShare.nativeModule, 'open').mockResolvedValueOnce({ success: false });
+
+    await expect(shareText('Friday Gig', '1. Blue Road')).resolves.toBeUndefined();
+  });
 });

@@ -3,10 +3,10 @@ import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 
 import type { FontFileWeight } from '../services';
-import { readFileBytes } from './phoneFileDirectory';
+import { readFileBytes } from './localFiles';
 
 // Android finds a font by its file name, so android/app/build.gradle renames the files.
-export const FONT_PATHS: Record<FontFileWeight, { android: string; ios: string }> = {
+const FONT_PATHS: Record<FontFileWeight, { android: string; ios: string }> = {
   regular: { android: 'fonts/Barlow-Regular.ttf', ios: 'Barlow_400Regular.ttf' },
   semiBold: { android: 'fonts/Barlow-SemiBold.ttf', ios: 'Barlow_600SemiBold.ttf' },
 };

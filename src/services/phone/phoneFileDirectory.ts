@@ -1,20 +1,10 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import { Platform } from 'react-native';
 
 import type { FileDirectory } from '../files';
+import { deleteIfExists, readFileBytes } from './localFiles';
 
 const PARTIAL_FILE_NAME = '.partial';
-
-async function deleteIfExists(path: string): Promise<void> {
-  if (await fileSystem.exists(path)) {
-    await fileSystem.unlink(path);
-  }
-}
-
-export async function readFileBytes(path: string): Promise<Uint8Array> {
-  return fromBase64(await fileSystem.readFile(path, 'base64'));
-}
 
 export function createPhoneFileDirectory(directoryPath: string): FileDirectory {
   // Writes are serialized and share one partial file, so a killed write leaves at most one orphan.

@@ -1,16 +1,21 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerOptions,
   type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
+  keepLocalCopy,
   pick,
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 
 import { checkFileSize, type NamedFile, type PickedFileKind } from '../files';
+import { getFilePath, readFileWithinLimit } from './localFiles';
 import { MIME_TYPES } from './mimeTypes';
-import { readDocument } from './readDocument';
+
+// Fixed, because a provider's display name may be null or contain a path separator.
+const LOCAL_COPY_NAME = 'import';
 
 // On iOS, Markdown is plain text by its declaration in Info.plist.
 const PICKER_TYPES: Record<PickedFileKind, string[]> = {
@@ -59,6 +64,19 @@ async function selectDocument(kind: PickedFileKind): Promise<DocumentPickerRespo
   }
 }
 
+/** Returns the path of the copy, which is the only file in a new directory. */
+async function copyToCache({ uri, isVirtual }: DocumentPickerResponse): Promise<string> {
+  const conversion = isVirtual ? { convertVirtualFileToType: MIME_TYPES.spreadsheet } : {};
+  const [copy] = await keepLocalCopy({
+    destination: 'cachesDirectory',
+    files: [{ uri, fileName: LOCAL_COPY_NAME, ...conversion }],
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed for ${uri}: ${copy.copyError}`);
+  }
+  return getFilePath(copy.localUri);
+}
+
 export async function pickFile(
   kind: PickedFileKind,
   maxByteCount: number,
@@ -67,13 +85,15 @@ export async function pickFile(
   if (!selection) {
     return null;
   }
-  const { uri, name, size, isVirtual } = selection;
-  // Avoids the copy. readDocument checks again, because the provider's size may be null or wrong.
-  checkFileSize(size ?? 0, maxByteCount);
-  const conversion = isVirtual ? { convertVirtualFileToType: MIME_TYPES.spreadsheet } : {};
-  const extension = isVirtual ? '.xlsx' : '';
-  return {
-    name: name ? `${name}${extension}` : '',
-    bytes: await readDocument({ uri, ...conversion }, maxByteCount),
-  };
+  checkFileSize(selection.size ?? 0, maxByteCount);
+
+  const path = await copyToCache(selection);
+  try {
+    const extension = selection.isVirtual ? '.xlsx' : '';
+    const name = selection.name ? `${selection.name}${extension}` : '';
+    // Checks the size again, because the provider's may be null or wrong.
+    return { name, bytes: await readFileWithinLimit(path, maxByteCount) };
+  } finally {
+    await unlink(path.slice(0, path.lastIndexOf('/')));
+  }
 }

@@ -28,6 +28,7 @@ const constants = Platform.select({
 const files = new Map<string, { bytes: Buffer; modifiedAtMs: number }>();
 const directories = new Set<string>();
 const androidAssets = new Map<string, Buffer>();
+const androidContent = new Map<string, Buffer>();
 
 function createNotFoundError(path: string) {
   const error = new Error(`ENOENT: no such file or directory, open '${path}'`);
@@ -90,6 +91,10 @@ const nativeModule = {
       .map(path => ({ path, name: posix.basename(path), ...getAttributes(path) }));
   },
 
+  async copyFile(source: string, targetPath: string) {
+    storeFile(targetPath, androidContent.get(source) ?? getFile(source).bytes);
+  },
+
   async moveFile(sourcePath: string, targetPath: string) {
     // NSFileManager refuses to overwrite; File.renameTo overwrites.
     if (Platform.OS === 'ios' && files.has(targetPath)) {
@@ -146,7 +151,13 @@ export const fakeFileSystem = {
     }
   },
 
+  /** Adds a document of another Android app. It can be copied, but has no path for `stat`. */
+  addContentUri(uri: string, content: string) {
+    androidContent.set(uri, Buffer.from(content));
+  },
+
   reset() {
+    androidContent.clear();
     files.clear();
     directories.clear();
     androidAssets.clear();

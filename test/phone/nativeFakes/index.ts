@@ -1,4 +1,4 @@
-// Installs every native fake. Import this module before any module of the app. Each fake resets
+// Installs every library's fake. Import this module before any module of the app. Each fake resets
 // before each test to the state of a fresh installation.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
