@@ -50,6 +50,7 @@ module.exports = {
     {
       files: ['src/**', 'index.js'],
       rules: {
+        'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useLiveQuery' }],
         'no-restricted-globals': [
           'error',
           ...MISSING_IN_HERMES.map(name => ({ name, message: 'Hermes does not implement it.' })),

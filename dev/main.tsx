@@ -26,6 +26,9 @@ if (parameters.has('demo')) {
   await addDemoLibrary(await openStore(services.sqlDriver));
 }
 
+// React Navigation would replace the page's title with each route's name.
+Object.defineProperty(document, 'title', { value: document.title, writable: true });
+
 // A phone has its fonts before the first frame.
 await Promise.all(Array.from(document.fonts, font => font.load()));
 

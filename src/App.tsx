@@ -7,6 +7,7 @@ import { LibraryProvider } from './contexts/LibraryContext';
 import { ServicesContext } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { ToastProvider } from './contexts/ToastContext';
+import { TranslationProvider } from './contexts/TranslationContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Services } from './services/services';
 
@@ -17,11 +18,13 @@ export function App({ services }: { services: Services }): ReactNode {
         <ServicesContext value={services}>
           <SettingsProvider>
             <AppearanceProvider>
-              <LibraryProvider>
-                <ToastProvider>
-                  <RootNavigator />
-                </ToastProvider>
-              </LibraryProvider>
+              <TranslationProvider>
+                <LibraryProvider>
+                  <ToastProvider>
+                    <RootNavigator />
+                  </ToastProvider>
+                </LibraryProvider>
+              </TranslationProvider>
             </AppearanceProvider>
           </SettingsProvider>
         </ServicesContext>

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
-import { readLibrary, replaceLibrary } from '../../src/database/libraryQueries';
+import { readLibrary, replaceLibrary } from '../../src/database/library/libraryQueries';
 import { migrateDatabase } from '../../src/database/migrations/migrateDatabase';
 import type { Library } from '../../src/model/library';
 import { createSqlJsConnection } from '../standIns/sqlJsConnection';

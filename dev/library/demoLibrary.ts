@@ -28,6 +28,9 @@ export async function addDemoLibrary(store: Store): Promise<void> {
       position,
     })),
     songs: [...stored.songs, ...demo.songs],
+    sections: [...stored.sections, ...demo.sections],
+    playTimes: [...stored.playTimes, ...demo.playTimes],
+    excludedSongs: stored.excludedSongs,
     sessions: [...stored.sessions, ...demo.sessions],
     sessionEntries: [...stored.sessionEntries, ...demo.sessionEntries],
   });

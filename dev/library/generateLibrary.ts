@@ -44,6 +44,8 @@ export function generateLibrary(size: LibrarySize, seed: number): Library {
       startChord: `${key}7`,
       key,
       bpm: 60 + Math.floor(random() * 130),
+      meter: random() < 0.2 ? '3/4' : '',
+      lengthSeconds: 150 + Math.floor(random() * 200),
       hint: createPhrase(12),
       notes: createPhrase(random() < 0.05 ? 300 : 30),
     };

@@ -5,11 +5,11 @@ import { basename, resolve } from 'node:path';
 import { SpreadsheetError } from '../../src/exchange/errors';
 import { MAX_FILE_BYTE_COUNT } from '../../src/exchange/limits';
 import {
+  type Explanation,
   formatEmptyPreview,
   formatIgnoredSheet,
   formatProblem,
   formatRefusal,
-  type Notice,
 } from '../../src/exchange/messages';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview, type Preview } from '../../src/exchange/parse/preview';
@@ -45,7 +45,7 @@ function printPreview(preview: Preview): void {
   console.log(JSON.stringify({ sets, problems }));
 }
 
-function reportFailure({ title, detail }: Notice, problemMessages: string[] = []): void {
+function reportFailure({ title, detail }: Explanation, problemMessages: string[] = []): void {
   console.error([title, detail, ...problemMessages].join('\n'));
   process.exitCode = 1;
 }

@@ -1,34 +1,38 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
+import { Dimensions, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 
-import { createI18n } from '../locales/createI18n';
-import { matchLanguage } from '../model/settings';
-import { THEMES } from '../theme/palettes';
+import { MAX_FONT_SCALE, THEMES } from '../theme/palettes';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
-import { TranslationProvider } from './TranslationContext';
 
-/** Provides the theme and the language, from the settings or else from the device. */
+/** Dimensions also emits 'change' for a new font scale. */
+function subscribeToDimensions(onChange: () => void): () => void {
+  const subscription = Dimensions.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+/** Provides the theme, from the settings or else from the device. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const { device } = useServices();
   const { settings } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = settings.theme === 'system' ? systemScheme : settings.theme;
-  const language = settings.language ?? matchLanguage(device.getLocaleTags());
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const fontScale = useSyncExternalStore(subscribeToDimensions, device.getFontScale);
+  const theme = useMemo(
+    () => ({ ...THEMES[colorScheme], fontScale: Math.min(fontScale, MAX_FONT_SCALE) }),
+    [colorScheme, fontScale],
+  );
 
   useEffect(() => {
     device.setNativeTheme(settings.theme);
   }, [device, settings.theme]);
 
-  return (
-    <I18nextProvider i18n={i18n}>
-      <ThemeProvider theme={THEMES[colorScheme]}>
-        <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-        <TranslationProvider>{children}</TranslationProvider>
-      </ThemeProvider>
-    </I18nextProvider>
-  );
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

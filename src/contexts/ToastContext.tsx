@@ -13,9 +13,11 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 export interface Toast {
   level: 'success' | 'error';
   message: string;
+  action?: { label: string; onPress(): void };
 }
 
 const DURATIONS_MS: Record<Toast['level'], number> = { success: 3000, error: 5000 };
+const ACTION_DURATION_MS = 8000;
 
 // Two contexts, so that showing a toast does not re-render every component that can show one.
 const CurrentToastContext = createContext<Toast | null>(null);
@@ -27,7 +29,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (toast) {
       AccessibilityInfo.announceForAccessibility(toast.message);
-      const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.level]);
+      const durationMs = toast.action ? ACTION_DURATION_MS : DURATIONS_MS[toast.level];
+      const timer = setTimeout(() => setToast(null), durationMs);
       return () => clearTimeout(timer);
     }
   }, [toast]);

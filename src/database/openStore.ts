@@ -1,35 +1,38 @@
 import type { Library } from '../model/library';
-import * as entries from './entryQueries';
-import { importSetlists } from './importQueries';
-import { readLibrary, replaceLibrary } from './libraryQueries';
 import { migrateDatabase } from './migrations/migrateDatabase';
-import { listPastSessions, listSongProgress } from './progressQueries';
-import * as sessions from './sessionQueries';
-import * as setlists from './setlistQueries';
-import * as songs from './songQueries';
+import { READ_OPERATIONS, WRITE_OPERATIONS } from './operations';
 import type { SqlConnection, SqlDriver } from './sqlDriver';
 import { runTransaction } from './sqlHelpers';
-import { DatabaseReadError, type Store } from './store';
+import { DatabaseReadError, type Operation, type Store } from './store';
 
-type Query<Args extends unknown[], Result> = (db: SqlConnection, ...args: Args) => Result;
+type Method = (...args: never[]) => unknown;
+
+function bindOperations(
+  operations: Record<string, Operation>,
+  bind: (operation: Operation) => Method,
+): object {
+  return Object.fromEntries(
+    Object.entries(operations).map(([name, operation]) => [name, bind(operation)]),
+  );
+}
 
 function createStore(db: SqlConnection): Store {
   const listeners = new Set<() => void>();
   let revision = 0;
 
-  function bindRead<Args extends unknown[], Result>(query: Query<Args, Result>) {
-    return (...args: Args): Result => {
+  function bindRead(operation: Operation): Method {
+    return (...args) => {
       try {
-        return query(db, ...args);
+        return operation(db, ...args);
       } catch (error) {
-        throw new DatabaseReadError(`Query ${query.name} failed`, { cause: error });
+        throw new DatabaseReadError(`Query ${operation.name} failed`, { cause: error });
       }
     };
   }
 
-  function bindWrite<Args extends unknown[], Result>(query: Query<Args, Result>) {
-    return async (...args: Args): Promise<Result> => {
-      const result = await runTransaction(db, () => query(db, ...args));
+  function bindWrite(operation: Operation): Method {
+    return async (...args) => {
+      const result = await runTransaction(db, () => operation(db, ...args));
       revision += 1;
       listeners.forEach(listener => listener());
       return result;
@@ -37,59 +40,21 @@ function createStore(db: SqlConnection): Store {
   }
 
   return {
-    addChangeListener(listener) {
+    ...bindOperations(READ_OPERATIONS, bindRead),
+    ...bindOperations(WRITE_OPERATIONS, bindWrite),
+    addChangeListener(listener: () => void): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     getRevision: () => revision,
     closeConnection: () => db.close(),
-
-    listSetlists: bindRead(setlists.listSetlists),
-    getSetlist: bindRead(setlists.getSetlist),
-    getSetlistOverview: bindRead(setlists.getSetlistOverview),
-    createSetlist: bindWrite(setlists.createSetlist),
-    saveSetlist: bindWrite(setlists.saveSetlist),
-    duplicateSetlist: bindWrite(setlists.duplicateSetlist),
-    resetScores: bindWrite(setlists.resetScores),
-    deleteSetlist: bindWrite(setlists.deleteSetlist),
-
-    listSongs: bindRead(songs.listSongs),
-    listSongItems: bindRead(songs.listSongItems),
-    getSong: bindRead(songs.getSong),
-    createSong: bindWrite(songs.createSong),
-    saveSong: bindWrite(songs.saveSong),
-    moveSong: bindWrite(songs.moveSong),
-    reorderSong: bindWrite(songs.reorderSong),
-    copySongs: bindWrite(songs.copySongs),
-    deleteSong: bindWrite(songs.deleteSong),
-
-    getSession: bindRead(sessions.getSession),
-    getActiveSession: bindRead(sessions.getActiveSession),
-    getSessionEntry: bindRead(entries.getSessionEntry),
-    listCompletedEntries: bindRead(entries.listCompletedEntries),
-    startSession: bindWrite(sessions.startSession),
-    recordScore: bindWrite(sessions.recordScore),
-    recordHintShown: bindWrite(sessions.recordHintShown),
-    setCurrentIndex: bindWrite(sessions.setCurrentIndex),
-    playIncompleteSongs: bindWrite(sessions.playIncompleteSongs),
-    finishSession: bindWrite(sessions.finishSession),
-    abandonSession: bindWrite(sessions.abandonSession),
-
-    listPastSessions: bindRead(listPastSessions),
-    listSongProgress: bindRead(listSongProgress),
-    listRecentEntries: bindRead(entries.listRecentEntries),
-
-    importSetlists: bindWrite(importSetlists),
-    readLibrary: bindRead(readLibrary),
-    replaceLibrary: bindWrite(replaceLibrary),
-  };
+  } as Store;
 }
 
 /** Opens and migrates the database. On failure its content is left unchanged. */
 export async function openStore(driver: SqlDriver): Promise<Store> {
   const db = await driver.openConnection();
   try {
-    db.execute('PRAGMA foreign_keys = ON');
     await migrateDatabase(db);
     return createStore(db);
   } catch (error) {

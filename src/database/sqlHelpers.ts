@@ -1,6 +1,7 @@
+import type { Library } from '../model/library';
 import type { SqlConnection, SqlValue } from './sqlDriver';
 
-type TableName = 'setlists' | 'songs' | 'sessions' | 'sessionEntries';
+type TableName = keyof Library | 'repertoire';
 
 /** Keys are column names, which are interpolated into SQL: they must not come from user input. */
 type ColumnValues = Record<string, SqlValue>;
@@ -72,3 +73,13 @@ export function selectCount(db: SqlConnection, source: string, parameters?: SqlV
 export function getTimestamp(): string {
   return new Date().toISOString();
 }
+
+/** Increments the library's event counter and returns it. */
+export function getNextSequence(db: SqlConnection): number {
+  return db.execute<{ value: number }>(
+    'UPDATE eventCounter SET value = value + 1 RETURNING value',
+  )[0]!.value;
+}
+
+/** Matches a column against one parameter that holds a JSON array of any length. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';

@@ -12,6 +12,8 @@ export const EXPORT_HEADERS: Record<ColumnField, string> = {
   bpm: 'BPM',
   hint: 'Hint',
   notes: 'Notes',
+  lengthSeconds: 'Length',
+  meter: 'Meter',
 };
 
-export const COLUMN_FIELDS = Object.keys(EXPORT_HEADERS) as readonly ColumnField[];
+export const COLUMN_FIELDS = Object.keys(EXPORT_HEADERS).slice(0, 8) as readonly ColumnField[];

@@ -1,18 +1,19 @@
 import { useEffect, useState } from 'react';
 
-const LOCK_DURATION_MS = 250;
+/** Longer than a slow double tap. */
+const DEFAULT_DURATION_MS = 400;
 
 /**
- * Returns true for a moment after mount and after each change of `contentKey`, so that the second
- * tap of a double tap does not act on the new content.
+ * Returns true for `durationMs` after mount and after each change of `contentKey`, so that the
+ * second tap of a double tap does not act on the new content.
  */
-export function useTapLock(contentKey: string): boolean {
+export function useTapLock(contentKey: string, durationMs = DEFAULT_DURATION_MS): boolean {
   const [unlockedKey, setUnlockedKey] = useState<string | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setUnlockedKey(contentKey), LOCK_DURATION_MS);
+    const timer = setTimeout(() => setUnlockedKey(contentKey), durationMs);
     return () => clearTimeout(timer);
-  }, [contentKey]);
+  }, [contentKey, durationMs]);
 
   return unlockedKey !== contentKey;
 }

@@ -17,19 +17,35 @@ declare module 'i18next' {
   }
 }
 
-/** The annotation makes a key that is missing from a translation a type error. */
-export const RESOURCES: Record<Language, typeof en> = { en, es, de, fr, pt };
+/**
+ * Functions, so that Metro's inline requires evaluate only the language in use. The annotation makes
+ * a key that is missing from a translation a type error.
+ */
+export const RESOURCE_LOADERS: Record<Language, () => typeof en> = {
+  en: () => en,
+  es: () => es,
+  de: () => de,
+  fr: () => fr,
+  pt: () => pt,
+};
 
-export function createI18n(localeTag: string): I18n {
+/** `localeTag` determines the format of interpolated numbers. */
+export function createI18n(language: Language, localeTag: string = language): I18n {
+  // CLDR's rules for "pt" treat 0 as singular, but "0 músicas" is usual in Brazil too.
+  const pluralLocale = language === 'pt' ? 'pt-PT' : language;
   const i18n = createInstance();
   i18n.init({
-    resources: RESOURCES,
-    lng: localeTag,
-    fallbackLng: 'en',
+    resources: { [pluralLocale]: RESOURCE_LOADERS[language]() },
+    lng: pluralLocale,
+    fallbackLng: false,
     defaultNS: 'app',
     initAsync: false,
     // React Native does not interpret text as markup.
     interpolation: { escapeValue: false },
+  });
+  i18n.services.formatter!.addCached('number', () => {
+    const numberFormat = new Intl.NumberFormat(localeTag);
+    return value => numberFormat.format(value);
   });
   return i18n;
 }

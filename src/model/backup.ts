@@ -4,12 +4,14 @@ import { z } from 'zod';
 import { timestampSchema } from './commonSchemas';
 import { librarySchema } from './library';
 import { settingsSchema } from './settings';
+import { version1LibrarySchema } from './version1/librarySchema';
+import { upgradeVersion1Library } from './version1/upgradeLibrary';
 
 export const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 const BACKUP_FORMAT = 'setmark-backup';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 const HEADER_BYTE_COUNT = 256;
 
 const backupHeaderSchema = z.object({
@@ -21,6 +23,10 @@ const backupSchema = z.object({
   createdAt: timestampSchema,
   settings: settingsSchema,
   library: librarySchema,
+});
+
+const version1BackupSchema = backupSchema.extend({
+  library: version1LibrarySchema.transform(upgradeVersion1Library).pipe(librarySchema),
 });
 
 export type Backup = z.infer<typeof backupSchema>;
@@ -63,7 +69,7 @@ export function parseBackup(bytes: Uint8Array): Backup {
   if (version > BACKUP_VERSION) {
     throw new BackupError('newer');
   }
-  const result = backupSchema.safeParse(json);
+  const result = (version === 1 ? version1BackupSchema : backupSchema).safeParse(json);
   if (!result.success) {
     throw new BackupError('damaged', result.error);
   }

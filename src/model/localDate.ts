@@ -1,6 +1,39 @@
-/** Returns YYYY-MM-DD in the device's time zone. */
-export function formatLocalDate(date: Date): string {
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map(part => String(part).padStart(2, '0'))
-    .join('-');
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day as YYYY-MM-DD, with no time zone. Sorts chronologically as text. */
+export type LocalDate = string;
+
+let todayFormat: Intl.DateTimeFormat | null = null;
+
+/** Returns the calendar day of `date` in the time zone that the device had at launch. */
+export function formatLocalDate(date: Date): LocalDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Uses Intl, because on Hermes the getters of Date ignore a change of the time zone. */
+export function getToday(): LocalDate {
+  todayFormat ??= new Intl.DateTimeFormat('en-US', {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  });
+  const [month, day, year] = todayFormat.format(new Date()).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+/** Makes the next `getToday` read the device's time zone again. */
+export function resetTimeZone(): void {
+  todayFormat = null;
+}
+
+export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
+  return formatLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }

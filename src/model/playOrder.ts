@@ -6,7 +6,11 @@ import type { SongListItem } from './song';
 
 type OrderSongs = (songs: readonly SongListItem[], random: () => number) => readonly SongListItem[];
 
-const ORDER_BY_MODE: Record<SessionMode, OrderSongs> = {
+/** The modes whose order follows from a setlist's songs alone. */
+export type SetlistMode = Exclude<SessionMode, 'needsWork' | 'today' | 'single'>;
+
+const ORDER_BY_MODE: Record<SetlistMode, OrderSongs> = {
+  perform: songs => songs,
   inOrder: songs => songs,
   shuffle: shuffleItems,
   hard: createHardModeOrder,
@@ -19,7 +23,7 @@ const ORDER_BY_MODE: Record<SessionMode, OrderSongs> = {
  */
 export function createPlayOrder(
   songs: readonly SongListItem[],
-  mode: SessionMode,
+  mode: SetlistMode,
   random: () => number,
 ): string[] {
   return ORDER_BY_MODE[mode](songs, random).map(song => song.id);

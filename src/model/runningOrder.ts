@@ -1,36 +1,123 @@
 import type { Session } from './session';
 
-export type RunningOrder = Pick<Session, 'songOrder' | 'currentIndex'>;
+export type RunningOrder = Pick<
+  Session,
+  'songOrder' | 'currentIndex' | 'retraceCount' | 'requestedSongIds'
+>;
 
-/**
- * Moves the songs that are neither scored nor skipped to the end, and makes the first of them
- * current. Returns null when there is none.
- */
-export function requeueIncompleteSongs(
-  songOrder: readonly string[],
-  completedSongIds: ReadonlySet<string>,
+type SongIds = ReadonlySet<string>;
+
+export function jumpToIndex(order: RunningOrder, index: number): RunningOrder {
+  return { ...order, currentIndex: index, retraceCount: 0 };
+}
+
+export function moveToPreviousSong(order: RunningOrder): RunningOrder {
+  return { ...order, currentIndex: order.currentIndex - 1, retraceCount: order.retraceCount + 1 };
+}
+
+function moveToIncompleteSong(
+  order: RunningOrder,
+  minIndex: number,
+  completedIds: SongIds,
 ): RunningOrder | null {
-  const completed = songOrder.filter(songId => completedSongIds.has(songId));
-  const incomplete = songOrder.filter(songId => !completedSongIds.has(songId));
-  if (incomplete.length === 0) {
-    return null;
+  const index = order.songOrder.findIndex(
+    (id, songIndex) => songIndex >= minIndex && !completedIds.has(id),
+  );
+  return index < 0 ? null : jumpToIndex(order, index);
+}
+
+/** Retraces a backward step, or skips completed songs. Returns null when no later song remains. */
+export function moveToNextSong(order: RunningOrder, completedIds: SongIds): RunningOrder | null {
+  if (order.retraceCount > 0) {
+    return { ...order, currentIndex: order.currentIndex + 1, retraceCount: order.retraceCount - 1 };
   }
-  return { songOrder: [...completed, ...incomplete], currentIndex: completed.length };
+  return moveToIncompleteSong(order, order.currentIndex + 1, completedIds);
+}
+
+/** Moves the incomplete songs to the end and makes the first current. Null when there is none. */
+export function requeueIncompleteSongs(
+  order: RunningOrder,
+  completedIds: SongIds,
+): RunningOrder | null {
+  const songOrder = [
+    ...order.songOrder.filter(id => completedIds.has(id)),
+    ...order.songOrder.filter(id => !completedIds.has(id)),
+  ];
+  return moveToIncompleteSong({ ...order, songOrder }, 0, completedIds);
 }
 
 /**
- * Removes `songId`, which must be in the order. The current song stays current; if it is the
- * removed one, its successor becomes current. Returns null when no song is left to play.
+ * The current song stays current; if it is removed, the song that would have followed it becomes
+ * current. Returns null when no song is left to play.
  */
 export function removeFromRunningOrder(
-  { songOrder, currentIndex }: RunningOrder,
-  songId: string,
-  completedSongIds: ReadonlySet<string>,
+  order: RunningOrder,
+  removedIds: SongIds,
+  completedIds: SongIds,
 ): RunningOrder | null {
-  const remainingOrder = songOrder.filter(id => id !== songId);
-  const nextIndex = songOrder.indexOf(songId) < currentIndex ? currentIndex - 1 : currentIndex;
-  if (nextIndex < remainingOrder.length) {
-    return { songOrder: remainingOrder, currentIndex: nextIndex };
+  const listRemaining = (ids: readonly string[]): string[] => ids.filter(id => !removedIds.has(id));
+  const mapIndex = (index: number): number => listRemaining(order.songOrder.slice(0, index)).length;
+  const songOrder = listRemaining(order.songOrder);
+  const currentIndex = mapIndex(order.currentIndex);
+  const retraceEndIndex = mapIndex(order.currentIndex + order.retraceCount);
+  const remainingOrder = {
+    songOrder,
+    currentIndex,
+    retraceCount: Math.min(retraceEndIndex, songOrder.length - 1) - currentIndex,
+    requestedSongIds: listRemaining(order.requestedSongIds),
+  };
+  if (!removedIds.has(order.songOrder[order.currentIndex]!) || currentIndex < retraceEndIndex) {
+    return remainingOrder;
   }
-  return requeueIncompleteSongs(remainingOrder, completedSongIds);
+  return (
+    moveToIncompleteSong(remainingOrder, currentIndex, completedIds) ??
+    requeueIncompleteSongs(remainingOrder, completedIds)
+  );
+}
+
+/** Makes `songId` the next song, also if it is already in the order or completed. */
+export function insertRequestedSong(order: RunningOrder, songId: string): RunningOrder {
+  const currentId = order.songOrder[order.currentIndex]!;
+  if (songId === currentId) {
+    return order;
+  }
+  const retraceEndId = order.songOrder[order.currentIndex + order.retraceCount]!;
+  const songOrder = order.songOrder
+    .filter(id => id !== songId)
+    .flatMap(id => (id === currentId ? [id, songId] : id));
+  const currentIndex = songOrder.indexOf(currentId);
+  return {
+    songOrder,
+    currentIndex,
+    retraceCount: Math.max(songOrder.indexOf(retraceEndId) - currentIndex, 1),
+    requestedSongIds: [...new Set(order.requestedSongIds).add(songId)],
+  };
+}
+
+/**
+ * Sorts the incomplete songs like `setSongIds`. Completed and requested songs keep their indexes, and
+ * songs that a jump passed over stay before the current index.
+ */
+export function applySetOrder(
+  order: RunningOrder,
+  setSongIds: readonly string[],
+  completedIds: SongIds,
+): RunningOrder {
+  const { songOrder, currentIndex, requestedSongIds } = order;
+
+  function sortRange(ids: readonly string[]): string[] {
+    const movableIds = new Set(
+      ids.filter(id => !completedIds.has(id) && !requestedSongIds.includes(id)),
+    );
+    const reversedIds = setSongIds.filter(id => movableIds.has(id)).reverse();
+    return ids.map(id => (movableIds.has(id) ? reversedIds.pop()! : id));
+  }
+
+  return {
+    ...order,
+    songOrder: [
+      ...sortRange(songOrder.slice(0, currentIndex)),
+      ...sortRange(songOrder.slice(currentIndex)),
+    ],
+  };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { idSchema, indexSchema, timestampSchema } from './commonSchemas';
+import { idSchema, indexSchema, localDateSchema, timestampSchema } from './commonSchemas';
 import type { ScoreCounts } from './score';
+import type { RunningTime } from './songLength';
 import { countCodePoints, createRequiredTextSchema, truncateText } from './text';
 
 export const SETLIST_NAME_MAX_LENGTH = 60;
@@ -28,6 +29,8 @@ export const SETLIST_COLOR_NAMES = Object.keys(SETLIST_COLORS) as SetlistColorNa
 export const setlistFieldsSchema = z.object({
   name: createRequiredTextSchema(SETLIST_NAME_MAX_LENGTH),
   color: z.enum(SETLIST_COLORS),
+  /** The day of the gig. */
+  date: localDateSchema.nullable(),
 });
 
 export const setlistSchema = setlistFieldsSchema.extend({
@@ -41,10 +44,11 @@ export type SetlistFields = z.infer<typeof setlistFieldsSchema>;
 export type Setlist = z.infer<typeof setlistSchema>;
 
 /** What identifies a setlist on screen. */
-export type SetlistItem = Pick<Setlist, 'id' | 'name' | 'color'>;
+export type SetlistItem = Pick<Setlist, 'id' | 'name' | 'color' | 'date'>;
 
 export interface SetlistOverview extends SetlistItem {
   songCount: number;
+  runningTime: RunningTime | null;
   scoreCounts: ScoreCounts;
 }
 

@@ -1,8 +1,15 @@
 import { z } from 'zod';
 
-import { idSchema, indexSchema, timestampSchema } from './commonSchemas';
+import { idSchema, indexSchema, sequenceSchema, timestampSchema } from './commonSchemas';
+import { meterSchema, parseMeter } from './meter';
 import { scoreSchema } from './score';
-import { createRequiredTextSchema, createTextSchema, type FieldErrorCode } from './text';
+import { lengthSchema, lengthTextSchema } from './songLength';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  type FieldErrorCode,
+  normalizeMultilineText,
+} from './text';
 
 export const MIN_BPM = 20;
 export const MAX_BPM = 300;
@@ -38,18 +45,32 @@ export const songFieldsSchema = z.object({
   startChord: createTextSchema(SONG_TEXT_MAX_LENGTHS.startChord),
   key: createTextSchema(SONG_TEXT_MAX_LENGTHS.key),
   bpm: bpmSchema,
-  hint: createTextSchema(SONG_TEXT_MAX_LENGTHS.hint),
-  notes: createTextSchema(SONG_TEXT_MAX_LENGTHS.notes),
+  meter: meterSchema,
+  lengthSeconds: lengthSchema,
+  hint: createTextSchema(SONG_TEXT_MAX_LENGTHS.hint, normalizeMultilineText),
+  notes: createTextSchema(SONG_TEXT_MAX_LENGTHS.notes, normalizeMultilineText),
 });
 
 /** Parses song fields that are all text, as in a form or a spreadsheet row. */
-export const songInputSchema = songFieldsSchema.extend({ bpm: bpmTextSchema });
+export const songInputSchema = songFieldsSchema.extend({
+  bpm: bpmTextSchema,
+  meter: z
+    .string()
+    .transform(text => parseMeter(text) ?? text)
+    .pipe(meterSchema),
+  lengthSeconds: lengthTextSchema,
+});
 
 export const songSchema = songFieldsSchema.extend({
   id: idSchema,
   setlistId: idSchema,
   position: indexSchema,
+  /** From `getSongIdentity`. Rows with the same identity are copies of one song. */
+  identity: z.string(),
   lastScore: scoreSchema.nullable(),
+  /** When `lastScore` was given. A copied score keeps it. */
+  scoreSequence: sequenceSchema,
+  editSequence: sequenceSchema,
   updatedAt: timestampSchema,
 });
 
@@ -63,5 +84,36 @@ export const SONG_FIELDS: readonly SongField[] = songFieldsSchema.keyof().option
 /** The columns that lists and play orders need. Omits the long text fields. */
 export type SongListItem = Pick<
   Song,
-  'id' | 'setlistId' | 'title' | 'artist' | 'key' | 'bpm' | 'lastScore'
+  | 'id'
+  | 'setlistId'
+  | 'title'
+  | 'artist'
+  | 'key'
+  | 'bpm'
+  | 'meter'
+  | 'lengthSeconds'
+  | 'identity'
+  | 'lastScore'
 >;
+
+export const EMPTY_SONG_FIELDS: SongFields = {
+  title: '',
+  artist: '',
+  startChord: '',
+  key: '',
+  bpm: null,
+  meter: '',
+  lengthSeconds: null,
+  hint: '',
+  notes: '',
+};
+
+export function isEmptyValue(value: SongFields[SongField]): boolean {
+  return value === '' || value === null;
+}
+
+/** Drops every property of `song` that the user does not edit. */
+export function pickSongFields(song: SongFields): SongFields {
+  const { title, artist, startChord, key, bpm, meter, lengthSeconds, hint, notes } = song;
+  return { title, artist, startChord, key, bpm, meter, lengthSeconds, hint, notes };
+}

@@ -1,11 +1,19 @@
 import { z } from 'zod';
 
-/**
- * Returns text in its stored form: LF line endings and no outer whitespace. NUL characters and
- * unpaired surrogates are removed or replaced, because SQLite and XLSX cannot round-trip them.
- */
+/** SQLite and XLSX cannot round-trip NUL characters and unpaired surrogates. */
+function normalizeCharacters(text: string): string {
+  return text.toWellFormed().replaceAll('\0', '').replace(/\r\n?/g, '\n');
+}
+
+/** Returns text in its stored form: valid characters, LF line endings and no outer whitespace. */
 export function normalizeText(text: string): string {
-  return text.toWellFormed().replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
+  return normalizeCharacters(text).trim();
+}
+
+/** Like `normalizeText`, but keeps the first line's indent, which aligns chords with lyrics. */
+export function normalizeMultilineText(text: string): string {
+  const trimmedText = normalizeCharacters(text).trimEnd();
+  return trimmedText.slice(trimmedText.lastIndexOf('\n', trimmedText.search(/\S/)) + 1);
 }
 
 export function countCodePoints(text: string): number {
@@ -43,21 +51,36 @@ export function getFirstGrapheme(text: string): string {
   return text.match(GRAPHEME_PATTERN)?.[0] ?? '';
 }
 
-/** Lowercases `text` and removes its diacritics, for comparisons that ignore both. */
+/** Letters that Unicode does not decompose. */
+const LETTER_EXPANSIONS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
+const EXPANDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_EXPANSIONS).join('')}]`, 'g');
+
+/** Lowercases `text` and removes its diacritics and ligatures, for comparisons that ignore them. */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(EXPANDED_LETTER_PATTERN, letter => LETTER_EXPANSIONS[letter]!);
 }
 
 /** The `message` of every issue that a field schema reports. Also a translation key. */
-export type FieldErrorCode = 'required' | 'tooLong' | 'invalidBpm';
+export type FieldErrorCode =
+  'required' | 'tooLong' | 'invalidBpm' | 'invalidLength' | 'invalidMeter';
 
-export function createTextSchema(maxCodePoints: number): z.ZodString {
+export function createTextSchema(maxCodePoints: number, normalize = normalizeText): z.ZodString {
   return z
     .string()
-    .overwrite(normalizeText)
+    .overwrite(normalize)
     .refine(text => isWithinLength(text, maxCodePoints), {
       error: 'tooLong' satisfies FieldErrorCode,
       params: { maxLength: maxCodePoints },

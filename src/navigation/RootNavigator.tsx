@@ -13,16 +13,18 @@ import { LibraryErrorScreen } from '../screens/errors/LibraryErrorScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { HelpScreen } from '../screens/help/HelpScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { PasteListScreen } from '../screens/pasteList/PasteListScreen';
 import { PlayScreen } from '../screens/play/PlayScreen';
 import { PlayThemeProvider } from '../screens/play/PlayThemeProvider';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { SessionSummaryScreen } from '../screens/sessionSummary/SessionSummaryScreen';
 import { SetlistDetailScreen } from '../screens/setlistDetail/SetlistDetailScreen';
 import { SetlistEditorScreen } from '../screens/setlistEditor/SetlistEditorScreen';
-import { SetlistsScreen } from '../screens/setlists/SetlistsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SongDetailScreen } from '../screens/songDetail/SongDetailScreen';
 import { SongEditorScreen } from '../screens/songEditor/SongEditorScreen';
 import type { RouteParams } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -34,11 +36,13 @@ function renderPlayLayout(props: PropsWithChildren): ReactElement {
   return <PlayThemeProvider>{renderScreenLayout(props)}</PlayThemeProvider>;
 }
 
+/** With `getComponent`, Metro's inline requires evaluate a screen's module when it first opens. */
 export function RootNavigator(): ReactElement {
   const { device } = useServices();
   const { state, markUnreadable } = useLibrary();
   const theme = useTheme();
   const animation = useReducedMotion() ? 'none' : 'default';
+  const statusBarStyle = theme.colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     device.hideSplashScreen();
@@ -55,36 +59,38 @@ export function RootNavigator(): ReactElement {
 
   return (
     <ErrorBoundary key={state.status} onDatabaseError={markUnreadable}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <NavigationContainer theme={navigationTheme}>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, animation }}
+          screenOptions={{ headerShown: false, animation, statusBarStyle }}
           screenLayout={renderScreenLayout}
         >
           {state.status === 'open' ? (
             <>
-              <Stack.Screen name="Setlists" component={SetlistsScreen} />
-              <Stack.Screen name="SetlistDetail" component={SetlistDetailScreen} />
-              <Stack.Screen name="SongEditor" component={SongEditorScreen} />
-              <Stack.Screen name="AddSongs" component={AddSongsScreen} />
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen name="SetlistDetail" getComponent={() => SetlistDetailScreen} />
+              <Stack.Screen name="SongDetail" getComponent={() => SongDetailScreen} />
+              <Stack.Screen name="SongEditor" getComponent={() => SongEditorScreen} />
+              <Stack.Screen name="AddSongs" getComponent={() => AddSongsScreen} />
               <Stack.Screen
                 name="Play"
-                component={PlayScreen}
+                getComponent={() => PlayScreen}
                 layout={renderPlayLayout}
                 options={{ gestureEnabled: false }}
               />
-              <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
-              <Stack.Screen name="Progress" component={ProgressScreen} />
-              <Stack.Screen name="Import" component={ImportScreen} />
-              <Stack.Screen name="Export" component={ExportScreen} />
-              <Stack.Screen name="Settings" component={SettingsScreen} />
-              <Stack.Screen name="Help" component={HelpScreen} />
+              <Stack.Screen name="SessionSummary" getComponent={() => SessionSummaryScreen} />
+              <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />
+              <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+              <Stack.Screen name="PasteList" getComponent={() => PasteListScreen} />
+              <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+              <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+              <Stack.Screen name="Help" getComponent={() => HelpScreen} />
               {/* Full screen, because KeyboardAvoidingView miscalculates inside an iOS sheet. */}
               <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
-                <Stack.Screen name="SetlistEditor" component={SetlistEditorScreen} />
+                <Stack.Screen name="SetlistEditor" getComponent={() => SetlistEditorScreen} />
               </Stack.Group>
             </>
           ) : (
-            <Stack.Screen name="LibraryError" component={LibraryErrorScreen} />
+            <Stack.Screen name="LibraryError" getComponent={() => LibraryErrorScreen} />
           )}
         </Stack.Navigator>
       </NavigationContainer>

@@ -5,19 +5,43 @@ import { useCallback, useRef, useState } from 'react';
 import { useStore } from '../contexts/LibraryContext';
 import type { Store } from '../database/store';
 
+type Query<Result> = (store: Store) => Result | null;
+
+interface QueryState<Result> {
+  query: Query<Result>;
+  dependencies: readonly unknown[];
+  result: Result | null;
+}
+
+/** Returns `state` itself when the result is equal or null. */
+function refreshState<Result>(store: Store, state: QueryState<Result>): QueryState<Result> {
+  const result = state.query(store) ?? state.result;
+  return isEqual(result, state.result) ? state : { ...state, result };
+}
+
 /**
- * Returns the result of `query`, and runs it again after each write. An equal result keeps its
- * identity. A covered screen does not query; it catches up when it regains focus.
+ * Returns the result of `query`, and runs it again after each write and whenever `dependencies`
+ * change by value. An equal result keeps its identity. A covered screen does not query; it catches
+ * up when it regains focus.
  *
- * Only the first `query` is used, so it may capture only values that are constant for the screen,
- * such as route parameters. It returns null when its subject was deleted; the last result then
- * stays visible while the screen closes.
+ * `query` returns null when its subject was deleted. The last result then stays visible while the
+ * screen closes.
  */
-export function useLiveQuery<Result>(query: (store: Store) => Result | null): Result {
+export function useLiveQuery<Result>(
+  query: Query<Result>,
+  dependencies: readonly unknown[],
+): Result {
   const store = useStore();
-  const queryRef = useRef(query);
   const revisionRef = useRef(store.getRevision());
-  const [result, setResult] = useState(() => query(store));
+  const [storedState, setState] = useState(() =>
+    refreshState(store, { query, dependencies, result: null }),
+  );
+
+  let state = storedState;
+  if (!isEqual(dependencies, state.dependencies)) {
+    state = refreshState(store, { query, dependencies, result: state.result });
+    setState(state);
+  }
 
   useFocusEffect(
     useCallback(() => {
@@ -25,10 +49,7 @@ export function useLiveQuery<Result>(query: (store: Store) => Result | null): Re
         if (revisionRef.current !== store.getRevision()) {
           revisionRef.current = store.getRevision();
           // Inside the updater, a failed read reaches the error boundary instead of the writer.
-          setResult(previousResult => {
-            const nextResult = queryRef.current(store) ?? previousResult;
-            return isEqual(nextResult, previousResult) ? previousResult : nextResult;
-          });
+          setState(previousState => refreshState(store, previousState));
         }
       }
       refreshResult();
@@ -36,8 +57,8 @@ export function useLiveQuery<Result>(query: (store: Store) => Result | null): Re
     }, [store]),
   );
 
-  if (result === null) {
+  if (state.result === null) {
     throw new Error('The first result of query is null: the route refers to a deleted row');
   }
-  return result;
+  return state.result;
 }

@@ -92,7 +92,7 @@ export const SONG_ACTIONS: Actions = {
   async moveSong({ store, model, setlist, song, session }) {
     const target = model.setlists.find(other => other !== setlist);
     if (target) {
-      await store.moveSong(song.id, createSongFields({ title: song.title }), target.id);
+      await store.saveAndMoveSong(song.id, createSongFields({ title: song.title }), target.id);
       removeSong(setlist, song, session);
       target.songs.push(song);
     }
@@ -108,7 +108,7 @@ export const SONG_ACTIONS: Actions = {
     appendSong(store, target, song);
   },
   async deleteSong({ store, setlist, song, session }) {
-    await store.deleteSong(song.id);
+    await store.deleteSongs([song.id]);
     removeSong(setlist, song, session);
   },
   async importUpdatedSong({ store, setlist, song, text: title }) {

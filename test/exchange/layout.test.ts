@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 
-import { RESOURCES } from '../../src/locales/createI18n';
+import { RESOURCE_LOADERS } from '../../src/locales/createI18n';
 import { COLUMN_NAMES } from '../../src/exchange/parse/columnNames';
 import {
   assignColumn,
@@ -60,8 +60,8 @@ describe('matchHeader', () => {
     }
   });
 
-  test.each(Object.keys(RESOURCES))('the field labels in %s work as headers', language => {
-    const labels = RESOURCES[language].app.song.fields;
+  test.each(Object.keys(RESOURCE_LOADERS))('the field labels in %s work as headers', language => {
+    const labels = RESOURCE_LOADERS[language]().app.song.fields;
 
     expect(Object.values(labels).map(label => matchHeader(label).field)).toEqual(
       Object.keys(labels),

@@ -1,4 +1,4 @@
-import { createI18n, RESOURCES } from '../../src/locales/createI18n';
+import { createI18n, RESOURCE_LOADERS } from '../../src/locales/createI18n';
 import { formatEmptyPreview, formatProblem, formatRefusal } from '../../src/exchange/messages';
 import { previewCsv } from './helpers';
 
@@ -48,5 +48,7 @@ test('an empty preview names its cause', () => {
 test.each(['de', 'es', 'fr', 'pt'])('the %s messages have the English placeholders', language => {
   const listPlaceholders = resources => JSON.stringify(resources.spreadsheet).match(/{{.*?}}/g);
 
-  expect(listPlaceholders(RESOURCES[language])).toEqual(listPlaceholders(RESOURCES.en));
+  expect(listPlaceholders(RESOURCE_LOADERS[language]())).toEqual(
+    listPlaceholders(RESOURCE_LOADERS.en()),
+  );
 });

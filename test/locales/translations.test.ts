@@ -1,5 +1,5 @@
-import { createI18n, RESOURCES } from '../../src/locales/createI18n';
-import { getFormatters } from '../../src/locales/formatters';
+import { createI18n, RESOURCE_LOADERS } from '../../src/locales/createI18n';
+import { createFormatters } from '../../src/locales/formatters';
 import { LANGUAGES, type Language } from '../../src/model/settings';
 
 type MessageEntry = [key: string, text: string];
@@ -19,7 +19,7 @@ const PLURAL_CASES: [language: Language, count: number, expected: string][] = [
   ['fr', 0, '0 morceau'],
   ['fr', 1, '1 morceau'],
   ['fr', 2, '2 morceaux'],
-  ['pt', 0, '0 música'],
+  ['pt', 0, '0 músicas'],
   ['pt', 1, '1 música'],
   ['pt', 2, '2 músicas'],
 ];
@@ -33,11 +33,11 @@ function flattenMessages(messages: object, keyPrefix = ''): MessageEntry[] {
 }
 
 function listKeys(language: Language): string[] {
-  return flattenMessages(RESOURCES[language]).map(([key]) => key);
+  return flattenMessages(RESOURCE_LOADERS[language]()).map(([key]) => key);
 }
 
 function findMessages(language: Language, pattern: RegExp): MessageEntry[] {
-  return flattenMessages(RESOURCES[language]).filter(([, text]) => pattern.test(text));
+  return flattenMessages(RESOURCE_LOADERS[language]()).filter(([, text]) => pattern.test(text));
 }
 
 function listPlaceholders(text: string): string[] {
@@ -45,7 +45,7 @@ function listPlaceholders(text: string): string[] {
 }
 
 function getPlaceholdersByKey(language: Language): Record<string, string[]> {
-  const messages = flattenMessages(RESOURCES[language]);
+  const messages = flattenMessages(RESOURCE_LOADERS[language]());
   return Object.fromEntries(messages.map(([key, text]) => [key, listPlaceholders(text)]));
 }
 
@@ -106,7 +106,7 @@ describe.each([
   { language: 'pt', integer: '12.345', average: '3,3', date: '15 de jan. de 2026' },
 ])('formats in $language', ({ language, ...expected }) => {
   test('an integer has the grouping separator of the language', () => {
-    expect(getFormatters(language).formatInteger(12_345)).toBe(expected.integer);
+    expect(createFormatters(language, 'UTC').formatInteger(12_345)).toBe(expected.integer);
   });
 
   test('a count in a message has the grouping separator of the language', () => {
@@ -116,12 +116,12 @@ describe.each([
   });
 
   test('an average has the decimal separator of the language', () => {
-    expect(getFormatters(language).formatAverage(10 / 3)).toBe(expected.average);
+    expect(createFormatters(language, 'UTC').formatAverage(10 / 3)).toBe(expected.average);
   });
 
   test('a date has the field order and month name of the language', () => {
-    const localNoonMs = new Date(2026, 0, 15, 12).getTime();
+    const noonMs = Date.UTC(2026, 0, 15, 12);
 
-    expect(getFormatters(language).formatDate(localNoonMs)).toBe(expected.date);
+    expect(createFormatters(language, 'UTC').formatDate(noonMs)).toBe(expected.date);
   });
 });

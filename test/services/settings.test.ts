@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, matchLanguage } from '../../src/model/settings';
+import { resolveLocale } from '../../src/locales/resolveLocale';
+import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import { loadSettings } from '../../src/services/settingsStorage';
 
 function createStorage(getItem: () => Promise<string | null>) {
@@ -38,5 +39,5 @@ test.each([
   [['ja-JP'], 'en'],
   [[], 'en'],
 ])('the device locales %j select %s', (localeTags, expectedLanguage) => {
-  expect(matchLanguage(localeTags)).toBe(expectedLanguage);
+  expect(resolveLocale(null, localeTags).language).toBe(expectedLanguage);
 });

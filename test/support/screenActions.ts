@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // Longer than the tap lock, and shorter than a toast.
-const SETTLE_DURATION_MS = 300;
+const SETTLE_DURATION_MS = 450;
 
 beforeEach(() => {
   jest.useFakeTimers();

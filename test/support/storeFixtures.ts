@@ -1,13 +1,12 @@
 import { buildLibrary, type SetlistSpec } from '../../dev/library/buildLibrary';
 import type { Score } from '../../src/model/score';
-import type { SongFields } from '../../src/model/song';
+import { EMPTY_SONG_FIELDS, type SongFields } from '../../src/model/song';
 import { openStore } from '../../src/database/openStore';
 import type { Store } from '../../src/database/store';
 import { createTestSqlDriver } from './testSqlDriver';
 
 export function createSongFields(fields: Partial<SongFields> = {}): SongFields {
-  const emptyFields = { artist: '', startChord: '', key: '', bpm: null, hint: '', notes: '' };
-  return { title: 'Blue Road', ...emptyFields, ...fields };
+  return { ...EMPTY_SONG_FIELDS, title: 'Blue Road', ...fields };
 }
 
 export function createSetlistSpec(name: string, ...titles: string[]): SetlistSpec {

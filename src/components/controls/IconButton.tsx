@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
 }
 
-export function IconButton({ icon, label, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, style, ...props }: IconButtonProps): ReactNode {
   return (
-    <Target aria-label={label} {...props}>
+    <Touchable aria-label={label} {...props} style={[styles.target, style]}>
       <Icon name={icon} size={26} />
-    </Target>
+    </Touchable>
   );
 }
 
-const Target = styled(Touchable)`
-  width: ${MIN_TARGET_SIZE}px;
-  height: ${MIN_TARGET_SIZE}px;
-  align-items: center;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({
+  target: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

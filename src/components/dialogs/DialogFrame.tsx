@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { CORNER_RADIUS } from '../../theme/metrics';
+import { PANEL_RADIUS } from '../../theme/metrics';
 
 interface DialogFrameProps extends PropsWithChildren {
   title: string;
@@ -56,6 +56,6 @@ const Panel = styled.View`
   max-width: 520px;
   overflow: hidden;
   border: 1px solid ${({ theme }) => theme.line};
-  border-radius: ${CORNER_RADIUS}px;
+  border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme }) => theme.surface};
 `;

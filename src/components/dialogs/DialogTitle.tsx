@@ -16,7 +16,7 @@ export function DialogTitle({ title }: { title: string }): ReactNode {
   }
 
   return (
-    <Heading ref={headingRef} $size={24} numberOfLines={3} onLayout={focusTitle}>
+    <Heading ref={headingRef} size={24} numberOfLines={3} onLayout={focusTitle}>
       {title}
     </Heading>
   );

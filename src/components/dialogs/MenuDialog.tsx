@@ -39,7 +39,7 @@ export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Val
         >
           {item.leading}
           <Fill>
-            <BodyText $weight="medium">{item.label}</BodyText>
+            <BodyText weight="medium">{item.label}</BodyText>
             {item.description !== undefined && <Caption>{item.description}</Caption>}
           </Fill>
           {item.isCurrent && <Icon name="check" color="accent" />}

@@ -37,7 +37,7 @@ export function QuestionDialog<Value>({
       <MessageScrollView tabIndex={0}>
         <PaddedColumn>
           <DialogTitle title={title} />
-          <BodyText $color="muted">{message}</BodyText>
+          <BodyText color="muted">{message}</BodyText>
           {details}
         </PaddedColumn>
       </MessageScrollView>

@@ -53,7 +53,7 @@ export function ChoiceRow({
     >
       <ChoiceIcon role={role} isChecked={isChecked} />
       <Fill>
-        <BodyText $weight="medium">{label}</BodyText>
+        <BodyText weight="medium">{label}</BodyText>
         {description !== undefined && <Caption>{description}</Caption>}
       </Fill>
       {trailing}

@@ -65,7 +65,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
         scrollToFocusedField();
       }}
     >
-      <PaddedColumn ref={contentRef} $gap={16} collapsable={false} onLayout={scrollToFocusedField}>
+      <PaddedColumn ref={contentRef} gap={16} collapsable={false} onLayout={scrollToFocusedField}>
         <FocusedFieldContext value={setFocusedField}>
           <FormHeightContext value={formHeight}>{children}</FormHeightContext>
         </FocusedFieldContext>

@@ -4,6 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 
 import { CORNER_RADIUS, FONT_FAMILIES, MIN_TARGET_SIZE } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
+import { scaleFontSize } from '../../theme/typography';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -32,7 +33,7 @@ export function InputBox({
         keyboardAppearance={theme.colorScheme}
         placeholderTextColor={theme.muted}
         cursorColor={theme.accent}
-        maxFontSizeMultiplier={theme.maxFontScale}
+        allowFontScaling={false}
         underlineColorAndroid="transparent"
         disableFullscreenUI
         onFocus={event => {
@@ -66,6 +67,6 @@ const Input = styled.TextInput`
   min-height: ${MIN_TARGET_SIZE}px;
   padding: 10px 12px;
   font-family: ${FONT_FAMILIES.regular};
-  font-size: 20px;
+  font-size: ${({ theme }) => scaleFontSize(theme, 20)}px;
   color: ${({ theme }) => theme.ink};
 `;

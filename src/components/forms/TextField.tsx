@@ -41,7 +41,7 @@ export function TextField({
   }, [label, errorMessage]);
 
   return (
-    <Column ref={containerRef} $gap={4} collapsable={false}>
+    <Column ref={containerRef} gap={4} collapsable={false}>
       <FieldLabel aria-hidden>{label}</FieldLabel>
       <Row>
         <Fill>
@@ -62,9 +62,9 @@ export function TextField({
         {accessory}
       </Row>
       {errorMessage !== undefined && (
-        <Row role="alert" accessible $gap={4}>
+        <Row role="alert" accessible gap={4}>
           <Icon name="alert-circle-outline" size={18} color="danger" />
-          <Caption $color="danger">{errorMessage}</Caption>
+          <Caption color="danger">{errorMessage}</Caption>
         </Row>
       )}
     </Column>

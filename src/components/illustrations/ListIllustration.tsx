@@ -8,9 +8,9 @@ const LINE_WIDTHS = [130, 96, 114];
 /** Draws up to three list rows. Each of `children` is a row's leading marker. */
 export function ListIllustration({ children }: PropsWithChildren): ReactNode {
   return (
-    <Column $gap={12}>
+    <Column gap={12}>
       {Children.map(children, (marker, index) => (
-        <Row $gap={12}>
+        <Row gap={12}>
           {marker}
           <TextLine style={{ width: LINE_WIDTHS[index] }} />
         </Row>
@@ -22,5 +22,5 @@ export function ListIllustration({ children }: PropsWithChildren): ReactNode {
 export const TextLine = styled.View`
   height: 12px;
   border-radius: 6px;
-  background-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme }) => theme.raised};
 `;

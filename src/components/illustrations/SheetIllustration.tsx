@@ -21,7 +21,7 @@ export function SheetIllustration(): ReactNode {
       {COLUMNS.map(({ field, lineWidths }) => (
         <TableColumn key={field}>
           <HeaderCell>
-            <Caption $weight="semiBold" $color="accent" numberOfLines={1}>
+            <Caption weight="semiBold" color="accent" numberOfLines={1}>
               {t(`song.fields.${field}`)}
             </Caption>
           </HeaderCell>

@@ -19,8 +19,8 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
       <Content>
         {illustration && !isLandscape && <Illustration aria-hidden>{illustration}</Illustration>}
         <Column>
-          <Heading $align="center">{title}</Heading>
-          <BodyText $color="muted" $align="center">
+          <Heading align="center">{title}</Heading>
+          <BodyText color="muted" align="center">
             {message}
           </BodyText>
         </Column>

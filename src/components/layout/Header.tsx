@@ -1,95 +1,107 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import type { SetlistColor } from '../../model/setlist';
+import { fitText } from '../../theme/fitText';
 import { ReadableColumn, Row } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
-import { Caption, Heading } from '../../theme/typography';
-import { IconButton } from '../controls/IconButton';
+import { Caption, Heading, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
+import { IconButton, type IconButtonProps } from '../controls/IconButton';
 
 interface HeaderProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   leadingButton?: 'back' | 'close' | 'none';
-  actions?: ReactNode;
+  /** Replaces going back as the action of the leading button. */
+  onLeadingPress?(): void;
+  actions?: readonly IconButtonProps[];
   /** Marks the screen with the colour of the setlist that it belongs to. */
   setlistColor?: SetlistColor;
 }
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' } as const;
-const MAX_LARGE_TITLE_LENGTH = 20;
+const TITLE_SIZES = [28, 24, 20];
+const PADDING = 8;
 
 export function Header({
   title,
   subtitle,
   leadingButton = 'back',
-  actions,
+  onLeadingPress,
+  actions = [],
   setlistColor,
   children,
 }: HeaderProps): ReactNode {
   const t = useTranslate();
+  const theme = useTheme();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
   const isLandscape = usePhoneLandscape();
   // In landscape the keyboard leaves room for little more than one field.
   const isCollapsed = useKeyboardVisible() && isLandscape;
   const hasLeadingButton = leadingButton !== 'none';
+  const buttonCount = actions.length + Number(hasLeadingButton);
+  const titleProps = fitText(theme, title, {
+    maxWidth: useContentWidth() - 3 * PADDING - buttonCount * MIN_TARGET_SIZE,
+    sizes: TITLE_SIZES,
+    weight: 'semiBold',
+    maxLineCount: 2,
+    maxFontScale: MAX_HEADING_FONT_SCALE,
+  });
 
   return (
-    <Panel
-      $color={setlistColor}
-      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    <View
+      style={[
+        { backgroundColor: theme.surface, paddingTop: top, paddingLeft: left, paddingRight: right },
+        setlistColor && [styles.marked, { borderBottomColor: setlistColor }],
+      ]}
     >
-      <Content>
+      <ReadableColumn style={styles.content}>
         {!isCollapsed && (
-          <Row $gap={0}>
+          <Row gap={0} style={styles.titleRow}>
             {hasLeadingButton && (
               <IconButton
                 icon={LEADING_ICONS[leadingButton]}
                 label={t(`common.${leadingButton}`)}
-                onPress={() => navigation.goBack()}
+                onPress={onLeadingPress ?? (() => navigation.goBack())}
               />
             )}
-            <Title $size={title.length > MAX_LARGE_TITLE_LENGTH ? 22 : 27} numberOfLines={2}>
+            <Heading {...titleProps} style={styles.title}>
               {title}
-            </Title>
-            {actions}
+            </Heading>
+            {actions.map(action => (
+              <IconButton key={action.icon} {...action} />
+            ))}
           </Row>
         )}
-        {!isCollapsed && subtitle !== undefined && (
-          <Subtitle $isIndented={hasLeadingButton} numberOfLines={1} ellipsizeMode="middle">
+        {!isCollapsed && Boolean(subtitle) && (
+          <Caption
+            numberOfLines={isLandscape ? 1 : 2}
+            maxFontScale={MAX_HEADING_FONT_SCALE}
+            style={[styles.subtitle, hasLeadingButton && styles.indented]}
+          >
             {subtitle}
-          </Subtitle>
+          </Caption>
         )}
-        {children && <Extension>{children}</Extension>}
-      </Content>
-    </Panel>
+        {children && <View style={styles.extension}>{children}</View>}
+      </ReadableColumn>
+    </View>
   );
 }
 
-const Panel = styled.View<{ $color?: SetlistColor }>`
-  background-color: ${({ theme }) => theme.surface};
-  ${({ $color }) => $color && `border-bottom-width: 4px; border-bottom-color: ${$color};`}
-`;
-
-const Content = styled(ReadableColumn)`
-  padding: 6px 8px;
-`;
-
-const Title = styled(Heading)`
-  flex: 1;
-  margin-left: 8px;
-`;
-
-const Subtitle = styled(Caption)<{ $isIndented: boolean }>`
-  margin: 0 8px 4px ${({ $isIndented }) => ($isIndented ? MIN_TARGET_SIZE + 8 : 8)}px;
-`;
-
-const Extension = styled.View`
-  padding: 4px 8px 6px;
-`;
+const styles = StyleSheet.create({
+  marked: { borderBottomWidth: 4 },
+  content: { paddingVertical: 6, paddingHorizontal: PADDING },
+  titleRow: { minHeight: MIN_TARGET_SIZE },
+  title: { flex: 1, marginLeft: PADDING },
+  subtitle: { marginLeft: PADDING, marginRight: PADDING, marginTop: -2, marginBottom: 4 },
+  indented: { marginLeft: MIN_TARGET_SIZE + PADDING },
+  extension: { paddingTop: 4, paddingHorizontal: PADDING, paddingBottom: 6 },
+});

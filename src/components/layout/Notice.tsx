@@ -1,32 +1,48 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import styled from 'styled-components/native';
 
-import { OutlinedBox, Row } from '../../theme/layout';
+import { Fill, Row } from '../../theme/layout';
+import { PANEL_RADIUS } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
-import { BodyText } from '../../theme/typography';
+import { BodyText, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
 import { Icon, type IconName } from '../controls/Icon';
 
 type NoticeLevel = 'info' | 'success' | 'warning' | 'error';
 
-const LEVEL_STYLES: Record<NoticeLevel, { icon: IconName; color: ColorToken }> = {
-  info: { icon: 'information-outline', color: 'outline' },
-  success: { icon: 'check-circle-outline', color: 'accent' },
-  warning: { icon: 'alert-outline', color: 'warning' },
-  error: { icon: 'close-circle-outline', color: 'danger' },
+const LEVEL_STYLES: Record<NoticeLevel, { icon: IconName; color: ColorToken; fill: ColorToken }> = {
+  info: { icon: 'information-outline', color: 'muted', fill: 'surface' },
+  success: { icon: 'check-circle-outline', color: 'accent', fill: 'accentTint' },
+  warning: { icon: 'alert-outline', color: 'hint', fill: 'hintTint' },
+  error: { icon: 'close-circle-outline', color: 'danger', fill: 'surface' },
 };
 
-interface NoticeProps {
+interface NoticeProps extends PropsWithChildren {
   level: NoticeLevel;
   message: string;
+  /** Separates a notice from content behind it. */
+  isOutlined?: boolean;
 }
 
-export function Notice({ level, message }: NoticeProps): ReactNode {
-  const { icon, color } = LEVEL_STYLES[level];
+/** `children` is a button beside the message. */
+export function Notice({ level, message, isOutlined, children }: NoticeProps): ReactNode {
+  const { icon, color, fill } = LEVEL_STYLES[level];
+
   return (
-    <OutlinedBox $color={color}>
-      <Row>
-        <Icon name={icon} size={22} color={color} />
-        <BodyText $size={18}>{message}</BodyText>
-      </Row>
-    </OutlinedBox>
+    <Frame $fill={fill} $border={isOutlined ? color : fill}>
+      <Icon name={icon} size={22} color={color} />
+      <Fill>
+        <BodyText size={18} maxFontScale={MAX_HEADING_FONT_SCALE}>
+          {message}
+        </BodyText>
+      </Fill>
+      {children}
+    </Frame>
   );
 }
+
+const Frame = styled(Row)<{ $fill: ColorToken; $border: ColorToken }>`
+  padding: 8px 10px;
+  border: 2px solid ${({ theme, $border }) => theme[$border]};
+  border-radius: ${PANEL_RADIUS}px;
+  background-color: ${({ theme, $fill }) => theme[$fill]};
+`;

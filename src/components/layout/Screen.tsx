@@ -1,93 +1,87 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
 
 import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { Fill, ReadableColumn } from '../../theme/layout';
+import { getMinListHeight, PAGE_PADDING } from '../../theme/metrics';
+import { ReservedEdge } from './ReservedEdge';
 import { ToastOverlay } from './ToastOverlay';
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
   /** Buttons that stay in view: below the content, or beside it on a phone in landscape. */
   footer?: ReactNode;
+  floatingButton?: ReactNode;
 }
 
+const SIDE_FOOTER_WIDTH_RATIO = 0.38;
+
 /** The frame of every screen except Play. It avoids the system bars and the keyboard. */
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
+  const theme = useTheme();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isLandscape = usePhoneLandscape();
-  const bottomInset = useKeyboardVisible() ? 0 : insets.bottom;
+  const isKeyboardVisible = useKeyboardVisible();
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
   const hasSideFooter = Boolean(footer) && isLandscape;
   const hasBottomFooter = Boolean(footer) && !isLandscape;
-
-  const contentInsets = {
+  const sideFooterWidth = Math.round(frame.width * SIDE_FOOTER_WIDTH_RATIO);
+  const contentStyle = {
     paddingLeft: insets.left,
     paddingRight: hasSideFooter ? 0 : insets.right,
     paddingBottom: hasBottomFooter ? 0 : bottomInset,
+    // The content grows from this height. A footer that would leave less scrolls instead.
+    height:
+      hasBottomFooter && !isKeyboardVisible ? getMinListHeight(frame.height, theme.fontScale) : 0,
   };
-  const footerInsets = { paddingRight: insets.right, paddingBottom: bottomInset };
+  const footerStyle = [
+    { backgroundColor: theme.surface, paddingRight: insets.right, paddingBottom: bottomInset },
+    hasSideFooter
+      ? { width: sideFooterWidth + insets.right, paddingTop: insets.top }
+      : styles.bottomFooter,
+  ];
 
   return (
     // "padding" on Android too: an edge-to-edge window does not resize for the keyboard.
-    <Page behavior="padding">
-      <Body $isRow={isLandscape}>
-        <Fill>
-          {header}
-          <Fill style={contentInsets}>
-            <Content>
-              {children}
-              <ToastOverlay />
-            </Content>
-          </Fill>
-        </Fill>
-        {hasBottomFooter && (
-          <FooterPanel style={footerInsets}>
-            <FooterContent>{footer}</FooterContent>
-          </FooterPanel>
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.page }]}>
+      <Fill style={isLandscape && styles.row}>
+        <View style={isLandscape ? styles.fill : styles.growing}>
+          <ReservedEdge edge={hasSideFooter ? 'right' : null} width={sideFooterWidth}>
+            {header}
+            <View testID="screen-content" style={[styles.growing, contentStyle]}>
+              <ReadableColumn style={styles.fill}>
+                {children}
+                <ToastOverlay>{floatingButton}</ToastOverlay>
+              </ReadableColumn>
+            </View>
+          </ReservedEdge>
+        </View>
+        {Boolean(footer) && (
+          <View style={footerStyle}>
+            <ScrollView
+              contentContainerStyle={styles.footerScroll}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              persistentScrollbar
+            >
+              <ReadableColumn style={styles.footerContent}>{footer}</ReadableColumn>
+            </ScrollView>
+          </View>
         )}
-        {hasSideFooter && (
-          <SidePanel style={footerInsets}>
-            <SideScrollView>
-              <FooterContent>{footer}</FooterContent>
-            </SideScrollView>
-          </SidePanel>
-        )}
-      </Body>
-    </Page>
+      </Fill>
+    </KeyboardAvoidingView>
   );
 }
 
-const Page = styled.KeyboardAvoidingView`
-  flex: 1;
-  background-color: ${({ theme }) => theme.page};
-`;
-
-const Body = styled(Fill)<{ $isRow: boolean }>`
-  flex-direction: ${({ $isRow }) => ($isRow ? 'row' : 'column')};
-`;
-
-const Content = styled(ReadableColumn)`
-  flex: 1;
-`;
-
-const FooterPanel = styled.View`
-  background-color: ${({ theme }) => theme.surface};
-`;
-
-const SidePanel = styled(FooterPanel)`
-  width: 42%;
-  border-left-width: 1px;
-  border-left-color: ${({ theme }) => theme.line};
-`;
-
-const SideScrollView = styled.ScrollView.attrs({
-  contentContainerStyle: { flexGrow: 1, justifyContent: 'flex-end' },
-  keyboardShouldPersistTaps: 'handled',
-  alwaysBounceVertical: false,
-})``;
-
-const FooterContent = styled(ReadableColumn)`
-  gap: 8px;
-  padding: 12px 16px;
-`;
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  growing: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  bottomFooter: { flexShrink: 1 },
+  footerScroll: { flexGrow: 1, justifyContent: 'flex-end' },
+  footerContent: { gap: 8, paddingVertical: 10, paddingHorizontal: PAGE_PADDING },
+});

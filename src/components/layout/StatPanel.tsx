@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useFormatters } from '../../contexts/TranslationContext';
-import { CORNER_RADIUS } from '../../theme/metrics';
+import { PANEL_RADIUS } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { BodyText, Caption } from '../../theme/typography';
 
@@ -18,8 +18,8 @@ export function StatPanel({ stats }: { stats: readonly Stat[] }): ReactNode {
     <StatPanelFrame>
       {stats.map(({ label, count, color }) => (
         <StatCell key={label} accessible>
-          <Caption $align="center">{label}</Caption>
-          <BodyText $size={26} $weight="semiBold" $color={color}>
+          <Caption align="center">{label}</Caption>
+          <BodyText size={26} weight="semiBold" color={color}>
             {formatInteger(count)}
           </BodyText>
         </StatCell>
@@ -33,7 +33,7 @@ export const StatPanelFrame = styled.View`
   flex-wrap: wrap;
   column-gap: 8px;
   padding: 6px 8px;
-  border-radius: ${CORNER_RADIUS}px;
+  border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme }) => theme.surface};
 `;
 

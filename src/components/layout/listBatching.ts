@@ -1,2 +1,5 @@
-/** FlatList props that keep each batch of off-screen rows short, so that a tap never waits long. */
-export const LIST_BATCHING = { maxToRenderPerBatch: 4, windowSize: 3 };
+/**
+ * FlatList props for a phone. Five screens of rows on either side of the viewport cover a fast fling,
+ * and a batch is short enough not to delay a tap.
+ */
+export const LIST_BATCHING = { maxToRenderPerBatch: 8, windowSize: 11 };

@@ -2,48 +2,50 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { Session } from '../../model/session';
 import { useStackNavigation } from '../../navigation/routes';
-import { Fill, OutlinedBox, Row } from '../../theme/layout';
+import type { ActiveSession } from '../../queries/useActiveSession';
+import { Column, WrappingRow } from '../../theme/layout';
+import { PANEL_RADIUS } from '../../theme/metrics';
 import { BodyText, Caption } from '../../theme/typography';
 import { Button } from '../controls/Button';
 
-interface ResumeBannerProps {
-  session: Session;
-  setlistName: string;
-}
-
-export function ResumeBanner({ session, setlistName }: ResumeBannerProps): ReactNode {
+export function ResumeBanner({ session }: { session: ActiveSession }): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
 
   return (
-    <Banner $color="accent">
-      <Row>
-        <Fill accessible>
-          <BodyText $weight="medium" numberOfLines={1}>
-            {setlistName}
-          </BodyText>
-          <Caption>
-            {t('play.progress', {
-              current: session.currentIndex + 1,
-              total: session.songOrder.length,
-            })}
-          </Caption>
-        </Fill>
-        <Button
-          variant="filled"
-          icon="play"
-          fontSize={20}
-          label={t('common.resume')}
-          onPress={() => navigation.navigate('Play', { sessionId: session.id })}
-        />
-      </Row>
+    <Banner>
+      <Description accessible gap={0}>
+        <BodyText weight="medium" numberOfLines={1}>
+          {session.setlistName ?? t(`modes.${session.mode}`)}
+        </BodyText>
+        <Caption>
+          {t('play.progress', {
+            current: session.currentIndex + 1,
+            total: session.songOrder.length,
+          })}
+        </Caption>
+      </Description>
+      <Button
+        variant="filled"
+        icon={session.mode === 'perform' ? 'microphone-variant' : 'play'}
+        fontSize={20}
+        label={t('common.resume')}
+        onPress={() => navigation.navigate('Play', { sessionId: session.id })}
+      />
     </Banner>
   );
 }
 
-const Banner = styled(OutlinedBox)`
-  margin: 16px 16px 4px;
+const Banner = styled(WrappingRow)`
+  margin: 12px 16px 8px;
   padding: 10px 10px 10px 14px;
+  border-radius: ${PANEL_RADIUS}px;
+  background-color: ${({ theme }) => theme.accentTint};
+`;
+
+// The button wraps below a description that would be narrower than this.
+const Description = styled(Column)`
+  flex-grow: 1;
+  width: ${({ theme }) => 96 * theme.fontScale}px;
 `;

@@ -1,37 +1,32 @@
-import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
-import { createPlayOrder } from '../../model/playOrder';
-import type { SessionMode } from '../../model/session';
+import { useStackNavigation } from '../../navigation/routes';
+import { type SessionRequest, useSessionStarter } from '../../queries/useSessionStarter';
 import { useDialogs } from '../dialogs/useDialogs';
 
 /**
- * Returns a function that starts a session and passes its id to `openSession`. If another session
- * is active, the user chooses between resuming and abandoning it.
+ * Returns a function that starts a session and opens it. If another session is active, the user
+ * chooses between resuming and abandoning it. 'replace' closes the calling screen.
  */
 export function useStartSession(
-  setlistId: string,
-  openSession: (sessionId: string) => void,
-): (mode: SessionMode) => Promise<void> {
+  navigationMethod: 'push' | 'replace' = 'push',
+): (request: SessionRequest) => Promise<void> {
   const t = useTranslate();
-  const store = useStore();
+  const navigation = useStackNavigation();
+  const { readActiveSession, startSession } = useSessionStarter();
   const { askQuestion } = useDialogs();
   const runAction = useAction();
 
-  async function startSession(mode: SessionMode): Promise<void> {
-    const songOrder = createPlayOrder(store.listSongItems(setlistId), mode, Math.random);
-    openSession(await store.startSession(setlistId, mode, songOrder));
-  }
-
-  async function requestSession(mode: SessionMode): Promise<void> {
-    const activeSession = store.getActiveSession();
+  /** Resolves to the id of the session to open, or to null when the user cancels. */
+  async function resolveSession(request: SessionRequest): Promise<string | null> {
+    const activeSession = readActiveSession();
     if (!activeSession) {
-      return startSession(mode);
+      return startSession(request);
     }
     const answer = await askQuestion({
       title: t('activeSession.title'),
       message: t('activeSession.message', {
-        name: store.getSetlist(activeSession.setlistId)?.name,
+        name: activeSession.setlistName ?? t(`modes.${activeSession.mode}`),
         current: activeSession.currentIndex + 1,
         total: activeSession.songOrder.length,
       }),
@@ -40,12 +35,17 @@ export function useStartSession(
         { value: 'resume', label: t('common.resume'), variant: 'filled' },
       ] as const,
     });
-    if (answer === 'abandon') {
-      await startSession(mode);
-    } else if (answer === 'resume') {
-      openSession(activeSession.id);
+    if (answer === null) {
+      return null;
     }
+    return answer === 'resume' ? activeSession.id : startSession(request);
   }
 
-  return mode => runAction(() => requestSession(mode));
+  return request =>
+    runAction(async () => {
+      const sessionId = await resolveSession(request);
+      if (sessionId !== null) {
+        navigation[navigationMethod]('Play', { sessionId });
+      }
+    });
 }

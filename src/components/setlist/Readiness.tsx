@@ -16,8 +16,8 @@ export function Readiness({ scoreCounts, songCount }: ScoreDistributionProps): R
     <Column>
       <StatPanel
         stats={[
-          { label: t('progress.ready'), count: scoredCount - weakCount, color: 'score5' },
-          { label: t('progress.weak'), count: weakCount, color: 'score2' },
+          { label: t('progress.ready'), count: scoredCount - weakCount, color: 'success' },
+          { label: t('progress.weak'), count: weakCount, color: 'warning' },
           { label: t('progress.unscored'), count: songCount - scoredCount },
         ]}
       />

@@ -34,5 +34,5 @@ const Track = styled.View`
   height: 6px;
   border-radius: 3px;
   overflow: hidden;
-  background-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme }) => theme.raised};
 `;

@@ -6,7 +6,7 @@ import { BodyText } from '../../theme/typography';
 import { Swatch } from './Swatch';
 
 interface SetlistBadgeProps {
-  setlist: SetlistFields;
+  setlist: Pick<SetlistFields, 'name' | 'color'>;
   size: number;
 }
 
@@ -14,7 +14,7 @@ interface SetlistBadgeProps {
 export function SetlistBadge({ setlist, size }: SetlistBadgeProps): ReactNode {
   return (
     <Swatch testID="setlist-badge" $color={setlist.color} $size={size} aria-hidden>
-      <BodyText $size={size / 2} $weight="semiBold" $color="onSwatch">
+      <BodyText size={size / 2} weight="semiBold" color="onSwatch">
         {getFirstGrapheme(setlist.name.toUpperCase())}
       </BodyText>
     </Swatch>

@@ -8,6 +8,6 @@ export const Swatch = styled.View<{ $color: SetlistColor; $size?: number }>`
   min-height: ${({ $size = 30 }) => $size}px;
   align-items: center;
   justify-content: center;
-  border-radius: ${CORNER_RADIUS}px;
+  border-radius: ${({ $size = 30 }) => Math.min($size / 4, CORNER_RADIUS)}px;
   background-color: ${({ $color }) => $color};
 `;

@@ -34,7 +34,7 @@ export function useSetlistMenu(): (setlist: SetlistItem) => Promise<void> {
       export: async () => navigation.navigate('Export', { setlistId }),
       async duplicate() {
         await store.duplicateSetlist(setlistId, t('setlistMenu.copySuffix'));
-        navigation.popTo('Setlists');
+        navigation.popTo('Tabs', { screen: 'Setlists' });
         setToast({ level: 'success', message: t('setlistMenu.duplicated') });
       },
       async resetScores() {
@@ -55,7 +55,7 @@ export function useSetlistMenu(): (setlist: SetlistItem) => Promise<void> {
         });
         if (isConfirmed) {
           await store.deleteSetlist(setlistId);
-          navigation.popTo('Setlists');
+          navigation.popTo('Tabs', { screen: 'Setlists' });
         }
       },
     };

@@ -1,32 +1,37 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import type { Score } from '../../model/score';
 import { getScoreColor } from '../../theme/palettes';
-import { Caption } from '../../theme/typography';
+import { Caption, scaleFontSize } from '../../theme/typography';
+
+const FONT_SIZE = 17;
+const MAX_FONT_SCALE = 1.3;
+const PADDING = 13;
 
 /** Decorative: the enclosing row's accessible name includes the score. */
 export function ScoreDot({ score }: { score: Score | null }): ReactNode {
+  const theme = useTheme();
+  const diameter = scaleFontSize(theme, FONT_SIZE, MAX_FONT_SCALE) + PADDING;
+  const circle = { width: diameter, height: diameter, borderRadius: diameter / 2 };
+
+  if (score === null) {
+    return <View style={[styles.ring, circle, { borderColor: theme.outline }]} />;
+  }
   return (
-    <Dot $score={score} aria-hidden>
-      {score !== null && (
-        <Caption $weight="semiBold" $color="onAccent">
-          {score}
-        </Caption>
-      )}
-    </Dot>
+    <View
+      aria-hidden
+      style={[styles.dot, circle, { backgroundColor: theme[getScoreColor(score)] }]}
+    >
+      <Caption size={FONT_SIZE} maxFontScale={MAX_FONT_SCALE} weight="semiBold" color="onSwatch">
+        {score}
+      </Caption>
+    </View>
   );
 }
 
-const Dot = styled.View<{ $score: Score | null }>`
-  min-width: 30px;
-  min-height: 30px;
-  padding: 0 8px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 999px;
-  ${({ theme, $score }) =>
-    $score === null
-      ? `border: 2px solid ${theme.outline};`
-      : `background-color: ${theme[getScoreColor($score)]};`}
-`;
+const styles = StyleSheet.create({
+  ring: { borderWidth: 2, borderStyle: 'dashed' },
+  dot: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -17,17 +17,17 @@ interface FactProps {
 
 function Fact({ label, icon, value, fontSize, hasLabel }: FactProps): ReactNode {
   const valueText = (
-    <BodyText $size={fontSize} $weight="semiBold">
+    <BodyText size={fontSize} weight="semiBold">
       {value}
     </BodyText>
   );
   return (
     <StatCell accessible role="group" aria-label={`${label} ${value}`}>
-      {hasLabel && <BodyText $color="muted">{label}</BodyText>}
+      {hasLabel && <BodyText color="muted">{label}</BodyText>}
       {hasLabel ? (
         valueText
       ) : (
-        <Row $gap={4}>
+        <Row gap={4}>
           <Icon name={icon} size={20} color="muted" />
           {valueText}
         </Row>

@@ -1,46 +1,58 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { joinLabels } from '../../locales/formatters';
+import type { Score } from '../../model/score';
 import type { SongFields } from '../../model/song';
-import { Fill, Row } from '../../theme/layout';
 import { Caption, RowTitle } from '../../theme/typography';
 
 type SongSummary = Pick<SongFields, 'title' | 'artist' | 'key' | 'bpm'>;
 
 const MAX_LARGE_KEY_LENGTH = 4;
+const MAX_BPM_UNIT_FONT_SCALE = 1.2;
 
 interface SongLinesProps {
   song: SongSummary;
   /** Replaces the artist in the second line. */
   details?: string;
+  /** Precedes the second line's text. */
+  marker?: ReactNode;
 }
 
 /** The text of a song row: title over artist on the left, key over BPM on the right. */
-export function SongLines({ song, details }: SongLinesProps): ReactNode {
+export function SongLines({ song, details, marker }: SongLinesProps): ReactNode {
   const t = useTranslate();
+  const hasBpmUnit = useFontScale() <= MAX_BPM_UNIT_FONT_SCALE;
   const subtitle = details ?? song.artist;
+
   return (
-    <Fill>
-      <Row>
+    <View style={styles.lines}>
+      <View style={styles.line}>
         <RowTitle numberOfLines={1}>{song.title}</RowTitle>
         {song.key !== '' && (
-          <TrailingText
-            $weight="semiBold"
-            $color="ink"
-            $size={song.key.length > MAX_LARGE_KEY_LENGTH ? 17 : 22}
+          <RowTitle
+            weight="semiBold"
+            size={song.key.length > MAX_LARGE_KEY_LENGTH ? 17 : 21}
+            numberOfLines={1}
+            style={styles.trailing}
           >
             {song.key}
-          </TrailingText>
+          </RowTitle>
         )}
-      </Row>
-      <Row>
+      </View>
+      <View style={styles.line}>
+        {marker}
         {subtitle !== '' && <Caption numberOfLines={1}>{subtitle}</Caption>}
-        {song.bpm !== null && <TrailingText>{t('song.bpmValue', { bpm: song.bpm })}</TrailingText>}
-      </Row>
-    </Fill>
+        {song.bpm !== null && (
+          <Caption numberOfLines={1} style={styles.trailing}>
+            {hasBpmUnit ? t('song.bpmValue', { bpm: song.bpm }) : song.bpm}
+          </Caption>
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -54,8 +66,13 @@ export function describeSong(t: TFunction, song: SongSummary): string {
   );
 }
 
-const TrailingText = styled(Caption).attrs({ numberOfLines: 1 })`
-  flex-shrink: 0;
-  max-width: 45%;
-  margin-left: auto;
-`;
+/** Returns the accessible name of a ScoreDot. */
+export function describeScore(t: TFunction, score: Score | null): string {
+  return score === null ? t('scores.notScored') : t('scores.confidenceValue', { value: score });
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  trailing: { flexShrink: 0, maxWidth: '45%', marginLeft: 'auto' },
+});

@@ -1,82 +1,46 @@
 import type { SqlConnection } from '../sqlDriver';
 import { runTransaction } from '../sqlHelpers';
-import { NewerDatabaseError } from '../store';
+import { MigrationError, NewerDatabaseError } from '../store';
+import { migrateToVersion1 } from './version1';
+import { migrateToVersion2 } from './version2';
 
-/**
- * MIGRATIONS[n] upgrades schema version n to n + 1, one statement per string. A released migration
- * never changes, so its limits are literals instead of the model's constants.
- */
-const MIGRATIONS: readonly (readonly string[])[] = [
-  [
-    `CREATE TABLE setlists (
-      id TEXT PRIMARY KEY,
-      name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
-      color TEXT NOT NULL CHECK (color GLOB '#??????'),
-      position INTEGER NOT NULL CHECK (position >= 0),
-      createdAt TEXT NOT NULL,
-      updatedAt TEXT NOT NULL
-    ) STRICT`,
-    `CREATE TABLE songs (
-      id TEXT PRIMARY KEY,
-      setlistId TEXT NOT NULL REFERENCES setlists (id) ON DELETE CASCADE,
-      position INTEGER NOT NULL CHECK (position >= 0),
-      title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 120),
-      artist TEXT NOT NULL CHECK (length(artist) <= 120),
-      startChord TEXT NOT NULL CHECK (length(startChord) <= 12),
-      key TEXT NOT NULL CHECK (length(key) <= 12),
-      bpm INTEGER CHECK (bpm BETWEEN 20 AND 300),
-      lastScore INTEGER CHECK (lastScore BETWEEN 1 AND 5),
-      updatedAt TEXT NOT NULL,
-      hint TEXT NOT NULL CHECK (length(hint) <= 500),
-      notes TEXT NOT NULL CHECK (length(notes) <= 4000)
-    ) STRICT`,
-    'CREATE INDEX songsByPosition ON songs (setlistId, position)',
-    'CREATE INDEX songsByScore ON songs (setlistId, lastScore)',
-    `CREATE TABLE sessions (
-      id TEXT PRIMARY KEY,
-      setlistId TEXT NOT NULL REFERENCES setlists (id) ON DELETE CASCADE,
-      mode TEXT NOT NULL CHECK (mode IN ('inOrder', 'shuffle', 'hard', 'retry')),
-      currentIndex INTEGER NOT NULL CHECK (currentIndex >= 0),
-      status TEXT NOT NULL CHECK (status IN ('active', 'finished', 'abandoned')),
-      startedAt TEXT NOT NULL,
-      endedAt TEXT,
-      songOrder TEXT NOT NULL,
-      CHECK ((status = 'active') = (endedAt IS NULL)),
-      CHECK (status != 'active' OR currentIndex < json_array_length(songOrder))
-    ) STRICT`,
-    'CREATE INDEX sessionsBySetlist ON sessions (setlistId, startedAt)',
-    "CREATE UNIQUE INDEX singleActiveSession ON sessions (status) WHERE status = 'active'",
-    // songId has no foreign key, because an entry outlives its song.
-    `CREATE TABLE sessionEntries (
-      sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
-      songId TEXT NOT NULL,
-      position INTEGER NOT NULL CHECK (position >= 0),
-      title TEXT NOT NULL,
-      outcome TEXT NOT NULL CHECK (outcome IN ('pending', 'scored', 'skipped')),
-      score INTEGER CHECK (score BETWEEN 1 AND 5),
-      previousScore INTEGER CHECK (previousScore BETWEEN 1 AND 5),
-      hintShown INTEGER NOT NULL CHECK (hintShown IN (0, 1)),
-      at TEXT NOT NULL,
-      PRIMARY KEY (sessionId, songId),
-      CHECK ((outcome = 'scored') = (score IS NOT NULL))
-    ) STRICT, WITHOUT ROWID`,
-    "CREATE INDEX scoredEntriesBySong ON sessionEntries (songId, at) WHERE outcome = 'scored'",
-  ],
+/** A released migration never changes, so its limits are literals, not the model's constants. */
+const MIGRATIONS = [
+  { version: 1, migrate: migrateToVersion1 },
+  { version: 2, migrate: migrateToVersion2 },
 ];
 
+const LATEST_VERSION = MIGRATIONS.at(-1)!.version;
+
+function applyMigrations(db: SqlConnection, storedVersion: number): void {
+  for (const { version, migrate } of MIGRATIONS) {
+    if (version > storedVersion) {
+      migrate(db);
+    }
+  }
+  const violationCount = db.execute('PRAGMA foreign_key_check').length;
+  if (violationCount > 0) {
+    throw new Error(`foreign_key_check reports ${violationCount} violations`);
+  }
+  db.execute(`PRAGMA user_version = ${LATEST_VERSION}`);
+}
+
+/** Upgrades the schema in one transaction, and leaves foreign keys enforced. */
 export async function migrateDatabase(db: SqlConnection): Promise<void> {
   const version = db.execute<{ user_version: number }>('PRAGMA user_version')[0]!.user_version;
-  if (version > MIGRATIONS.length) {
+  if (version > LATEST_VERSION) {
     throw new NewerDatabaseError(
-      `Schema version ${version} exceeds the supported version ${MIGRATIONS.length}`,
+      `Schema version ${version} exceeds the supported version ${LATEST_VERSION}`,
     );
   }
-  if (version < MIGRATIONS.length) {
-    await runTransaction(db, () => {
-      for (const statement of MIGRATIONS.slice(version).flat()) {
-        db.execute(statement);
-      }
-      db.execute(`PRAGMA user_version = ${MIGRATIONS.length}`);
-    });
+  if (version < LATEST_VERSION) {
+    try {
+      // Dropping a table would otherwise cascade. A transaction cannot change this setting.
+      db.execute('PRAGMA foreign_keys = OFF');
+      await runTransaction(db, () => applyMigrations(db, version));
+    } catch (error) {
+      throw new MigrationError(`Migration from schema version ${version} failed`, { cause: error });
+    }
   }
+  db.execute('PRAGMA foreign_keys = ON');
 }

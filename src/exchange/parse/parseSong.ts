@@ -50,10 +50,10 @@ export function parseSong(
   if (!result.success) {
     const invalidFields = new Set(result.error.issues.map(issue => issue.path[0] as SongField));
     for (const field of invalidFields) {
-      if (field === 'bpm') {
+      if (field === 'bpm' || field === 'meter' || field === 'lengthSeconds') {
         missingFields.push(field);
-        warnings.push({ code: 'invalidCell', field, text: input.bpm.trim() });
-        input.bpm = '';
+        warnings.push({ code: 'invalidCell', field, text: input[field].trim() });
+        input[field] = '';
       } else {
         const maxLength = SONG_TEXT_MAX_LENGTHS[field];
         warnings.push({ code: 'truncated', field, maxLength });

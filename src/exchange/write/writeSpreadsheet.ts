@@ -34,6 +34,8 @@ const COLUMN_WIDTHS: Record<ColumnField, number> = {
   bpm: 7,
   hint: 36,
   notes: 60,
+  lengthSeconds: 9,
+  meter: 9,
 };
 
 function createTextCell(text: string): CellObject {
@@ -49,7 +51,7 @@ function createSongRow(setName: string, song: SongFields): CellObject[] {
     if (field === 'bpm') {
       return song.bpm === null ? { t: 'z' } : { t: 'n', v: song.bpm };
     }
-    return createTextCell(field === 'setlist' ? setName : song[field]);
+    return createTextCell(field === 'setlist' ? setName : String(song[field] ?? ''));
   });
 }
 

@@ -23,9 +23,11 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
   const store = useStore();
   const setToast = useSetToast();
   const runAction = useAction();
-  const targetSetlist = useLiveQuery(() => store.getSetlist(setlistId));
-  const sourceSetlists = useLiveQuery(() =>
-    store.listSetlists().filter(setlist => setlist.id !== setlistId && setlist.songCount > 0),
+  const targetSetlist = useLiveQuery(library => library.getSetlist(setlistId), [setlistId]);
+  const sourceSetlists = useLiveQuery(
+    library =>
+      library.listSetlists().filter(setlist => setlist.id !== setlistId && setlist.songCount > 0),
+    [setlistId],
   );
   const [search, setSearch] = useState<SongSearch | null>(null);
   const [checkedSongIds, setCheckedSongIds] = useState<string[]>([]);

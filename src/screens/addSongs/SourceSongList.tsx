@@ -50,7 +50,8 @@ export function SourceSongList({
   const t = useTranslate();
   const store = useStore();
   const targetSongKeys = useLiveQuery(
-    () => new Set(store.listSongItems(targetSetlistId).map(getSongKey)),
+    library => new Set(library.listSongItems(targetSetlistId).map(getSongKey)),
+    [targetSetlistId],
   );
   const [pageCount, setPageCount] = useState(1);
 

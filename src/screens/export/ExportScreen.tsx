@@ -27,8 +27,12 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   const runAction = useAction();
   const { isBusy, runWhileBusy } = useBusyState();
   // The preselected setlist comes first, so that it is in view.
-  const setlists = useLiveQuery(() =>
-    store.listSetlists().sort((a, b) => Number(b.id === initialId) - Number(a.id === initialId)),
+  const setlists = useLiveQuery(
+    library =>
+      library
+        .listSetlists()
+        .sort((a, b) => Number(b.id === initialId) - Number(a.id === initialId)),
+    [initialId],
   );
   // Null selects all setlists.
   const [selectedId, setSelectedId] = useState(initialId ?? null);

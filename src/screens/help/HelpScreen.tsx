@@ -52,7 +52,7 @@ export function HelpScreen(): ReactNode {
               title={tHelp(`${name}.title`)}
               isInitiallyExpanded={index === 0}
             >
-              <TopicBody $gap={12}>
+              <TopicBody gap={12}>
                 <Illustration />
                 {tHelp(`${name}.body`, TEXT_VALUES)
                   .split('\n')

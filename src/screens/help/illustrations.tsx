@@ -36,7 +36,7 @@ export function ScoreLegend(): ReactNode {
       {SCORES_DESCENDING.map(score => (
         <Row
           key={score}
-          $gap={12}
+          gap={12}
           accessible
           role="group"
           aria-label={joinLabels(
@@ -47,7 +47,7 @@ export function ScoreLegend(): ReactNode {
         >
           <ScoreDot score={score} />
           <Fill>
-            <BodyText $weight="medium">{t(`scores.names.${score}`)}</BodyText>
+            <BodyText weight="medium">{t(`scores.names.${score}`)}</BodyText>
             <Caption>{tHelp(`scoreMeanings.${score}`)}</Caption>
           </Fill>
         </Row>
@@ -64,7 +64,7 @@ export function HardModeIllustration(): ReactNode {
         <Fragment key={key}>
           {index > 0 && <Icon name="arrow-right" size={20} color="accent" />}
           <View>
-            <RowTitle $size={28} $weight="semiBold" $align="center">
+            <RowTitle size={28} weight="semiBold" align="center">
               {key}
             </RowTitle>
             <Caption>{t('song.bpmValue', { bpm })}</Caption>

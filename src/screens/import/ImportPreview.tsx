@@ -55,7 +55,7 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
   async function importSongs(): Promise<void> {
     const writeImports = (): Promise<void> => store.importSetlists(plan.imports);
     await (isUpdate ? runWithSnapshot(writeImports) : writeImports());
-    navigation.popTo('Setlists');
+    navigation.popTo('Tabs', { screen: 'Setlists' });
     setToast({
       level: 'success',
       message: isUpdate ? t('import.updated') : t('import.imported', { count }),
@@ -97,11 +97,11 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
           setlistCount={planState.setlistCount}
           targetSetlists={plan.targetSetlists}
         />
-        <PaddedColumn $gap={16}>
+        <PaddedColumn gap={16}>
           {emptyNotice && (
-            <Column $gap={4}>
+            <Column gap={4}>
               <Heading>{emptyNotice.title}</Heading>
-              <BodyText $color="muted">{emptyNotice.detail}</BodyText>
+              <BodyText color="muted">{emptyNotice.detail}</BodyText>
             </Column>
           )}
           <ColumnsSection

@@ -78,7 +78,7 @@ export function LayoutEditor({
           <BodyText numberOfLines={1}>{title}</BodyText>
           <Caption numberOfLines={1}>{sample}</Caption>
         </Fill>
-        <Caption $weight="semiBold" $color={column.field ? 'accent' : 'muted'}>
+        <Caption weight="semiBold" color={column.field ? 'accent' : 'muted'}>
           {fieldLabel}
         </Caption>
         <Icon name="chevron-down" />

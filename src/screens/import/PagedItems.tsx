@@ -31,7 +31,7 @@ export function PagedItems<Item>({
       ))}
       {hiddenCount > 0 && (
         <MoreButton onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
-          <Caption $weight="semiBold" $color="accent">
+          <Caption weight="semiBold" color="accent">
             {t('import.showMore', { hiddenCount })}
           </Caption>
         </MoreButton>

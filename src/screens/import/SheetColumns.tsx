@@ -40,7 +40,7 @@ export function SheetColumns(props: LayoutEditorProps & { showsSheetName: boolea
     <>
       <Row>
         <Fill>
-          {props.showsSheetName && <BodyText $weight="medium">{sheetName}</BodyText>}
+          {props.showsSheetName && <BodyText weight="medium">{sheetName}</BodyText>}
           {mappings.length > 0 && <Caption>{joinLabels(...mappings)}</Caption>}
           {standardFields.length > 0 && (
             <Caption>
@@ -51,16 +51,14 @@ export function SheetColumns(props: LayoutEditorProps & { showsSheetName: boolea
             <Caption>{t('import.noColumns')}</Caption>
           )}
           {ignoredReason === null && ignoredColumns.length > 0 && (
-            <Caption $color="warning" numberOfLines={6}>
+            <Caption color="warning" numberOfLines={6}>
               {t('import.ignoredColumns', {
                 columns: joinLabels(...ignoredColumns.map(getColumnName)),
               })}
             </Caption>
           )}
           {leadingRowCount > 0 && (
-            <Caption $color="warning">
-              {t('import.leadingRows', { count: leadingRowCount })}
-            </Caption>
+            <Caption color="warning">{t('import.leadingRows', { count: leadingRowCount })}</Caption>
           )}
         </Fill>
         <Button

@@ -28,11 +28,11 @@ function ChangeLine({ change }: { change: FieldChange }): ReactNode {
       aria-label={t('import.changeSpoken', { field, oldValue, newValue })}
     >
       <FieldLabel>{field}</FieldLabel>
-      <WrappingRow $gap={4}>
+      <WrappingRow gap={4}>
         <Caption>{oldValue}</Caption>
-        <NewValueRow $gap={4}>
+        <NewValueRow gap={4}>
           <Icon name="arrow-right" size={20} color="accent" />
-          <Caption $weight="medium" $color="ink">
+          <Caption weight="medium" color="ink">
             {newValue}
           </Caption>
         </NewValueRow>
@@ -54,7 +54,7 @@ function SongChanges({ title, setlistName, changes }: SongChangesProps): ReactNo
     <OutlinedBox $color="line">
       <Column>
         <View>
-          <BodyText $weight="medium">{title}</BodyText>
+          <BodyText weight="medium">{title}</BodyText>
           <Caption numberOfLines={1}>
             {joinDetails(!changes && t('songEditor.newTitle'), setlistName)}
           </Caption>

@@ -23,7 +23,7 @@ export function MetronomeButton({ metronome, bpm, isCompact }: MetronomeButtonPr
     <Frame
       aria-label={isRunning ? t('play.metronomeRunning') : t('play.metronome')}
       onPress={() => toggleMetronome({ bpm, meter: '', barCount: countInBars })}
-      $variant={isRunning ? 'filled' : 'accent'}
+      variant={isRunning ? 'filled' : 'accent'}
       $isCompact={isCompact}
     >
       {isRunning ? (

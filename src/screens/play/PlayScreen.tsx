@@ -27,7 +27,7 @@ export function PlayScreen({ route }: RouteProps<'Play'>): ReactNode {
   const { device } = useServices();
   const { sessionId } = route.params;
   const { session, setlist, song, givenScore, nextSong } = usePlayState(sessionId);
-  const actions = useSessionActions(sessionId, song.id, session.currentIndex);
+  const actions = useSessionActions(sessionId, song.id);
   const { isHintVisible, toggleHint } = useHint(sessionId, song);
   const metronome = useMetronome();
   const { stopMetronome } = metronome;

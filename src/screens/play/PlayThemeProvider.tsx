@@ -3,7 +3,7 @@ import { type DefaultTheme, ThemeProvider } from 'styled-components/native';
 
 // Play's text is already large. A higher font scale would push its controls off the screen.
 function addPlayFontLimits(theme?: DefaultTheme): DefaultTheme {
-  return { ...theme!, minFontSize: 28, maxFontScale: 1.3 };
+  return { ...theme!, minFontSize: 28, fontScale: Math.min(theme!.fontScale, 1.3) };
 }
 
 export function PlayThemeProvider({ children }: PropsWithChildren): ReactNode {

@@ -33,14 +33,14 @@ export function PlayTopBar({
 
   return (
     <>
-      <ButtonBar $gap={0}>
+      <ButtonBar gap={0}>
         <IconButton icon="close" label={t('play.exit')} onPress={onExit} />
         <RunningOrderButton
           aria-label={joinLabels(progressText, t('play.runningOrder'))}
           onPress={onShowRunningOrder}
         >
           <Fill>
-            <BodyText $weight="medium" $align="center">
+            <BodyText weight="medium" align="center">
               {progressText}
             </BodyText>
           </Fill>

@@ -24,7 +24,7 @@ interface OrderItem extends SongListItem {
 }
 
 function readOrderItems(store: Store, session: Session): OrderItem[] {
-  const songsById = new Map(store.listSongItems(session.setlistId).map(song => [song.id, song]));
+  const songsById = new Map(store.listSongItems(session.setlistId!).map(song => [song.id, song]));
   const completedIds = new Set(store.listCompletedEntries(session.id).map(entry => entry.songId));
   return session.songOrder.map(id => ({
     ...songsById.get(id)!,
@@ -73,7 +73,7 @@ export function RunningOrderDialog({ session, onClose }: RunningOrderDialogProps
             style={{ minHeight: rowHeight }}
           >
             <Fill>
-              <BodyText $weight="medium" $color={color} numberOfLines={1}>
+              <BodyText weight="medium" color={color} numberOfLines={1}>
                 {text}
               </BodyText>
             </Fill>

@@ -49,7 +49,7 @@ function ScoreButton({
       $isSelected={isSelected}
       $minHeight={getButtonHeight(layout)}
     >
-      <BodyText $size={34} $weight="semiBold" $color={isSelected ? 'onAccent' : color}>
+      <BodyText size={34} weight="semiBold" color={isSelected ? 'onAccent' : color}>
         {score}
       </BodyText>
     </ScoreTarget>

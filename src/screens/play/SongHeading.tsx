@@ -40,14 +40,14 @@ export function SongHeading({ song, layout }: SongHeadingProps): ReactNode {
         {/* Not a control for screen readers, which read clamped text in full. */}
         <Pressable accessible={false} onPress={() => setIsExpanded(!isExpanded)}>
           <Heading
-            $size={fontSize}
-            $align="center"
+            size={fontSize}
+            align="center"
             numberOfLines={isExpanded ? undefined : maxTitleLineCount}
           >
             {song.title}
           </Heading>
           {song.artist !== '' && (
-            <BodyText $color="muted" $align="center" numberOfLines={isExpanded ? undefined : 1}>
+            <BodyText color="muted" align="center" numberOfLines={isExpanded ? undefined : 1}>
               {song.artist}
             </BodyText>
           )}

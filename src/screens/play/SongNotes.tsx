@@ -18,7 +18,7 @@ export function SongHint({ song }: { song: Song }): ReactNode {
   const { fontSize, lineHeight } = useTextMetrics();
   return (
     <HintScrollView songId={song.id} tabIndex={0} $lineHeight={lineHeight}>
-      <BodyText $size={fontSize} $weight="medium" $color="warning">
+      <BodyText size={fontSize} weight="medium" color="warning">
         {song.hint}
       </BodyText>
     </HintScrollView>
@@ -36,7 +36,7 @@ export function SongNotes({ song, children }: PropsWithChildren<{ song: Song }>)
       tabIndex={0}
       $minHeight={song.notes === '' ? 0 : 2 * lineHeight}
     >
-      {song.notes !== '' && <BodyText $size={fontSize}>{song.notes}</BodyText>}
+      {song.notes !== '' && <BodyText size={fontSize}>{song.notes}</BodyText>}
       {children}
     </NotesScrollView>
   );

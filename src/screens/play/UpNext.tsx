@@ -14,7 +14,7 @@ export function UpNext({ song }: { song: Song }): ReactNode {
   return (
     <Container accessible role="group" aria-label={joinLabels(text, song.key)}>
       <Fill>
-        <BodyText $color="muted" numberOfLines={2}>
+        <BodyText color="muted" numberOfLines={2}>
           {text}
         </BodyText>
       </Fill>
@@ -31,8 +31,8 @@ const Container = styled(Row)`
 `;
 
 export const KeyText = styled(BodyText).attrs({
-  $color: 'muted',
-  $weight: 'semiBold',
+  color: 'muted',
+  weight: 'semiBold',
   numberOfLines: 1,
 })`
   max-width: 42%;

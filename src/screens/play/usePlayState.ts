@@ -19,21 +19,24 @@ interface PlayState {
 
 export function usePlayState(sessionId: string): PlayState {
   const store = useStore();
-  const { session, songId, givenScore } = useLiveQuery(() => {
-    const stored = store.getSession(sessionId);
-    const currentId = stored?.songOrder[stored.currentIndex];
-    if (!stored || !currentId) {
-      return null;
-    }
-    const entry = store.getSessionEntry(sessionId, currentId);
-    return { session: stored, songId: currentId, givenScore: entry?.score ?? null };
-  });
+  const { session, songId, givenScore } = useLiveQuery(
+    library => {
+      const stored = library.getSession(sessionId);
+      const currentId = stored?.songOrder[stored.currentIndex];
+      if (!stored || !currentId) {
+        return null;
+      }
+      const entry = library.getSessionEntry(sessionId, currentId);
+      return { session: stored, songId: currentId, givenScore: entry?.score ?? null };
+    },
+    [sessionId],
+  );
   const { setlistId, mode } = session;
   const isInSetOrder = mode === 'inOrder' || mode === 'retry';
   const nextSongId = isInSetOrder ? session.songOrder[session.currentIndex + 1] : undefined;
 
   // Not live queries: nothing that Play shows of them can be edited while it is open.
-  const setlist = useMemo(() => store.getSetlist(setlistId)!, [store, setlistId]);
+  const setlist = useMemo(() => store.getSetlist(setlistId!)!, [store, setlistId]);
   const song = useMemo(() => store.getSong(songId)!, [store, songId]);
   const nextSong = useMemo(
     () => (nextSongId ? store.getSong(nextSongId) : null),

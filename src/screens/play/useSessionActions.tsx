@@ -15,11 +15,7 @@ export interface SessionActions {
   requestExit(): void;
 }
 
-export function useSessionActions(
-  sessionId: string,
-  songId: string,
-  currentIndex: number,
-): SessionActions {
+export function useSessionActions(sessionId: string, songId: string): SessionActions {
   const t = useTranslate();
   const navigation = useStackNavigation();
   const store = useStore();
@@ -86,7 +82,7 @@ export function useSessionActions(
 
   return {
     completeSong: score => runAction(() => completeSong(score)),
-    showPreviousSong: () => runAction(() => store.setCurrentIndex(sessionId, currentIndex - 1)),
+    showPreviousSong: () => runAction(() => store.stepBack(sessionId)),
     showRunningOrder: () => runAction(showRunningOrder),
     requestExit: () => runAction(requestExit),
   };

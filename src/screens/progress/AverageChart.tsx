@@ -48,15 +48,15 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
         </DateAxis>
       </View>
       <Legend aria-hidden>
-        <Row $gap={4}>
+        <Row gap={4}>
           <Icon name="circle" size={12} color="accent" />
           <Caption>{t('progress.fullSessions')}</Caption>
         </Row>
-        <Row $gap={4}>
+        <Row gap={4}>
           <Icon name="rhombus-outline" size={14} color="warning" />
           <Caption>{t('progress.retrySessions')}</Caption>
         </Row>
-        {series.isAggregated && <Caption $align="center">{t('progress.aggregated')}</Caption>}
+        {series.isAggregated && <Caption align="center">{t('progress.aggregated')}</Caption>}
       </Legend>
     </>
   );

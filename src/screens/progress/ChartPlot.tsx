@@ -31,7 +31,7 @@ export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
   const formatPoint = (point: ChartPoint): string => `${getX(point)},${getY(point.averageScore)}`;
 
   return (
-    <Row $gap={AXIS_GAP}>
+    <Row gap={AXIS_GAP}>
       <Axis style={{ minWidth: axisWidth, height }}>
         {SCORES_DESCENDING.map(score => (
           <Caption key={score}>{score}</Caption>

@@ -30,10 +30,10 @@ export function PastSessionRow({ session, onPress }: PastSessionRowProps): React
       onPress={() => onPress(session.id)}
     >
       <Fill>
-        <BodyText $weight="medium">{date}</BodyText>
+        <BodyText weight="medium">{date}</BodyText>
         <Caption>{joinDetails(...details)}</Caption>
       </Fill>
-      <RowTitle $weight="semiBold">{average}</RowTitle>
+      <RowTitle weight="semiBold">{average}</RowTitle>
       <Icon name="chevron-right" color="muted" />
     </TouchableRow>
   );

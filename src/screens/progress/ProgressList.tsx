@@ -20,9 +20,10 @@ export function ProgressList({ setlist }: { setlist: SetlistOverview }): ReactNo
   const { id: setlistId, scoreCounts, songCount } = setlist;
   const t = useTranslate();
   const navigation = useStackNavigation();
-  const sessions = useLiveQuery(store => store.listPastSessions(setlistId));
-  const suggestions = useLiveQuery(store =>
-    suggestPractice(store.listSongProgress(setlistId), Date.now()),
+  const sessions = useLiveQuery(store => store.listPastSessions(setlistId), [setlistId]);
+  const suggestions = useLiveQuery(
+    store => suggestPractice(store.listSongProgress(setlistId), Date.now()),
+    [setlistId],
   );
 
   function openSummary(sessionId: string): void {
@@ -31,7 +32,7 @@ export function ProgressList({ setlist }: { setlist: SetlistOverview }): ReactNo
 
   const overview = (
     <>
-      <Figures $gap={16}>
+      <Figures gap={16}>
         <Readiness scoreCounts={scoreCounts} songCount={songCount} />
         <Section title={t('progress.chartTitle')}>
           <AverageChart sessions={sessions} />

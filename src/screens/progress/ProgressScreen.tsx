@@ -11,7 +11,7 @@ import { ProgressList } from './ProgressList';
 export function ProgressScreen({ route }: RouteProps<'Progress'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
-  const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId));
+  const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId), [setlistId]);
 
   return (
     <Screen

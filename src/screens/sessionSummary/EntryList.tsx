@@ -7,7 +7,7 @@ import { EntryRow } from './EntryRow';
 import { SessionFigures } from './SessionFigures';
 
 export function EntryList({ sessionId }: { sessionId: string }): ReactNode {
-  const entries = useLiveQuery(store => store.listCompletedEntries(sessionId));
+  const entries = useLiveQuery(store => store.listCompletedEntries(sessionId), [sessionId]);
 
   return (
     <FlatList

@@ -40,7 +40,7 @@ export function EntryRow({ entry }: { entry: CompletedEntry }): ReactNode {
         <RowTitle numberOfLines={2}>{entry.title}</RowTitle>
       </Fill>
       {entry.hintShown && <Icon name="lightbulb-on-outline" size={22} color="warning" />}
-      {change !== null && <ChangeText $align="right">{change}</ChangeText>}
+      {change !== null && <ChangeText align="right">{change}</ChangeText>}
     </ListRow>
   );
 }

@@ -28,10 +28,10 @@ export function SessionFigures({ entries }: SessionFiguresProps): ReactNode {
   const countStyle = { minWidth: 10 * String(playedCount).length };
 
   return (
-    <PaddedColumn $gap={12}>
-      <Row $gap={16}>
+    <PaddedColumn gap={12}>
+      <Row gap={16}>
         <AverageColumn accessible>
-          <BodyText $size={68} $weight="semiBold">
+          <BodyText size={68} weight="semiBold">
             {formatAverage(getAverageScore(scoreCounts))}
           </BodyText>
           <Caption>{t('summary.average')}</Caption>
@@ -44,14 +44,14 @@ export function SessionFigures({ entries }: SessionFiguresProps): ReactNode {
               role="img"
               aria-label={t('summary.scoreCount', { score, count: scoreCounts[score] })}
             >
-              <ScoreLabel $weight="medium" $color={getScoreColor(score)} $align="center">
+              <ScoreLabel weight="medium" color={getScoreColor(score)} align="center">
                 {score}
               </ScoreLabel>
               <BarTrack>
                 <BarFill $score={score} style={{ flex: scoreCounts[score] }} />
                 <View style={{ flex: playedCount - scoreCounts[score] }} />
               </BarTrack>
-              <Caption $align="right" style={countStyle}>
+              <Caption align="right" style={countStyle}>
                 {formatInteger(scoreCounts[score])}
               </Caption>
             </Row>

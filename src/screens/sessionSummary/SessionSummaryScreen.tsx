@@ -9,7 +9,6 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { useTapLock } from '../../hooks/useTapLock';
 import { joinDetails } from '../../locales/formatters';
 import { countWeakScores } from '../../model/score';
-import { getDurationMinutes } from '../../model/session';
 import type { RouteProps } from '../../navigation/routes';
 import { useLiveQuery } from '../../queries/useLiveQuery';
 import { EntryList } from './EntryList';
@@ -20,25 +19,21 @@ export function SessionSummaryScreen({
 }: RouteProps<'SessionSummary'>): ReactNode {
   const { sessionId, isFromHistory } = route.params;
   const t = useTranslate();
-  const session = useLiveQuery(store => store.getSession(sessionId));
-  const setlist = useLiveQuery(store => store.getSetlistOverview(session.setlistId));
-  const weakCount = countWeakScores(setlist.scoreCounts);
-  const startSession = useStartSession(setlist.id, nextSessionId =>
-    navigation.replace('Play', { sessionId: nextSessionId }),
+  const session = useLiveQuery(store => store.getSession(sessionId), [sessionId]);
+  const setlist = useLiveQuery(
+    store => store.getSetlistOverview(session.setlistId!),
+    [session.setlistId],
   );
+  const weakCount = countWeakScores(setlist.scoreCounts);
+  const startSession = useStartSession('replace');
   const isLocked = useTapLock(sessionId);
-  const minutes = getDurationMinutes(session);
 
   return (
     <Screen
       header={
         <Header
           title={t('summary.title')}
-          subtitle={joinDetails(
-            setlist.name,
-            t(`modes.${session.mode}`),
-            minutes !== null && t('summary.minutes', { minutes }),
-          )}
+          subtitle={joinDetails(setlist.name, t(`modes.${session.mode}`))}
           leadingButton={isFromHistory ? 'back' : 'none'}
           setlistColor={setlist.color}
         />
@@ -50,7 +45,7 @@ export function SessionSummaryScreen({
             label={t('summary.retryWeak', { weakCount })}
             disabled={weakCount === 0}
             isLocked={isLocked}
-            onPress={() => startSession('retry')}
+            onPress={() => startSession({ setlistId: setlist.id, mode: 'retry' })}
           />
           <Button
             fontSize={20}

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/controls/Button';
-import { IconButton } from '../../components/controls/IconButton';
 import { ListIllustration } from '../../components/illustrations/ListIllustration';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { EmptyState } from '../../components/layout/EmptyState';
@@ -15,6 +14,7 @@ import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { joinDetails } from '../../locales/formatters';
 import { getAverageScore } from '../../model/score';
 import type { RouteProps } from '../../navigation/routes';
+import { useActiveSession } from '../../queries/useActiveSession';
 import { useLiveQuery } from '../../queries/useLiveQuery';
 import { SongList } from './SongList';
 import { StartControls } from './StartControls';
@@ -25,8 +25,8 @@ export function SetlistDetailScreen({ navigation, route }: RouteProps<'SetlistDe
   const { formatAverage } = useFormatters();
   const isNarrow = useNarrowLayout();
   const showSetlistMenu = useSetlistMenu();
-  const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId));
-  const { activeSession } = useLiveQuery(store => ({ activeSession: store.getActiveSession() }));
+  const setlist = useLiveQuery(store => store.getSetlistOverview(setlistId), [setlistId]);
+  const activeSession = useActiveSession();
   const average = getAverageScore(setlist.scoreCounts);
 
   const header = (
@@ -37,28 +37,24 @@ export function SetlistDetailScreen({ navigation, route }: RouteProps<'SetlistDe
         average !== null && t('scores.confidenceValue', { value: formatAverage(average) }),
       )}
       setlistColor={setlist.color}
-      actions={
-        <>
-          <IconButton
-            icon="chart-line"
-            label={t('progress.title')}
-            onPress={() => navigation.navigate('Progress', { setlistId })}
-          />
-          <IconButton
-            icon="dots-vertical"
-            label={t('setlistMenu.label')}
-            onPress={() => showSetlistMenu(setlist)}
-          />
-        </>
-      }
+      actions={[
+        {
+          icon: 'chart-line',
+          label: t('progress.title'),
+          onPress: () => navigation.navigate('Progress', { setlistId }),
+        },
+        {
+          icon: 'dots-vertical',
+          label: t('setlistMenu.label'),
+          onPress: () => showSetlistMenu(setlist),
+        },
+      ]}
     />
   );
 
   return (
     <Screen header={header} footer={<StartControls setlist={setlist} />}>
-      {activeSession?.setlistId === setlistId && (
-        <ResumeBanner session={activeSession} setlistName={setlist.name} />
-      )}
+      {activeSession?.setlistId === setlistId && <ResumeBanner session={activeSession} />}
       {setlist.songCount > 0 ? (
         <DeferredContent>
           <SongList setlistId={setlistId} />

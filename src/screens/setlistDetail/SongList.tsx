@@ -15,7 +15,7 @@ export function SongList({ setlistId }: { setlistId: string }): ReactNode {
   const t = useTranslate();
   const store = useStore();
   const runAction = useAction();
-  const songs = useLiveQuery(() => store.listSongItems(setlistId));
+  const songs = useLiveQuery(library => library.listSongItems(setlistId), [setlistId]);
   // Holds a dropped row at its new index until the write settles.
   const [droppedOrder, setDroppedOrder] = useState<SongListItem[] | null>(null);
   const [failureCount, setFailureCount] = useState(0);
@@ -26,7 +26,7 @@ export function SongList({ setlistId }: { setlistId: string }): ReactNode {
       return;
     }
     await runAction(async () => {
-      await store.reorderSong(song.id, targetIndex).catch(error => {
+      await store.moveSetlistItem(setlistId, song.id, targetIndex).catch(error => {
         setFailureCount(count => count + 1);
         throw error;
       });

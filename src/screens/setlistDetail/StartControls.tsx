@@ -6,8 +6,8 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useNarrowLayout } from '../../hooks/useNarrowLayout';
+import type { SetlistMode } from '../../model/playOrder';
 import { countWeakScores } from '../../model/score';
-import type { SessionMode } from '../../model/session';
 import type { SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 
@@ -22,10 +22,8 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
   const t = useTranslate();
   const navigation = useStackNavigation();
   const isNarrow = useNarrowLayout();
-  const [mode, setMode] = useState<SessionMode>('inOrder');
-  const startSession = useStartSession(setlistId, sessionId =>
-    navigation.navigate('Play', { sessionId }),
-  );
+  const [mode, setMode] = useState<SetlistMode>('inOrder');
+  const startSession = useStartSession();
   const weakCount = countWeakScores(scoreCounts);
   const isEmpty = songCount === 0;
 
@@ -43,7 +41,7 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
           variant="accent"
           label={t('setlistDetail.practiceWeak', { weakCount })}
           disabled={weakCount === 0}
-          onPress={() => startSession('retry')}
+          onPress={() => startSession({ setlistId, mode: 'retry' })}
         />
       </ButtonRow>
       {!isEmpty && (
@@ -58,7 +56,7 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
         icon="play"
         label={t('setlistDetail.start')}
         disabled={isEmpty}
-        onPress={() => startSession(mode)}
+        onPress={() => startSession({ setlistId, mode })}
       />
     </>
   );

@@ -18,7 +18,7 @@ import { ColorGrid } from './ColorGrid';
 
 function readInitialFields(store: Store, setlistId?: string): SetlistFields {
   const setlist = setlistId === undefined ? null : store.getSetlist(setlistId);
-  return setlist ?? { name: '', color: getRotationColor(store.listSetlists().length) };
+  return setlist ?? { name: '', date: null, color: getRotationColor(store.listSetlists().length) };
 }
 
 export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): ReactNode {

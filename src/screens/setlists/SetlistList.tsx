@@ -35,7 +35,9 @@ export function SetlistList({ setlists, activeSession }: SetlistListProps): Reac
       onContentSizeChange={handleContentSizeChange}
       ListHeaderComponent={
         activeSession &&
-        activeSetlist && <ResumeBanner session={activeSession} setlistName={activeSetlist.name} />
+        activeSetlist && (
+          <ResumeBanner session={{ ...activeSession, setlistName: activeSetlist.name }} />
+        )
       }
       renderItem={({ item }) => (
         <SetlistRow setlist={item} onPress={openSetlist} onLongPress={showSetlistMenu} />

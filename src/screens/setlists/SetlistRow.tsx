@@ -41,15 +41,15 @@ function SetlistRowBase({ setlist, onPress, onLongPress }: SetlistRowProps): Rea
       <Fill>
         <Row>
           <Fill>
-            <RowTitle $size={24} numberOfLines={2}>
+            <RowTitle size={24} numberOfLines={2}>
               {setlist.name}
             </RowTitle>
           </Fill>
-          <RowTitle $size={24} $weight="semiBold">
+          <RowTitle size={24} weight="semiBold">
             {average}
           </RowTitle>
         </Row>
-        <CaptionRow $gap={4}>
+        <CaptionRow gap={4}>
           <Caption>{songCount}</Caption>
           <Caption>{isScored ? t('scores.confidence') : t('scores.notScored')}</Caption>
         </CaptionRow>

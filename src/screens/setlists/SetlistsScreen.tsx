@@ -1,25 +1,28 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../../components/controls/Button';
-import { IconButton } from '../../components/controls/IconButton';
-import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
 import { SongResultList } from '../../components/song/SongResultList';
 import { SongSearchField } from '../../components/song/SongSearchField';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { SongListItem } from '../../model/song';
-import type { RouteProps } from '../../navigation/routes';
+import { useStackNavigation } from '../../navigation/routes';
 import { useLiveQuery } from '../../queries/useLiveQuery';
 import type { SongSearch } from '../../queries/useSongSearch';
 import { NoSetlists } from './NoSetlists';
 import { SetlistList } from './SetlistList';
 
-export function SetlistsScreen({ navigation }: RouteProps<'Setlists'>): ReactNode {
+export function SetlistsScreen(): ReactNode {
+  const navigation = useStackNavigation();
   const t = useTranslate();
-  const { setlists, activeSession } = useLiveQuery(store => ({
-    setlists: store.listSetlists(),
-    activeSession: store.getActiveSession(),
-  }));
+  const { setlists, activeSession } = useLiveQuery(
+    store => ({
+      setlists: store.listSetlists(),
+      activeSession: store.getActiveSession(),
+    }),
+    [],
+  );
   const [search, setSearch] = useState<SongSearch | null>(null);
   const hasSongs = setlists.some(setlist => setlist.songCount > 0);
 
@@ -28,31 +31,9 @@ export function SetlistsScreen({ navigation }: RouteProps<'Setlists'>): ReactNod
   }
 
   const header = (
-    <Header
-      title={t('setlists.title')}
-      leadingButton="none"
-      actions={
-        <>
-          <IconButton
-            icon="tray-arrow-down"
-            label={t('import.title')}
-            onPress={() => navigation.navigate('Import')}
-          />
-          <IconButton
-            icon="cog-outline"
-            label={t('settings.title')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-          <IconButton
-            icon="help-circle-outline"
-            label={t('common.help')}
-            onPress={() => navigation.navigate('Help')}
-          />
-        </>
-      }
-    >
+    <TabHeader title={t('setlists.title')}>
       {hasSongs && <SongSearchField onSearch={setSearch} />}
-    </Header>
+    </TabHeader>
   );
 
   if (setlists.length === 0) {

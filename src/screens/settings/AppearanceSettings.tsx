@@ -14,7 +14,7 @@ export function AppearanceSettings(): ReactNode {
   const { settings, changeSettings } = useSettingsForm();
 
   return (
-    <Column $gap={16}>
+    <Column gap={16}>
       <Section title={t('settings.language')}>
         <LanguagePicker
           selectedLanguage={settings.language}
@@ -39,7 +39,7 @@ export function AppearanceSettings(): ReactNode {
           selectedValue={settings.playTextSize}
           onSelect={playTextSize => changeSettings({ playTextSize })}
         />
-        <BodyText $size={settings.playTextSize} $align="center" numberOfLines={1} aria-hidden>
+        <BodyText size={settings.playTextSize} align="center" numberOfLines={1} aria-hidden>
           {t('settings.textSample')}
         </BodyText>
       </Section>

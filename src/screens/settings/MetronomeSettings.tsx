@@ -30,10 +30,10 @@ export function MetronomeSettings(): ReactNode {
   return (
     <Section title={t('play.metronome')}>
       <Row aria-hidden>
-        <BodyText $weight="medium">{t('settings.volume')}</BodyText>
-        <BodyText $color="muted">{formatPercent(settings.metronomeVolume)}</BodyText>
+        <BodyText weight="medium">{t('settings.volume')}</BodyText>
+        <BodyText color="muted">{formatPercent(settings.metronomeVolume)}</BodyText>
       </Row>
-      <Row $gap={16}>
+      <Row gap={16}>
         <Fill>
           <Slider
             accessibilityLabel={t('settings.volume')}
@@ -73,7 +73,7 @@ export function MetronomeSettings(): ReactNode {
         max={MAX_BEATS_PER_BAR}
         onChange={beatsPerBar => changeSettings({ beatsPerBar })}
       />
-      <BodyText $weight="medium">{t('settings.countIn')}</BodyText>
+      <BodyText weight="medium">{t('settings.countIn')}</BodyText>
       <SegmentedControl
         label={t('settings.countIn')}
         options={[

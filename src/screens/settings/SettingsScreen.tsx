@@ -19,15 +19,15 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<Header title={t('settings.title')} />}>
       <DeferredContent>
         <ScrollView>
-          <PaddedColumn $gap={32}>
+          <PaddedColumn gap={32}>
             <AppearanceSettings />
             <MetronomeSettings />
             <LibrarySettings />
-            <Column $gap={4}>
-              <BodyText $weight="medium" $align="center">
+            <Column gap={4}>
+              <BodyText weight="medium" align="center">
                 {t('settings.version', { version })}
               </BodyText>
-              <Caption $align="center">{t('settings.privacy')}</Caption>
+              <Caption align="center">{t('settings.privacy')}</Caption>
             </Column>
           </PaddedColumn>
         </ScrollView>

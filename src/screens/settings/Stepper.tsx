@@ -21,7 +21,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
   return (
     <Row role="group" aria-label={label}>
       <Fill>
-        <BodyText $weight="medium">{label}</BodyText>
+        <BodyText weight="medium">{label}</BodyText>
       </Fill>
       <Button
         icon="minus"
@@ -31,7 +31,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <ValueText $size={24} $weight="semiBold" $align="center">
+      <ValueText size={24} weight="semiBold" align="center">
         {value}
       </ValueText>
       <Button

@@ -12,6 +12,7 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { useDraft } from '../../drafts/useDraft';
 import { useAction } from '../../hooks/useAction';
 import { type Song, type SongFields, type SongInput, songInputSchema } from '../../model/song';
+import { formatLength } from '../../model/songLength';
 import type { RouteProps } from '../../navigation/routes';
 import { useLiveQuery } from '../../queries/useLiveQuery';
 import { createInputRefs } from './inputRefs';
@@ -28,6 +29,8 @@ function toSongInput(song: Song | null): SongInput {
     startChord: song?.startChord ?? '',
     key: song?.key ?? '',
     bpm: String(song?.bpm ?? ''),
+    meter: song?.meter ?? '',
+    lengthSeconds: song?.lengthSeconds ? formatLength(song.lengthSeconds) : '',
     hint: song?.hint ?? '',
     notes: song?.notes ?? '',
   };
@@ -38,7 +41,7 @@ export function SongEditorScreen({ route }: RouteProps<'SongEditor'>): ReactNode
   const t = useTranslate();
   const store = useStore();
   const runAction = useAction();
-  const setlist = useLiveQuery(() => store.getSetlist(setlistId));
+  const setlist = useLiveQuery(library => library.getSetlist(setlistId), [setlistId]);
   const [song] = useState(() => (songId === undefined ? null : store.getSong(songId)));
   const [addedMessage, setAddedMessage] = useState<string | null>(null);
   const draft = useDraft(songInputSchema, toSongInput(song));

@@ -12,7 +12,10 @@ const MAX_ENTRY_COUNT = 7;
 export function SongHistory({ songId }: { songId: string }): ReactNode {
   const t = useTranslate();
   const { formatDate } = useFormatters();
-  const entries = useLiveQuery(store => store.listRecentEntries(songId, MAX_ENTRY_COUNT).reverse());
+  const entries = useLiveQuery(
+    store => store.listRecentEntries(songId, MAX_ENTRY_COUNT).reverse(),
+    [songId],
+  );
   const latestEntry = entries.at(-1);
 
   return (

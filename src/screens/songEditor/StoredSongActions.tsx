@@ -52,7 +52,7 @@ export function StoredSongActions({
       })),
     });
     if (target) {
-      await store.moveSong(song.id, fields, target.id);
+      await store.saveAndMoveSong(song.id, fields, target.id);
       closeEditor();
       setToast({ level: 'success', message: t('songEditor.moved', { name: target.name }) });
     }
@@ -65,7 +65,7 @@ export function StoredSongActions({
       confirmLabel: t('common.delete'),
     });
     if (isConfirmed) {
-      await store.deleteSong(song.id);
+      await store.deleteSongs([song.id]);
       closeEditor();
     }
   }

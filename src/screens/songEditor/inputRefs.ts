@@ -12,6 +12,8 @@ export function createInputRefs(): InputRefs {
     startChordRef: createRef(),
     keyRef: createRef(),
     bpmRef: createRef(),
+    meterRef: createRef(),
+    lengthSecondsRef: createRef(),
     hintRef: createRef(),
     notesRef: createRef(),
   };

@@ -39,8 +39,8 @@ export function defineHistoryTests(createSeededStore: CreateSeededStore) {
 
   test('a past session keeps its titles and scores when songs are deleted or moved', async () => {
     const { store, sundayId, songIds, firstId } = await playOnTwoDays();
-    await store.deleteSong(songIds.a);
-    await store.moveSong(songIds.b, createSongFields(), sundayId);
+    await store.deleteSongs([songIds.a]);
+    await store.saveAndMoveSong(songIds.b, createSongFields(), sundayId);
     const entries = store.listCompletedEntries(firstId);
     expect(entries.map(({ title, score }) => title + score)).toEqual(['A1', 'B2', 'C3', 'D4']);
   });

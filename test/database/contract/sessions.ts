@@ -147,7 +147,7 @@ export function defineSessionTests(createSeededStore: CreateSeededStore) {
     ] as const)('deleting %s (%s) resumes at song %s', async (_case, deletedKey, expectedKey) => {
       const { store, songIds, playSession } = await createSeededStore();
       await playSession(4);
-      await store.deleteSong(songIds[deletedKey]);
+      await store.deleteSongs([songIds[deletedKey]]);
       const { songOrder, currentIndex } = store.getActiveSession()!;
       expect(songOrder).toHaveLength(3);
       expect(songOrder[currentIndex]).toBe(songIds[expectedKey]);
@@ -156,21 +156,21 @@ export function defineSessionTests(createSeededStore: CreateSeededStore) {
     test('a moved song leaves the session', async () => {
       const { store, sundayId, songIds, playSession } = await createSeededStore();
       await playSession();
-      await store.moveSong(songIds.b, createSongFields(), sundayId);
+      await store.saveAndMoveSong(songIds.b, createSongFields(), sundayId);
       expect(store.getActiveSession()?.songOrder).toEqual([songIds.a, songIds.c, songIds.d]);
     });
 
     test('the session ends when no song is left to play', async () => {
       const { store, songIds, playSession } = await createSeededStore();
       const sessionId = await playSession(4, 4, 4);
-      await store.deleteSong(songIds.d);
+      await store.deleteSongs([songIds.d]);
       expect(store.getSession(sessionId)?.status).toBe('finished');
     });
 
     test('deleting the current last song resumes at a song passed over', async () => {
       const { store, songIds, playSession } = await createSeededStore();
       await store.setCurrentIndex(await playSession(4), 3);
-      await store.deleteSong(songIds.d);
+      await store.deleteSongs([songIds.d]);
       const { songOrder, currentIndex } = store.getActiveSession()!;
       expect(songOrder[currentIndex]).toBe(songIds.b);
     });

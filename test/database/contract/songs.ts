@@ -43,7 +43,7 @@ export function defineSongTests(createSeededStore: CreateSeededStore) {
 
   test('saving a deleted song is rejected', async () => {
     const { store, songIds } = await createSeededStore();
-    await store.deleteSong(songIds.a);
+    await store.deleteSongs([songIds.a]);
     await expect(store.saveSong(songIds.a, createSongFields())).rejects.toThrow('no row');
   });
 
@@ -69,7 +69,7 @@ export function defineSongTests(createSeededStore: CreateSeededStore) {
     const { store, sundayId, songIds, playSession, listTitles, listScores } =
       await createSeededStore();
     await playSession(3);
-    await store.moveSong(songIds.a, createSongFields({ title: 'A' }), sundayId);
+    await store.saveAndMoveSong(songIds.a, createSongFields({ title: 'A' }), sundayId);
     expect(listTitles()).toEqual(['B', 'C', 'D']);
     expect(listTitles(sundayId)).toEqual(['X', 'A']);
     expect(listScores(sundayId)).toEqual([null, 3]);

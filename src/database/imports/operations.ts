@@ -1,0 +1,6 @@
+import { importSetlists } from './importQueries';
+
+export const IMPORT_OPERATIONS = {
+  reads: {},
+  writes: { importSetlists },
+};

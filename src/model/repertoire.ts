@@ -1,0 +1,27 @@
+import type { LocalDate } from './localDate';
+import type { Score } from './score';
+import type { SongFields } from './song';
+
+/** What a song's scores and performances in every setlist amount to. */
+export interface PracticeState {
+  /** The most recently given `lastScore` among the copies. Null for a new song. */
+  lastScore: Score | null;
+  /** The latest score in the history. Differs from `lastScore` after a reset or a deletion. */
+  practiceScore: Score | null;
+  practiceDate: LocalDate | null;
+  /** 1 if the hint was shown for that score or for a later skip. */
+  neededHint: 0 | 1;
+  /** The day and the sequence of the latest score or performance. */
+  playDate: LocalDate | null;
+  playSequence: number | null;
+  /** Null for a new song, and for a scored song with no history, which is due. */
+  dueDate: LocalDate | null;
+}
+
+/** One song across all setlists, with the usual values that lists show. */
+export interface RepertoireSong
+  extends PracticeState, Pick<SongFields, 'title' | 'artist' | 'key' | 'bpm' | 'lengthSeconds'> {
+  identity: string;
+  /** The representative copy. */
+  songId: string;
+}

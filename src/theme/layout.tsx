@@ -1,0 +1,77 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import styled, { css } from 'styled-components/native';
+
+import {
+  CORNER_RADIUS,
+  MAX_CONTENT_WIDTH,
+  PAGE_PADDING,
+  PANEL_RADIUS,
+  type Spacing,
+} from './metrics';
+import type { ColorToken } from './palettes';
+
+interface StackProps extends ViewProps {
+  ref?: Ref<View>;
+  gap?: Spacing;
+}
+
+// Fill, Row and Column occur in every list row, where a styled component costs too much.
+
+export function Fill({ gap = 0, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[styles.fill, { gap }, style]} />;
+}
+
+export function Row({ gap = 8, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[styles.row, { gap }, style]} />;
+}
+
+export function Column({ gap = 8, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[{ gap }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});
+
+export const WrappingRow = styled(Row)`
+  flex-wrap: wrap;
+`;
+
+export const PaddedColumn = styled(Column)`
+  padding: ${PAGE_PADDING}px;
+`;
+
+export const ReadableColumn = styled.View`
+  width: 100%;
+  max-width: ${MAX_CONTENT_WIDTH}px;
+  align-self: center;
+`;
+
+export const Card = styled(Column)`
+  padding: 12px 14px;
+  border-radius: ${PANEL_RADIUS}px;
+  background-color: ${({ theme }) => theme.surface};
+`;
+
+export const OutlinedBox = styled.View<{ $color: ColorToken }>`
+  padding: 8px 12px;
+  border: 2px solid ${({ theme, $color }) => theme[$color]};
+  border-radius: ${CORNER_RADIUS}px;
+  background-color: ${({ theme }) => theme.page};
+`;
+
+export const listRowStyle = css`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: 56px;
+  padding: 8px 16px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.line};
+`;
+
+export const ListRow = styled.View`
+  ${listRowStyle}
+`;
