@@ -1,4 +1,5 @@
 import { groupBy } from '../../model/groupBy';
+import type { SectionFields } from '../../model/section';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { normalizeText, truncateText } from '../../model/text';
 import { deduplicateNames, getNameKey } from '../names';
@@ -12,6 +13,9 @@ import { createProblem, type Problem, type ProblemDetail } from './problems';
 export interface ParsedSet {
   /** A valid setlist name, unique within the preview. */
   name: string;
+  /** The day of the gig, as "2027-05-03". */
+  date: string | null;
+  sections: SectionFields[];
   songs: ParsedSong[];
 }
 
@@ -90,6 +94,8 @@ function groupIntoSets(songs: readonly TableSong[], fallbackSetName: string): Pa
   return deduplicateNames(
     groups.map(group => ({
       name: truncateText(group[0]!.setName, SETLIST_NAME_MAX_LENGTH) || fallbackSetName,
+      date: null,
+      sections: [],
       songs: group.map(({ song }) => song),
     })),
   );
@@ -123,4 +129,9 @@ export function createPreview(
     problems: results.flatMap(result => result.problems),
     sheets: results.map(result => result.summary),
   };
+}
+
+/** Reads one table with its detected layout. `setName` names the set unless a column does. */
+export function createTablePreview(table: Table, setName: string): Preview {
+  return createPreview({ fileName: '', tables: [table] }, detectLayouts([table]), setName);
 }
