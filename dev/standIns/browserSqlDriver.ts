@@ -1,4 +1,4 @@
-import { del, get, set } from 'idb-keyval';
+import { get, set, setMany } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
@@ -36,9 +36,14 @@ export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
       };
     },
 
-    async archiveDatabase() {
-      await set(`${DATABASE_KEY}-damaged-${Date.now()}`, await get(DATABASE_KEY));
-      await del(DATABASE_KEY);
+    async replaceDatabase(populate) {
+      const { Database } = await sqlJsPromise;
+      const database = new Database();
+      await populate(createSqlJsConnection(database));
+      await setMany([
+        [`${DATABASE_KEY}-damaged-${Date.now()}`, await get(DATABASE_KEY)],
+        [DATABASE_KEY, database.export()],
+      ]);
     },
   };
 }

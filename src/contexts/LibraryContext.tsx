@@ -7,16 +7,19 @@ import {
   useState,
 } from 'react';
 
-import { openStore, recreateStore } from '../database/openStore';
-import { NewerDatabaseError, type Store } from '../database/store';
+import { openStore } from '../database/openStore';
+import { recreateStore } from '../database/recreateStore';
+import { MigrationError, NewerDatabaseError, type Store } from '../database/store';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Library } from '../model/library';
 import { useServices } from './ServicesContext';
 
-type LibraryState = { status: 'open'; store: Store } | { status: 'unreadable' | 'newer' };
+type FailureStatus = 'unreadable' | 'newer' | 'upgradeFailed';
+type LibraryState = { status: 'open'; store: Store } | { status: FailureStatus };
 
 interface LibraryContextValue {
   state: LibraryState;
+  /** On failure, sets the status of that failure and rejects. */
   retryOpen(): Promise<void>;
   /** Closes the store after a failed read. */
   markUnreadable(): void;
@@ -26,6 +29,13 @@ interface LibraryContextValue {
 
 const LibraryContext = createContext<LibraryContextValue | null>(null);
 
+function getFailureStatus(error: unknown): FailureStatus {
+  if (error instanceof NewerDatabaseError) {
+    return 'newer';
+  }
+  return error instanceof MigrationError ? 'upgradeFailed' : 'unreadable';
+}
+
 /** Renders nothing until the database has opened or failed to open. */
 export function LibraryProvider({ children }: PropsWithChildren): ReactNode {
   const { sqlDriver } = useServices();
@@ -34,7 +44,7 @@ export function LibraryProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     openStore(sqlDriver).then(
       store => setState({ status: 'open', store }),
-      error => setState({ status: error instanceof NewerDatabaseError ? 'newer' : 'unreadable' }),
+      error => setState({ status: getFailureStatus(error) }),
     );
   }, [sqlDriver]);
 
@@ -43,7 +53,12 @@ export function LibraryProvider({ children }: PropsWithChildren): ReactNode {
       state && {
         state,
         async retryOpen() {
-          setState({ status: 'open', store: await openStore(sqlDriver) });
+          try {
+            setState({ status: 'open', store: await openStore(sqlDriver) });
+          } catch (error) {
+            setState({ status: getFailureStatus(error) });
+            throw error;
+          }
         },
         markUnreadable() {
           if (state.status === 'open') {

@@ -1,4 +1,3 @@
-import type { Library } from '../model/library';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { READ_OPERATIONS, WRITE_OPERATIONS } from './operations';
 import type { SqlConnection, SqlDriver } from './sqlDriver';
@@ -59,19 +58,6 @@ export async function openStore(driver: SqlDriver): Promise<Store> {
     return createStore(db);
   } catch (error) {
     db.close();
-    throw error;
-  }
-}
-
-/** Archives the existing database file and opens a new one that holds `library`. */
-export async function recreateStore(driver: SqlDriver, library: Library): Promise<Store> {
-  await driver.archiveDatabase();
-  const store = await openStore(driver);
-  try {
-    await store.replaceLibrary(library);
-    return store;
-  } catch (error) {
-    store.closeConnection();
     throw error;
   }
 }

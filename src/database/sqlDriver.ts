@@ -13,8 +13,8 @@ export interface SqlDriver {
   /** Creates the file if it does not exist. */
   openConnection(): Promise<SqlConnection>;
   /**
-   * Renames the file, so that the next `openConnection` creates an empty database and the old
-   * bytes stay on the device. No connection may be open.
+   * Passes an empty database to `populate`. Only if that resolves does the next `openConnection`
+   * open it, and the old file stays on the device under another name. No connection may be open.
    */
-  archiveDatabase(): Promise<void>;
+  replaceDatabase(populate: (db: SqlConnection) => Promise<void>): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { buildLibrary } from '../../dev/library/buildLibrary';
-import { openStore, recreateStore } from '../../src/database/openStore';
+import { openStore } from '../../src/database/openStore';
+import { recreateStore } from '../../src/database/recreateStore';
 import { NewerDatabaseError } from '../../src/database/store';
 import { createSetlistSpec, seedStore } from '../support/storeFixtures';
 import { createTestSqlDriver } from '../support/testSqlDriver';

@@ -78,7 +78,7 @@ test.each(['Portrait', 'LandscapeLeft', 'LandscapeRight'])('supports %s', orient
   expect(info['UISupportedInterfaceOrientations~ipad']).toContain(expectedValue);
 });
 
-test('keeps the database in Documents, where archiveDatabase expects it', () => {
+test('keeps the database in Documents, where replaceDatabase expects it', () => {
   expect(Object.keys(info).filter(key => key.startsWith('RNNitroSQLite'))).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { createSqlJsConnection } from '../../dev/standIns/sqlJsConnection';
-import type { SqlDriver } from '../../src/database/sqlDriver';
+import type { SqlConnection, SqlDriver } from '../../src/database/sqlDriver';
 
 export type TestSqlDriver = Awaited<ReturnType<typeof createTestSqlDriver>>;
 
@@ -18,24 +18,28 @@ export async function createTestSqlDriver(fileBytes?: Uint8Array) {
     }
   }
 
+  function createConnection(target: typeof database): SqlConnection {
+    const connection = createSqlJsConnection(target);
+    return {
+      ...connection,
+      execute(sql, parameters) {
+        throwIfFailing(sql);
+        return connection.execute(sql, parameters);
+      },
+      async commitTransaction() {
+        throwIfFailing('COMMIT');
+        await connection.commitTransaction();
+      },
+    };
+  }
+
   const driver: SqlDriver = {
-    async openConnection() {
-      const connection = createSqlJsConnection(database);
-      return {
-        ...connection,
-        execute(sql, parameters) {
-          throwIfFailing(sql);
-          return connection.execute(sql, parameters);
-        },
-        async commitTransaction() {
-          throwIfFailing('COMMIT');
-          await connection.commitTransaction();
-        },
-      };
-    },
-    async archiveDatabase() {
+    openConnection: async () => createConnection(database),
+    async replaceDatabase(populate) {
+      const replacement = new Database();
+      await populate(createConnection(replacement));
       archivedDatabases.push(database);
-      database = new Database();
+      database = replacement;
     },
   };
 
