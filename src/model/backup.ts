@@ -1,4 +1,4 @@
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { utf8fromString, utf8toString, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { z } from 'zod';
 
 import { timestampSchema } from './commonSchemas';
@@ -13,6 +13,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const BACKUP_FORMAT = 'setmark-backup';
 const BACKUP_VERSION = 2;
 const HEADER_BYTE_COUNT = 256;
+const FORMAT_PATTERN = /"format"\s*:\s*"setmark-backup"/;
 
 const backupHeaderSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -48,9 +49,9 @@ export function serializeBackup(backup: Backup): Uint8Array {
   );
 }
 
-/** Distinguishes a truncated or corrupted backup from a file of another type. */
-function hasFormatMarker(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(0, HEADER_BYTE_COUNT)).includes(BACKUP_FORMAT);
+/** Reads only the start of the file, so it also recognizes a truncated or corrupted backup. */
+export function isBackupFile(bytes: Uint8Array): boolean {
+  return FORMAT_PATTERN.test(utf8toStringLoose(bytes.subarray(0, HEADER_BYTE_COUNT)));
 }
 
 function parseVersionedJson(bytes: Uint8Array): { version: number; json: unknown } {
@@ -59,7 +60,7 @@ function parseVersionedJson(bytes: Uint8Array): { version: number; json: unknown
     const json: unknown = JSON.parse(utf8toString(bytes).trimStart());
     return { version: backupHeaderSchema.parse(json).version, json };
   } catch (error) {
-    throw new BackupError(hasFormatMarker(bytes) ? 'damaged' : 'foreign', error);
+    throw new BackupError(isBackupFile(bytes) ? 'damaged' : 'foreign', error);
   }
 }
 

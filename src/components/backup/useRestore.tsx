@@ -24,8 +24,10 @@ export interface RestoreTarget {
   replaceLibrary(library: Library): Promise<void>;
 }
 
-interface Restore {
+export interface Restore {
   isBusy: boolean;
+  /** Resolves to false when the backup is refused or the user cancels. Rejects if a write fails. */
+  restoreBytes(bytes: Uint8Array): Promise<boolean>;
   restoreFromFile(): void;
   restoreSnapshot(snapshot: Snapshot): void;
 }
@@ -74,10 +76,10 @@ export function useRestore(target: RestoreTarget): Restore {
     });
   }
 
-  async function restoreBackup(readBytes: ReadBytes): Promise<void> {
+  async function restoreBackup(readBytes: ReadBytes): Promise<boolean> {
     const backup = await runWhileBusy(() => readBackup(readBytes));
     if (!backup || !(await confirmRestore(backup))) {
-      return;
+      return false;
     }
     await runWhileBusy(() => target.replaceLibrary(backup.library));
     try {
@@ -86,6 +88,7 @@ export function useRestore(target: RestoreTarget): Restore {
     } catch {
       setToast({ level: 'error', message: t('backup.settingsNotRestored') });
     }
+    return true;
   }
 
   const pickBytes: ReadBytes = async () =>
@@ -93,6 +96,7 @@ export function useRestore(target: RestoreTarget): Restore {
 
   return {
     isBusy,
+    restoreBytes: bytes => restoreBackup(async () => bytes),
     restoreFromFile: () => runAction(() => restoreBackup(pickBytes)),
     restoreSnapshot: ({ fileName }) =>
       runAction(() => restoreBackup(() => snapshotDirectory.readFile(fileName))),
