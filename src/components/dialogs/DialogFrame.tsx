@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, { type DefaultTheme, ThemeProvider } from 'styled-components/native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { PANEL_RADIUS } from '../../theme/metrics';
@@ -14,6 +14,12 @@ interface DialogFrameProps extends PropsWithChildren {
 }
 
 const MARGIN = 12;
+/** Beyond this, one long word is wider than a dialog on a phone. */
+const MAX_FONT_SCALE = 1.5;
+
+function limitFontScale(theme?: DefaultTheme): DefaultTheme {
+  return { ...theme!, fontScale: Math.min(theme!.fontScale, MAX_FONT_SCALE) };
+}
 
 export function DialogFrame({ title, placement, onCancel, children }: DialogFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -36,7 +42,7 @@ export function DialogFrame({ title, placement, onCancel, children }: DialogFram
           style={StyleSheet.absoluteFill}
         />
         <Panel role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onCancel}>
-          {children}
+          <ThemeProvider theme={limitFontScale}>{children}</ThemeProvider>
         </Panel>
       </Scrim>
     </Animated.View>
@@ -53,9 +59,9 @@ const Scrim = styled.View<{ $isCentered: boolean }>`
 const Panel = styled.View`
   flex-shrink: 1;
   width: 100%;
-  max-width: 520px;
+  max-width: 600px;
   overflow: hidden;
-  border: 1px solid ${({ theme }) => theme.line};
+  border: 1px solid ${({ theme }) => theme.raised};
   border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme }) => theme.surface};
 `;

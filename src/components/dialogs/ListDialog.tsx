@@ -3,9 +3,11 @@ import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { Fill, ListRow } from '../../theme/layout';
 import { IconButton } from '../controls/IconButton';
 import { LIST_BATCHING } from '../layout/listBatching';
+import { OverflowIndicator } from '../layout/OverflowIndicator';
 import { DialogFrame } from './DialogFrame';
 import { DialogTitle } from './DialogTitle';
 
@@ -20,6 +22,7 @@ export function ListDialog<Item>({
   ...listProps
 }: ListDialogProps<Item>): ReactNode {
   const t = useTranslate();
+  const { hasMoreBelow, scrollProps } = useScrollOverflow();
 
   return (
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
@@ -29,7 +32,8 @@ export function ListDialog<Item>({
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
       </TitleRow>
-      <FlatList {...LIST_BATCHING} style={styles.list} {...listProps} />
+      <FlatList {...LIST_BATCHING} style={styles.list} {...listProps} {...scrollProps} />
+      {hasMoreBelow && <OverflowIndicator />}
     </DialogFrame>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
 import { BodyText, Caption } from '../../theme/typography';
@@ -25,9 +26,16 @@ interface MenuDialogProps<Value> extends Menu<Value> {
   onClose(value: Value | null): void;
 }
 
+const MAX_LANDSCAPE_ROW_COUNT = 4;
+
 export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Value>): ReactNode {
+  const columnCount = usePhoneLandscape() && items.length > MAX_LANDSCAPE_ROW_COUNT ? 2 : 1;
+
   return (
     <ListDialog
+      // FlatList cannot change numColumns while mounted.
+      key={columnCount}
+      numColumns={columnCount}
       title={title}
       onCancel={() => onClose(null)}
       data={items}
@@ -36,6 +44,7 @@ export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Val
           aria-label={joinLabels(item.label, item.description)}
           accessibilityState={{ selected: item.isCurrent }}
           onPress={() => onClose(item.value)}
+          style={{ width: `${100 / columnCount}%` }}
         >
           {item.leading}
           <Fill>

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 import { Button, type ButtonVariant } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
+import { OverflowIndicator } from '../layout/OverflowIndicator';
 import { DialogFrame } from './DialogFrame';
 import { DialogTitle } from './DialogTitle';
 
@@ -31,16 +33,20 @@ export function QuestionDialog<Value>({
   onClose,
 }: QuestionDialogProps<Value>): ReactNode {
   const t = useTranslate();
+  const { hasMoreBelow, scrollProps } = useScrollOverflow();
 
   return (
     <DialogFrame title={title} placement="center" onCancel={() => onClose(null)}>
-      <MessageScrollView tabIndex={0}>
-        <PaddedColumn>
-          <DialogTitle title={title} />
-          <BodyText color="muted">{message}</BodyText>
-          {details}
-        </PaddedColumn>
-      </MessageScrollView>
+      <MessageArea>
+        <MessageScrollView tabIndex={0} {...scrollProps}>
+          <PaddedColumn>
+            <DialogTitle title={title} />
+            <BodyText color="muted">{message}</BodyText>
+            {details}
+          </PaddedColumn>
+        </MessageScrollView>
+        {hasMoreBelow && <OverflowIndicator />}
+      </MessageArea>
       <Answers>
         <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
         {answers.map(({ value, label, variant }) => (
@@ -50,6 +56,10 @@ export function QuestionDialog<Value>({
     </DialogFrame>
   );
 }
+
+const MessageArea = styled.View`
+  flex-shrink: 1;
+`;
 
 const MessageScrollView = styled.ScrollView`
   flex-grow: 0;

@@ -36,7 +36,7 @@ export function ToastOverlay({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
 
   return (
-    <View style={styles.overlay}>
+    <View testID="overlay" style={styles.overlay}>
       {toast && isFocused && <ToastNotice {...toast} />}
       {children}
     </View>
