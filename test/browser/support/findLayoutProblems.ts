@@ -2,13 +2,29 @@
  * Runs in the page, so it must not refer to anything outside itself. Checks the open dialog, or
  * else the current screen.
  */
-export function findLayoutProblems(minFontSize: number) {
+export function findLayoutProblems({ minFontSize, insets }) {
   const TOLERANCE = 1.5;
   const MIN_TARGET_SIZE = 47.5;
   const TARGET_SELECTOR =
-    'button, input, select, textarea, [role=radio], [role=checkbox], [role=slider], [data-testid=drag-handle]';
+    'button, input, select, textarea, [role=radio], [role=checkbox], [role=slider], [role=tab], [data-testid=drag-handle]';
   const root = document.querySelector('[role=dialog]') ?? document.querySelector('main')!;
   const problems = new Set<string>();
+
+  /** A tab that is not selected stays laid out behind the selected one. */
+  function isVisible(element: Element) {
+    return element.checkVisibility() && !element.closest('[aria-hidden=true]:has(h1)');
+  }
+
+  function isOverlapping(a, b) {
+    const overlapX = Math.min(a.right, b.right) - Math.max(a.left, b.left);
+    const overlapY = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+    return Math.min(overlapX, overlapY) > 2 * TOLERANCE;
+  }
+
+  /** Toasts and the floating button cover content by design. */
+  function getLayer(element: Element) {
+    return element.closest('[data-testid=overlay]');
+  }
 
   function getTextRects(node: Node, start: number, end: number) {
     const range = document.createRange();
@@ -19,7 +35,7 @@ export function findLayoutProblems(minFontSize: number) {
 
   function listTextNodes() {
     return [...root.querySelectorAll(':not(option, textarea)')]
-      .filter(element => element.checkVisibility())
+      .filter(isVisible)
       .flatMap(element => [...element.childNodes])
       .filter(node => node.nodeType === Node.TEXT_NODE && node.textContent!.trim());
   }
@@ -72,18 +88,47 @@ export function findLayoutProblems(minFontSize: number) {
   const textNodes = listTextNodes();
   const wordRects = textNodes.flatMap(checkTextNode);
   wordRects.forEach((a, index) => {
+    const margins = [
+      a.top - insets.top,
+      innerWidth - insets.right - a.right,
+      innerHeight - insets.bottom - a.bottom,
+      a.left - insets.left,
+    ];
+    if (Math.min(...margins) < -TOLERANCE) {
+      problems.add(`Text outside the safe area: ${a.label}`);
+    }
     for (const b of wordRects.slice(index + 1)) {
-      const overlapX = Math.min(a.right, b.right) - Math.max(a.left, b.left);
-      const overlapY = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
-      if (a.element !== b.element && Math.min(overlapX, overlapY) > 2 * TOLERANCE) {
+      if (
+        a.element !== b.element &&
+        isOverlapping(a, b) &&
+        getLayer(a.element) === getLayer(b.element)
+      ) {
         problems.add(`Overlapping text: ${a.label} / ${b.label}`);
       }
     }
   });
 
-  for (const target of root.querySelectorAll(TARGET_SELECTOR)) {
-    const { width, height } = target.getBoundingClientRect();
-    if (target.checkVisibility() && Math.min(width, height) < MIN_TARGET_SIZE) {
+  for (const target of [...root.querySelectorAll(TARGET_SELECTOR)].filter(isVisible)) {
+    const box = target.getBoundingClientRect();
+    const { width, height } = box;
+    const coveredWord = wordRects.find(
+      word =>
+        isOverlapping(word, box) &&
+        !target.contains(word.element) &&
+        getLayer(target) === getLayer(word.element) &&
+        target.contains(
+          document.elementFromPoint(
+            Math.max(word.left, box.left) + TOLERANCE,
+            Math.max(word.top, box.top) + TOLERANCE,
+          ),
+        ),
+    );
+    if (coveredWord) {
+      problems.add(`Text under a control: ${coveredWord.label}`);
+    }
+    // Seven days of 48 do not fit the width of a small phone.
+    const isCalendarDay = target.closest('[data-testid=calendar]');
+    if ((isCalendarDay ? height : Math.min(width, height)) < MIN_TARGET_SIZE) {
       problems.add(`Target of ${width} x ${height}: ${target.ariaLabel}`);
     }
     const visibleText = textNodes.find(
