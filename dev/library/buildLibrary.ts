@@ -5,12 +5,14 @@ import { getRotationColor, type SetlistColor } from '../../src/model/setlist';
 import { EMPTY_SONG_FIELDS, type Song } from '../../src/model/song';
 import { getSongIdentity } from '../../src/model/songIdentity';
 import { createId, createSeededRandom } from './seededRandom';
-import { simulateSessions } from './simulateSessions';
+import { simulatePerformance, simulateSessions } from './simulateSessions';
 
 export interface SetlistSpec {
   name: string;
   color?: SetlistColor;
   date?: LocalDate;
+  /** Simulates a performance on `date`. */
+  isPerformed?: boolean;
   sections?: SectionFields[];
   songs: (Pick<Song, 'title'> & Partial<Song>)[];
   /** The number of past sessions to simulate. They set the songs' scores. */
@@ -61,6 +63,9 @@ export function buildLibrary(specs: readonly SetlistSpec[], seed = 1): Library {
       library.sections.push({ ...section, id: createId(random), setlistId, position });
     });
     simulateSessions(library, songs, { sessionCount, historyDayCount }, random);
+    if (spec.date && spec.isPerformed) {
+      simulatePerformance(library, songs, spec.date, random);
+    }
   });
   library.sessions.sort((a, b) => a.sequence - b.sequence);
   return library;
