@@ -10,6 +10,19 @@ test('returns the locale tags in order of preference', () => {
   expect(phoneDevice.getLocaleTags()).toEqual(['pt-BR', 'de-CH']);
 });
 
+test("returns the device's region, which can differ from its language's", () => {
+  fakeDevice.regionCode = 'DE';
+
+  expect(phoneDevice.getRegionCode()).toBe('DE');
+});
+
+test('follows a change of the time zone', () => {
+  phoneDevice.getTimeZone();
+  fakeDevice.timeZone = 'Asia/Tokyo';
+
+  expect(phoneDevice.getTimeZone()).toBe('Asia/Tokyo');
+});
+
 test.each([true, false])('sets keep-awake to %p', isEnabled => {
   fakeDevice.isKeepAwakeActive = !isEnabled;
 

@@ -1,11 +1,19 @@
 // The native halves of react-native-localize, react-native-keep-awake and react-native-bootsplash.
 import { registerNativeModule } from './registerNativeModule';
 
-const INITIAL_STATE = { localeTags: ['en-US'], isKeepAwakeActive: false, isSplashVisible: true };
+const INITIAL_STATE = {
+  localeTags: ['en-US'],
+  regionCode: 'US',
+  timeZone: 'UTC',
+  isKeepAwakeActive: false,
+  isSplashVisible: true,
+};
 
 export const fakeDevice = { ...INITIAL_STATE };
 
 registerNativeModule('RNLocalize', {
+  getCountry: () => fakeDevice.regionCode,
+  getTimeZone: () => fakeDevice.timeZone,
   getLocales: () =>
     fakeDevice.localeTags.map(languageTag => {
       const { language, region } = new Intl.Locale(languageTag);
