@@ -82,3 +82,12 @@ export function canonicalizeKey(text: string): string {
   const key = parseKey(text);
   return key ? formatKey(key) : text.toLowerCase().replace(/\s/g, '');
 }
+
+/** Sorts keys from C to B, each major before its minor, and then other text. Null for no key. */
+export function getKeyOrder(text: string): number | null {
+  if (text === '') {
+    return null;
+  }
+  const key = parseKey(text);
+  return key ? 2 * key.pitchClass + Number(key.mode === 'minor') : 2 * SEMITONES_PER_OCTAVE;
+}

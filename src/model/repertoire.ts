@@ -1,5 +1,6 @@
 import type { LocalDate } from './localDate';
 import type { Score } from './score';
+import type { SetlistColor } from './setlist';
 import type { SongFields } from './song';
 
 /** What a song's scores and performances in every setlist amount to. */
@@ -24,4 +25,17 @@ export interface RepertoireSong
   identity: string;
   /** The representative copy. */
   songId: string;
+}
+
+export const SONG_FILTERS = ['all', 'weak', 'new'] as const;
+export type SongFilter = (typeof SONG_FILTERS)[number];
+
+/** The most setlist colours that a list row shows. */
+export const MAX_SETLIST_COLOR_COUNT = 4;
+
+export interface RepertoireListItem extends RepertoireSong {
+  setlistCount: number;
+  setlistColors: SetlistColor[];
+  /** In search results: the song matches only with its notes or its hint. */
+  isNotesMatch?: boolean;
 }

@@ -48,6 +48,9 @@ export function getUsualValues(copies: readonly Song[]): SongFields {
 
 /** Returns the copy that represents the song outside a setlist: the closest to `usualValues`. */
 export function findRepresentativeCopy(copies: readonly Song[], usualValues: SongFields): Song {
+  if (copies.length === 1) {
+    return copies[0]!;
+  }
   const countUsualFields = (copy: Song): number =>
     SONG_FIELDS.filter(field => hasSameValue(copy, usualValues, field)).length;
   return findMaximum(sortByLatestEdit(copies), countUsualFields)!;

@@ -9,7 +9,7 @@ const LIBRARY_SCHEMA = [
     updatedAt TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX setlistsByPosition ON setlists (position)',
-  'CREATE INDEX setlistsByDate ON setlists (date)',
+  'CREATE INDEX setlistsByDate ON setlists (date, position)',
 
   `CREATE TABLE sections (
     id TEXT PRIMARY KEY,
@@ -41,7 +41,7 @@ const LIBRARY_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX songsByPosition ON songs (setlistId, position)',
   'CREATE INDEX songsByScore ON songs (setlistId, lastScore, lengthSeconds)',
-  'CREATE INDEX songsByIdentity ON songs (identity, scoreSequence, editSequence, id)',
+  'CREATE INDEX songsByIdentity ON songs (identity, scoreSequence, editSequence, id, setlistId)',
 
   `CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
@@ -116,11 +116,23 @@ const DERIVED_SCHEMA = [
     neededHint INTEGER NOT NULL,
     playDate TEXT,
     playSequence INTEGER,
-    dueDate TEXT
+    dueDate TEXT,
+    titleOrder TEXT NOT NULL,
+    artistOrder TEXT,
+    keyOrder INTEGER,
+    searchName TEXT NOT NULL,
+    searchNotes TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX repertoireByScoreAndDueDate ON repertoire (lastScore, dueDate, identity)',
-  'CREATE INDEX repertoireByDueDate ON repertoire (dueDate, identity)',
+  'CREATE INDEX repertoireByPracticeDate ON repertoire (practiceDate)',
   'CREATE INDEX repertoireByPlayDate ON repertoire (playDate)',
+  // With searchName, a search of titles and artists scans this index instead of the table.
+  'CREATE INDEX repertoireByTitle ON repertoire (titleOrder, searchName)',
+  'CREATE INDEX repertoireByArtist ON repertoire (artistOrder, titleOrder)',
+  'CREATE INDEX repertoireByKey ON repertoire (keyOrder, titleOrder)',
+  'CREATE INDEX repertoireByBpm ON repertoire (bpm, titleOrder)',
+  'CREATE INDEX repertoireByScore ON repertoire (lastScore, titleOrder)',
+  'CREATE INDEX repertoireByPlaySequence ON repertoire (playSequence DESC, titleOrder)',
 ];
 
 export const VERSION_2_SCHEMA = [...LIBRARY_SCHEMA, ...DERIVED_SCHEMA];

@@ -3,6 +3,7 @@ import { findRepresentativeCopy, getUsualValues } from '../../model/usualValues'
 import { listCopies } from '../songs/songQueries';
 import type { SqlConnection } from '../sqlDriver';
 import { IN_JSON_ARRAY, insertRows } from '../sqlHelpers';
+import { computeLookupColumns } from './lookupColumns';
 import { computePracticeStates } from './practiceState';
 
 /**
@@ -16,7 +17,17 @@ export function refreshRepertoire(db: SqlConnection, identities: readonly string
     const usualValues = getUsualValues(copies);
     const { title, artist, key, bpm, lengthSeconds } = usualValues;
     const songId = findRepresentativeCopy(copies, usualValues).id;
-    return { identity, songId, title, artist, key, bpm, lengthSeconds, ...practiceStates[index]! };
+    return {
+      identity,
+      songId,
+      title,
+      artist,
+      key,
+      bpm,
+      lengthSeconds,
+      ...practiceStates[index]!,
+      ...computeLookupColumns(copies, usualValues),
+    };
   });
   const removedIdentities = identities.filter(identity => !copiesByIdentity.has(identity));
 

@@ -1,8 +1,8 @@
 import { saveAndMoveSong } from './saveAndMoveSong';
 import { createSong, saveSong } from './songMutations';
-import { getSong, listCopies, listSongItems, listSongs } from './songQueries';
+import { getSong, listCopies, listLastCopies, listSongItems, listSongs } from './songQueries';
 
 export const SONG_OPERATIONS = {
-  reads: { getSong, listSongs, listSongItems, listCopies },
+  reads: { getSong, listSongs, listSongItems, listCopies, listLastCopies },
   writes: { createSong, saveSong, saveAndMoveSong },
 };

@@ -31,6 +31,17 @@ export function listCopies(db: SqlConnection, identities: readonly string[]): So
   ]);
 }
 
+/** Returns one row of `songIds` for each song that has no copy outside `songIds`. */
+export function listLastCopies(db: SqlConnection, songIds: readonly string[]): SongListItem[] {
+  const idArray = JSON.stringify(songIds);
+  return db.execute(
+    `SELECT ${SONG_ITEM_COLUMNS} FROM songs WHERE id ${IN_JSON_ARRAY} AND NOT EXISTS (
+      SELECT 1 FROM songs AS copy WHERE copy.identity = songs.identity AND copy.id NOT ${IN_JSON_ARRAY}
+    ) GROUP BY identity ORDER BY min(position)`,
+    [idArray, idArray],
+  );
+}
+
 export function getSong(db: SqlConnection, songId: string): Song | null {
   return db.execute<Song>('SELECT * FROM songs WHERE id = ?', [songId])[0] ?? null;
 }

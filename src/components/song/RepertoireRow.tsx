@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import type { RepertoireListItem } from '../../model/repertoire';
+import { PAGE_PADDING } from '../../theme/metrics';
+import { Touchable } from '../controls/Touchable';
+import { OrderCheckbox } from '../forms/OrderCheckbox';
+import { ScoreDot } from './ScoreDot';
+import { SetlistMarks } from './SetlistMarks';
+import { describeScore, describeSong, SongLines } from './SongLines';
+
+interface RepertoireRowProps {
+  song: RepertoireListItem;
+  /** Precedes the artist. */
+  note?: string;
+  hasPlayDate?: boolean;
+  /** Makes the row a checkbox. The song's index among the checked songs, or -1. */
+  checkedIndex?: number;
+  onPress(song: RepertoireListItem): void;
+}
+
+function RepertoireRowBase({
+  song,
+  note,
+  hasPlayDate,
+  checkedIndex,
+  onPress,
+}: RepertoireRowProps): ReactNode {
+  const t = useTranslate();
+  const theme = useTheme();
+  const { formatDay } = useFormatters();
+  const isCheckbox = checkedIndex !== undefined;
+  const isChecked = isCheckbox ? checkedIndex >= 0 : undefined;
+  const annotation = joinDetails(
+    note,
+    song.isNotesMatch && t('search.inNotes'),
+    hasPlayDate && (song.playDate ? formatDay(song.playDate, 'date') : t('songs.neverPlayed')),
+  );
+
+  return (
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      aria-label={joinLabels(
+        describeSong(t, song),
+        describeScore(t, song.lastScore),
+        t('common.setlistCount', { count: song.setlistCount }),
+        annotation,
+      )}
+      onPress={() => onPress(song)}
+      style={[
+        styles.row,
+        { borderBottomColor: theme.line },
+        isChecked && { backgroundColor: theme.accentTint },
+      ]}
+    >
+      {isCheckbox && <OrderCheckbox checkedIndex={checkedIndex} />}
+      <SongLines
+        song={song}
+        details={joinDetails(annotation, song.artist)}
+        marker={
+          !isCheckbox && (
+            <SetlistMarks colors={song.setlistColors} setlistCount={song.setlistCount} />
+          )
+        }
+      />
+      <ScoreDot score={song.lastScore} />
+    </Touchable>
+  );
+}
+
+export const RepertoireRow = memo(RepertoireRowBase);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 66,
+    paddingVertical: 8,
+    paddingHorizontal: PAGE_PADDING,
+    borderBottomWidth: 1,
+  },
+});
