@@ -13,6 +13,10 @@ export function isWeakScore(score: Score | null): boolean {
   return score !== null && score <= MAX_WEAK_SCORE;
 }
 
+export function isReadyScore(score: Score | null): boolean {
+  return score !== null && score > MAX_WEAK_SCORE;
+}
+
 export function countScores(scores: readonly (Score | null)[]): ScoreCounts {
   const counts: ScoreCounts = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
   for (const score of scores) {
