@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { joinLabels } from '../../locales/formatters';
 import { Fill } from '../../theme/layout';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { BodyText, Caption } from '../../theme/typography';
 import { Icon } from '../controls/Icon';
 import { TouchableRow } from '../controls/Touchable';
@@ -44,7 +46,7 @@ export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Val
           aria-label={joinLabels(item.label, item.description)}
           accessibilityState={{ selected: item.isCurrent }}
           onPress={() => onClose(item.value)}
-          style={{ width: `${100 / columnCount}%` }}
+          style={columnCount === 2 && styles.halfRow}
         >
           {item.leading}
           <Fill>
@@ -57,3 +59,5 @@ export function MenuDialog<Value>({ title, items, onClose }: MenuDialogProps<Val
     />
   );
 }
+
+const styles = StyleSheet.create({ halfRow: { width: '50%', minHeight: MIN_TARGET_SIZE } });

@@ -17,7 +17,7 @@ interface ScreenProps extends PropsWithChildren {
   floatingButton?: ReactNode;
 }
 
-const SIDE_FOOTER_WIDTH_RATIO = 0.38;
+export const SIDE_FOOTER_WIDTH_RATIO = 0.38;
 
 /** The frame of every screen except Play. It avoids the system bars and the keyboard. */
 export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
