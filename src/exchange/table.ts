@@ -7,6 +7,14 @@ export interface TableRow {
   lineCellCount?: number;
   /** Workbooks only: the columns whose cell is a formula error such as #N/A. */
   errorColumnIndexes?: number[];
+  /**
+   * Workbooks only: date and time cells as "2027-03-04", "3:40" or "0:03:40", by column index. The
+   * displayed text can omit a part of the value, or leave the order of day and month open.
+   */
+  dateTimeCells?: (string | undefined)[];
+  /** Workbooks only: the last column of a cell that is merged over several columns. */
+  mergeEndIndex?: number;
+  isHidden?: boolean;
 }
 
 export interface Table {

@@ -8,6 +8,7 @@ import { SpreadsheetError } from '../../src/exchange/errors';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { EMPTY_SONG_FIELDS } from '../../src/model/song';
 
 export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/spreadsheets');
 
@@ -16,7 +17,7 @@ export function readFixture(fileName) {
 }
 
 export function createSong(title, fields = {}) {
-  return { title, artist: '', startChord: '', key: '', bpm: null, hint: '', notes: '', ...fields };
+  return { ...EMPTY_SONG_FIELDS, title, ...fields };
 }
 
 /** `rowsBySheetName` maps each sheet's name to its rows of cells. */

@@ -4,7 +4,13 @@ import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { normalizeText, truncateText } from '../../model/text';
 import { deduplicateNames, getNameKey } from '../names';
 import type { Spreadsheet, Table } from '../table';
-import { type ColumnDescription, describeColumns, type Layout, splitRows } from './layout';
+import {
+  type ColumnDescription,
+  describeColumns,
+  detectLayouts,
+  type Layout,
+  splitRows,
+} from './layout';
 import { getHeaderKey } from './matchHeader';
 import type { ParsedSong } from './parseSong';
 import { parseTable, type TableSong } from './parseTable';

@@ -80,16 +80,31 @@ function enforceClosedQuotes(rows: readonly TableRow[], text: string): void {
   }
 }
 
-export function readCsv(bytes: Uint8Array): Table {
-  const decodedText = decodeText(bytes);
-  // SheetJS would parse any data as rows.
-  if (!isPlainText(decodedText.slice(0, SAMPLE_LENGTH))) {
+/** Refuses binary data and documents, which SheetJS would parse as rows. */
+export function decodePlainText(bytes: Uint8Array): string {
+  const text = decodeText(bytes);
+  if (!isPlainText(text.slice(0, SAMPLE_LENGTH))) {
     throw new SpreadsheetError('unreadable');
   }
-  const fileText = decodedText.replaceAll('\0', '').replace(/\r\n?/g, '\n');
+  return text;
+}
+
+function prepareText(csvText: string): { text: string; delimiter: string } {
+  const fileText = csvText.replaceAll('\0', '').replace(/\r\n?/g, '\n');
   const text = fileText.replace(DECLARATION_PATTERN, '');
   const delimiter =
     DECLARATION_PATTERN.exec(fileText)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
+  return { text, delimiter };
+}
+
+/** Returns the first rows, unchecked. */
+export function readCsvSample(csvText: string): TableRow[] {
+  const { text, delimiter } = prepareText(csvText.slice(0, SAMPLE_LENGTH));
+  return parseDelimitedText(text, delimiter);
+}
+
+export function readCsvText(csvText: string): Table {
+  const { text, delimiter } = prepareText(csvText);
   enforceSizeLimits(text, delimiter);
   const rows = parseDelimitedText(text, delimiter);
   enforceClosedQuotes(rows, text);

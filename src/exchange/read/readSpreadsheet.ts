@@ -2,7 +2,7 @@ import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { findHeader } from '../parse/findHeader';
 import type { Spreadsheet, Table } from '../table';
-import { readCsv } from './readCsv';
+import { decodePlainText, readCsvText } from './readCsv';
 import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -11,7 +11,7 @@ function readTables(fileName: string, bytes: Uint8Array): Table[] {
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
     return readWorkbook(bytes);
   }
-  const table = readCsv(bytes);
+  const table = readCsvText(decodePlainText(bytes));
   // Text with a workbook's name is a renamed CSV file only if it has a header.
   if (/\.xlsx?$/i.test(fileName) && !findHeader(table.rows)) {
     throw new SpreadsheetError('unreadable');

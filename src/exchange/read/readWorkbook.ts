@@ -1,35 +1,42 @@
 import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
+import { zipSync } from 'fflate';
 import { read } from 'xlsx';
 
 import type { Table } from '../table';
+import { readHiddenRowNumbers } from './hiddenRows';
 import { readSheetRows } from './sheetRows';
 import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 import { unzipWorkbook } from './unzipWorkbook';
 import { countFilledXmlRows, rewriteUnsupportedXml } from './workbookXml';
-import { zipUncompressed } from './zipUncompressed';
 
 /**
  * Returns an uncompressed copy of the workbook that is within the limits. SheetJS must not get the
  * original: its inflater has no size limit, and can loop forever on damaged data.
  */
-function repackWorkbook(bytes: Uint8Array): Uint8Array {
+function repackWorkbook(bytes: Uint8Array): {
+  archive: Uint8Array;
+  xmlByPath: Map<string, string>;
+} {
   const parts = unzipWorkbook(bytes);
-  const xmlTexts: string[] = [];
+  const xmlByPath = new Map<string, string>();
   for (const [path, content] of parts) {
     const xml = isomorphicDecode(content);
     const rewrittenXml = rewriteUnsupportedXml(xml);
     if (rewrittenXml !== xml) {
       parts.set(path, isomorphicEncode(rewrittenXml));
     }
-    xmlTexts.push(xml);
+    xmlByPath.set(path, xml);
   }
+  const xmlTexts = [...xmlByPath.values()];
   enforceRowLimit(xmlTexts.map(countFilledXmlRows));
   enforceCellLimit(xmlTexts, /<\/(?:\w+:)?(?:v|is)>/g);
-  return zipUncompressed(parts);
+  return { archive: zipSync(Object.fromEntries(parts), { level: 0 }), xmlByPath };
 }
 
 export function readWorkbook(bytes: Uint8Array): Table[] {
-  const workbook = read(repackWorkbook(bytes), {
+  const { archive, xmlByPath } = repackWorkbook(bytes);
+  const hiddenRowNumbers = readHiddenRowNumbers(xmlByPath);
+  const workbook = read(archive, {
     type: 'array',
     dense: true,
     cellFormula: false,
@@ -47,10 +54,10 @@ export function readWorkbook(bytes: Uint8Array): Table[] {
     }
     const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);
     // The cells of a chart sheet are a copy of the values that it plots.
-    return {
-      sheetName,
-      isHidden,
-      rows: sheet['!type'] === 'chart' ? [] : readSheetRows(sheet, date1904),
-    };
+    const rows = sheet['!type'] === 'chart' ? [] : readSheetRows(sheet, date1904);
+    for (const row of rows.filter(({ rowNumber }) => hiddenRowNumbers[index]?.has(rowNumber))) {
+      row.isHidden = true;
+    }
+    return { sheetName, isHidden, rows };
   });
 }

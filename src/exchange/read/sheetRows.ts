@@ -6,6 +6,8 @@ import { listIndexes, type TableRow } from '../table';
 const SHORT_DATE_FORMAT = 'yyyy-mm-dd';
 /** For errors such as #SPILL!, which SheetJS has no text for. */
 const UNKNOWN_ERROR_TEXT = '#ERROR';
+/** A date or time is a number of days. A smaller one is a duration, not a day in January 1900. */
+const MAX_DURATION_DAY_COUNT = 10;
 
 /** Returns the text that the spreadsheet shows. */
 function getCellText(cell: CellObject, date1904: boolean): string {
@@ -23,15 +25,26 @@ function getCellText(cell: CellObject, date1904: boolean): string {
   }
 }
 
+function formatDateTime(dayCount: number, format: string, date1904: boolean): string {
+  if (dayCount >= MAX_DURATION_DAY_COUNT) {
+    return SSF.format(SHORT_DATE_FORMAT, dayCount, { date1904 });
+  }
+  const text = SSF.format('[h]:mm:ss', dayCount);
+  return /s/i.test(format) ? text : text.replace(/:00$/, '');
+}
+
 function readRow(sheetCells: readonly CellObject[], rowIndex: number, date1904: boolean): TableRow {
   const row: TableRow = { rowNumber: rowIndex + 1, cells: [] };
   for (const columnIndex of listIndexes(sheetCells)) {
     const cell = sheetCells[columnIndex]!;
     const text = getCellText(cell, date1904);
-    if (text.trim() !== '') {
+    if (/\S/.test(text)) {
       row.cells[columnIndex] = text;
       if (cell.t === 'e') {
         (row.errorColumnIndexes ??= []).push(columnIndex);
+      } else if (cell.t === 'n' && cell.z && cell.z !== 'General' && SSF.is_date(cell.z)) {
+        row.dateTimeCells ??= [];
+        row.dateTimeCells[columnIndex] = formatDateTime(Number(cell.v), String(cell.z), date1904);
       }
     }
   }
@@ -42,6 +55,9 @@ function readRow(sheetCells: readonly CellObject[], rowIndex: number, date1904: 
 function fillMergedCells(rowsByIndex: readonly TableRow[], { s: start, e: end }: Range): void {
   const text = rowsByIndex[start.r]?.cells[start.c];
   if (text !== undefined) {
+    if (end.c > start.c) {
+      rowsByIndex[start.r]!.mergeEndIndex = end.c;
+    }
     rowsByIndex.slice(start.r + 1, end.r + 1).forEach(row => {
       row.cells[start.c] = text;
     });
