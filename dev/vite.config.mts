@@ -4,7 +4,7 @@ import { defineConfig, type Plugin } from 'vite';
 
 // These libraries ship JSX in .js files, or worklets that need their Babel plugin.
 const UNCOMPILED_LIBRARY =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|progress)\/.*\.js$/;
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist|progress|calendars|swipe-gestures)\/.*\.js$/;
 const APP_SOURCE = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
 
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];

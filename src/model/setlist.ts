@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, indexSchema, localDateSchema, timestampSchema } from './commonSchemas';
+import type { LocalDate } from './localDate';
 import type { ScoreCounts } from './score';
 import type { RunningTime } from './songLength';
 import { countCodePoints, createRequiredTextSchema, truncateText } from './text';
@@ -64,6 +65,24 @@ export function appendNameSuffix(name: string, suffix: string): string {
   return `${truncateText(name, maxNameLength)} ${suffix}`;
 }
 
+/** Returns the first of "name (copy)", "name (copy 2)" and so on that is not in `existingNames`. */
+export function getCopyName(
+  name: string,
+  suffix: string,
+  existingNames: readonly string[],
+): string {
+  const reservedNames = new Set(existingNames);
+  let copyName = appendNameSuffix(name, suffix);
+  for (let copyNumber = 2; reservedNames.has(copyName); copyNumber += 1) {
+    copyName = appendNameSuffix(name, `${suffix.slice(0, -1)} ${copyNumber})`);
+  }
+  return copyName;
+}
+
 export function sumSongCounts(setlists: readonly SetlistOverview[]): number {
   return setlists.reduce((sum, setlist) => sum + setlist.songCount, 0);
+}
+
+export function isPastGig({ date }: Pick<SetlistFields, 'date'>, today: LocalDate): boolean {
+  return date !== null && date < today;
 }

@@ -13,3 +13,7 @@ export function useSetlist(setlistId: string): Setlist {
 export function useSetlistOverview(setlistId: string): SetlistOverview {
   return useLiveQuery(store => store.getSetlistOverview(setlistId), [setlistId]);
 }
+
+export function useSetlistCount(): number {
+  return useLiveQuery(store => store.countSetlists(), []);
+}

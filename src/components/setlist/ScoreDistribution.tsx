@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { type ScoreCounts, SCORES_DESCENDING, sumScoreCounts } from '../../model/score';
 import { getScoreColor } from '../../theme/palettes';
@@ -8,15 +8,22 @@ import { getScoreColor } from '../../theme/palettes';
 export interface ScoreDistributionProps {
   scoreCounts: ScoreCounts;
   songCount: number;
+  height?: number;
 }
 
 /** A bar with one segment per score, sized by its share of the songs. */
-export function ScoreDistribution({ scoreCounts, songCount }: ScoreDistributionProps): ReactNode {
+export function ScoreDistribution({
+  scoreCounts,
+  songCount,
+  height = 6,
+}: ScoreDistributionProps): ReactNode {
   const theme = useTheme();
   const unscoredCount = songCount - sumScoreCounts(scoreCounts);
 
   return (
-    <Track>
+    <View
+      style={[styles.track, { height, borderRadius: height / 2, backgroundColor: theme.raised }]}
+    >
       {SCORES_DESCENDING.filter(score => scoreCounts[score] > 0).map(score => (
         <View
           key={score}
@@ -24,15 +31,8 @@ export function ScoreDistribution({ scoreCounts, songCount }: ScoreDistributionP
         />
       ))}
       {unscoredCount > 0 && <View style={{ flex: unscoredCount }} />}
-    </Track>
+    </View>
   );
 }
 
-const Track = styled.View`
-  flex-direction: row;
-  gap: 2px;
-  height: 6px;
-  border-radius: 3px;
-  overflow: hidden;
-  background-color: ${({ theme }) => theme.raised};
-`;
+const styles = StyleSheet.create({ track: { flexDirection: 'row', gap: 2, overflow: 'hidden' } });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SetlistColor } from '../../model/setlist';
 import { MIN_TARGET_SIZE, PAGE_PADDING } from '../../theme/metrics';
 import { getSetlistTint } from '../../theme/palettes';
-import { BodyText, Caption } from '../../theme/typography';
+import { Caption, Heading } from '../../theme/typography';
 
 interface SectionHeadingProps {
   name: string;
@@ -13,13 +13,28 @@ interface SectionHeadingProps {
   color: SetlistColor;
 }
 
+const MAX_DETAILS_FONT_SCALE = 1.2;
+
+/** The text of a heading, for a parent that is a row. */
+export function SectionLabels({ name, details }: Omit<SectionHeadingProps, 'color'>): ReactNode {
+  return (
+    <>
+      <Heading size={20} numberOfLines={1} style={styles.name}>
+        {name}
+      </Heading>
+      {details !== undefined && (
+        <Caption maxFontScale={MAX_DETAILS_FONT_SCALE} numberOfLines={1}>
+          {details}
+        </Caption>
+      )}
+    </>
+  );
+}
+
 export function SectionHeading({ name, details, color }: SectionHeadingProps): ReactNode {
   return (
     <View style={[styles.row, { backgroundColor: getSetlistTint(color) }]}>
-      <BodyText role="heading" weight="semiBold" numberOfLines={1} style={styles.name}>
-        {name}
-      </BodyText>
-      {details !== undefined && <Caption numberOfLines={1}>{details}</Caption>}
+      <SectionLabels name={name} details={details} />
     </View>
   );
 }

@@ -8,11 +8,32 @@ import {
   resetScores,
   saveSetlist,
 } from './setlistMutations';
-import { countSetlists, getSetlist, getSetlistOverview, listSetlists } from './setlistQueries';
+import {
+  countPastSetlists,
+  countSetlists,
+  getNewestSetlist,
+  getSetlist,
+  getSetlistOverview,
+  hasSongs,
+  listCurrentSetlists,
+  listPastSetlists,
+  listSetlists,
+} from './setlistQueries';
 import { copySongs, deleteSongs, moveSongs } from './songPlacement';
 
 export const SETLIST_OPERATIONS = {
-  reads: { countSetlists, getSetlist, getSetlistOverview, listSetlists, listSections },
+  reads: {
+    countPastSetlists,
+    countSetlists,
+    getNewestSetlist,
+    getSetlist,
+    getSetlistOverview,
+    hasSongs,
+    listCurrentSetlists,
+    listPastSetlists,
+    listSetlists,
+    listSections,
+  },
   writes: {
     createSetlist,
     createSetlistWithSongs,

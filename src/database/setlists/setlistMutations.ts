@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 
 import type { SectionFields } from '../../model/section';
-import { appendNameSuffix, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
+import { getCopyName, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
 import type { SongFields } from '../../model/song';
 import { refreshPracticeStates } from '../repertoire/practiceState';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
@@ -50,10 +50,11 @@ export function saveSetlist(db: SqlConnection, setlistId: string, fields: Setlis
 /** Returns the copy's id. `nameSuffix` is "(copy)" in the user's language. */
 export function duplicateSetlist(db: SqlConnection, setlistId: string, nameSuffix: string): string {
   const { name, color, position } = requireRow(getSetlist(db, setlistId), 'setlists', setlistId);
+  const names = db.execute<{ name: string }>('SELECT name FROM setlists').map(row => row.name);
   db.execute('UPDATE setlists SET position = position + 1 WHERE position > ?', [position]);
   const copyId = insertSetlist(
     db,
-    { name: appendNameSuffix(name, nameSuffix), color, date: null },
+    { name: getCopyName(name, nameSuffix, names), color, date: null },
     position + 1,
   );
   appendSongs(db, copyId, listSongs(db, setlistId));

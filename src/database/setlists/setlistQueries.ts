@@ -1,7 +1,9 @@
+import type { LocalDate } from '../../model/localDate';
 import { type Score, SCORES } from '../../model/score';
 import type { Setlist, SetlistItem, SetlistOverview } from '../../model/setlist';
 import { estimateRunningTime } from '../../model/songLength';
-import type { SqlConnection } from '../sqlDriver';
+import type { SqlConnection, SqlValue } from '../sqlDriver';
+import { selectCount } from '../sqlHelpers';
 
 type OverviewRow = SetlistItem &
   Record<'songCount' | 'timedCount' | 'timedSeconds' | `count${Score}`, number>;
@@ -30,13 +32,56 @@ function decodeOverview(row: OverviewRow): SetlistOverview {
   };
 }
 
+function selectOverviews(
+  db: SqlConnection,
+  clauses: string,
+  parameters?: SqlValue[],
+): SetlistOverview[] {
+  return db.execute<OverviewRow>(`${SELECT_OVERVIEWS} ${clauses}`, parameters).map(decodeOverview);
+}
+
 export function listSetlists(db: SqlConnection): SetlistOverview[] {
-  return db.execute<OverviewRow>(`${SELECT_OVERVIEWS} ORDER BY position`).map(decodeOverview);
+  return selectOverviews(db, 'ORDER BY position');
+}
+
+/** Returns the gigs from `today` on, soonest first, and then the undated setlists. */
+export function listCurrentSetlists(
+  db: SqlConnection,
+  today: LocalDate,
+  limit: number,
+): SetlistOverview[] {
+  const gigs = selectOverviews(db, 'WHERE date >= ? ORDER BY date, position LIMIT ?', [
+    today,
+    limit,
+  ]);
+  return gigs.concat(
+    selectOverviews(db, 'WHERE date IS NULL ORDER BY position LIMIT ?', [limit - gigs.length]),
+  );
+}
+
+/** Most recent first. */
+export function listPastSetlists(
+  db: SqlConnection,
+  today: LocalDate,
+  limit: number,
+): SetlistOverview[] {
+  return selectOverviews(db, 'WHERE date < ? ORDER BY date DESC, position DESC LIMIT ?', [
+    today,
+    limit,
+  ]);
+}
+
+export function countPastSetlists(db: SqlConnection, today: LocalDate): number {
+  return selectCount(db, 'setlists WHERE date < ?', [today]);
 }
 
 export function getSetlistOverview(db: SqlConnection, setlistId: string): SetlistOverview | null {
-  const [row] = db.execute<OverviewRow>(`${SELECT_OVERVIEWS} WHERE id = ?`, [setlistId]);
-  return row ? decodeOverview(row) : null;
+  return selectOverviews(db, 'WHERE id = ?', [setlistId])[0] ?? null;
+}
+
+/** Returns the setlist that was inserted last. */
+export function getNewestSetlist(db: SqlConnection): Setlist | null {
+  return db.execute<Setlist>('SELECT * FROM setlists ORDER BY rowid DESC LIMIT 1')[0] ?? null;
 }
 
 export function getSetlist(db: SqlConnection, setlistId: string): Setlist | null {
@@ -48,4 +93,9 @@ export function countSetlists(db: SqlConnection): number {
   return db.execute<{ count: number }>(
     'SELECT coalesce(max(position) + 1, 0) AS count FROM setlists',
   )[0]!.count;
+}
+
+/** Returns whether any setlist has a song. */
+export function hasSongs(db: SqlConnection): boolean {
+  return db.execute('SELECT 1 FROM songs LIMIT 1').length > 0;
 }

@@ -1,6 +1,5 @@
-import isEqual from 'fast-deep-equal/es6';
-import { memo, type ReactNode, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItem,
@@ -9,42 +8,63 @@ import type { FlatList } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import { LIST_BATCHING } from '../../components/layout/listBatching';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useScrollToAppended } from '../../hooks/useScrollToAppended';
-import type { SongListItem } from '../../model/song';
-import { MIN_TARGET_SIZE } from '../../theme/metrics';
-import { SongRow } from './SongRow';
+import { getRowHeight, MIN_TARGET_SIZE } from '../../theme/metrics';
+import type { DragProps } from './DraggableRow';
+import type { ListItem } from './listItems';
 import { useDragWindow } from './useDragWindow';
 
-// Dragging needs equal row heights: two lines of text at the system's font scale, plus padding.
-const ROW_TEXT_HEIGHT = 48;
-const ROW_PADDING = 22;
+const SECTION_HEIGHT = 52;
 
 // The list reports a drop only after this animation, so it is skipped.
 const DROP_ANIMATION = { reduceMotion: ReduceMotion.Always };
 
 interface DraggableSongListProps {
-  songs: SongListItem[];
-  onDragEnd(params: DragEndParams<SongListItem>): void;
-  onMove(song: SongListItem, targetIndex: number): void;
+  items: ListItem[];
+  header: ReactElement | null;
+  footer: ReactElement | null;
+  renderRow(item: ListItem, drag: DragProps): ReactNode;
+  onDragEnd(params: DragEndParams<ListItem>): void;
+  onShift: DragProps['onShift'];
 }
 
-function DraggableSongListBase({ songs, onDragEnd, onMove }: DraggableSongListProps): ReactNode {
-  const listRef = useRef<FlatList<SongListItem>>(null);
-  const handleContentSizeChange = useScrollToAppended(listRef, songs);
-  const dragWindowProps = useDragWindow();
-  const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * useFontScale()) + ROW_PADDING;
+function listOffsets(heights: readonly number[], firstOffset: number): number[] {
+  const offsets = [firstOffset];
+  heights.forEach((height, index) => offsets.push(offsets[index]! + height));
+  return offsets;
+}
 
-  const renderItem: RenderItem<SongListItem> = ({ item, drag, isActive, getIndex }) => (
-    <SongRow
-      song={item}
-      minHeight={rowHeight}
-      isDragging={isActive}
-      getIndex={getIndex}
-      onDragStart={drag}
-      onMove={onMove}
-    />
-  );
+export function DraggableSongList({
+  items,
+  header,
+  footer,
+  renderRow,
+  onDragEnd,
+  onShift,
+}: DraggableSongListProps): ReactNode {
+  const t = useTranslate();
+  const listRef = useRef<FlatList<ListItem>>(null);
+  const handleContentSizeChange = useScrollToAppended(listRef, items);
+  const dragWindowProps = useDragWindow();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const heightsByType = { song: getRowHeight(useFontScale()), section: SECTION_HEIGHT };
+  const heights = items.map(item => heightsByType[item.type]);
+  const offsets = listOffsets(heights, header ? headerHeight : 0);
+  const moveActions = [
+    { name: 'moveUp', label: t('setlistDetail.moveUp') },
+    { name: 'moveDown', label: t('setlistDetail.moveDown') },
+  ];
+
+  const renderItem: RenderItem<ListItem> = ({ item, drag, isActive }) =>
+    renderRow(item, {
+      height: heightsByType[item.type],
+      isDragging: isActive,
+      moveActions,
+      onDragStart: drag,
+      onShift,
+    });
 
   return (
     <DraggableFlatList
@@ -54,10 +74,20 @@ function DraggableSongListBase({ songs, onDragEnd, onMove }: DraggableSongListPr
       ref={listRef}
       onContentSizeChange={handleContentSizeChange}
       testID="song-list"
-      data={songs}
-      keyExtractor={song => song.id}
+      data={items}
+      keyExtractor={item => item.id}
       renderItem={renderItem}
-      getItemLayout={(_data, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+      getItemLayout={(_data, index) => ({
+        index,
+        length: heights[index]!,
+        offset: offsets[index]!,
+      })}
+      ListHeaderComponent={
+        header && (
+          <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
+        )
+      }
+      ListFooterComponent={footer}
       onDragEnd={onDragEnd}
       // Only the handles start the pan gesture, and it activates before scrolling does.
       dragHitSlop={{ right: 0, width: MIN_TARGET_SIZE }}
@@ -67,8 +97,5 @@ function DraggableSongListBase({ songs, onDragEnd, onMove }: DraggableSongListPr
     />
   );
 }
-
-// After a drop, the saved order equals the one on screen and needs no render.
-export const DraggableSongList = memo(DraggableSongListBase, isEqual);
 
 const styles = StyleSheet.create({ container: { flex: 1 } });

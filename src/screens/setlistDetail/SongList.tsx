@@ -1,57 +1,92 @@
-import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import type { DragEndParams } from 'react-native-draggable-flatlist';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { useStore } from '../../contexts/LibraryContext';
+import { Button } from '../../components/controls/Button';
+import { ResumeBanner } from '../../components/session/ResumeBanner';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../hooks/useAction';
-import type { SongListItem } from '../../model/song';
-import { useLiveQuery } from '../../queries/useLiveQuery';
+import type { SetlistOverview } from '../../model/setlist';
+import { useStackNavigation } from '../../navigation/routes';
+import { useActiveSession } from '../../queries/useActiveSession';
+import { Row } from '../../theme/layout';
+import type { DragProps } from './DraggableRow';
 import { DraggableSongList } from './DraggableSongList';
+import type { ListItem } from './listItems';
+import { NoSongs } from './NoSongs';
+import { SectionRow } from './SectionRow';
+import { SongRow } from './SongRow';
+import { useItemOrder } from './useItemOrder';
+import type { SectionActions } from './useSectionActions';
+import type { SongSelection } from './useSongSelection';
 
-/** A setlist's songs. Saves each change of their order. */
-export function SongList({ setlistId }: { setlistId: string }): ReactNode {
+interface SongListProps {
+  setlist: SetlistOverview;
+  selection: SongSelection;
+  sectionActions: SectionActions;
+}
+
+export function SongList({ setlist, selection, sectionActions }: SongListProps): ReactNode {
+  const { id: setlistId, color, songCount } = setlist;
+  const { selectedIds, selectSongs, toggleSong } = selection;
   const t = useTranslate();
-  const store = useStore();
-  const runAction = useAction();
-  const songs = useLiveQuery(library => library.listSongItems(setlistId), [setlistId]);
-  // Holds a dropped row at its new index until the write settles.
-  const [droppedOrder, setDroppedOrder] = useState<SongListItem[] | null>(null);
-  const [failureCount, setFailureCount] = useState(0);
+  const navigation = useStackNavigation();
+  const session = useActiveSession();
+  const { items, failureCount, shiftItem, handleDragEnd } = useItemOrder(setlistId);
+  const showSectionMenu = useLatestCallback(sectionActions.showSectionMenu);
+  const handleSongPress = useLatestCallback((songId: string) =>
+    selectedIds ? toggleSong(songId) : navigation.navigate('SongEditor', { setlistId, songId }),
+  );
 
-  const reorderSong = useLatestCallback(async (song: SongListItem, targetIndex: number) => {
-    const total = songs.length;
-    if (targetIndex < 0 || targetIndex >= total) {
-      return;
-    }
-    await runAction(async () => {
-      await store.moveSetlistItem(setlistId, song.id, targetIndex).catch(error => {
-        setFailureCount(count => count + 1);
-        throw error;
-      });
-      AccessibilityInfo.announceForAccessibility(
-        t('setlistDetail.moved', { title: song.title, current: targetIndex + 1, total }),
-      );
-    });
-  });
-
-  async function handleDragEnd({ data, from, to }: DragEndParams<SongListItem>): Promise<void> {
-    const song = data[to];
-    if (song && from !== to) {
-      setDroppedOrder(data);
-      await reorderSong(song, to);
-      setDroppedOrder(null);
-    }
+  function renderRow(item: ListItem, drag: DragProps): ReactNode {
+    return item.type === 'section' ? (
+      <SectionRow item={item} drag={drag} color={color} onPress={showSectionMenu} />
+    ) : (
+      <SongRow
+        item={item}
+        drag={drag}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={handleSongPress}
+        onLongPress={toggleSong}
+      />
+    );
   }
 
+  if (items.length === 0) {
+    return <NoSongs setlistId={setlistId} />;
+  }
+  const footer = (
+    <Row style={styles.footer}>
+      <Button
+        variant="plain"
+        icon="format-page-break"
+        fontSize={17}
+        label={t('sectionEditor.add')}
+        onPress={sectionActions.addSection}
+      />
+      <Button
+        variant="plain"
+        icon="checkbox-multiple-marked-outline"
+        fontSize={17}
+        label={t('songSelection.start')}
+        disabled={songCount === 0}
+        onPress={() => selectSongs([])}
+      />
+    </Row>
+  );
   return (
     <DraggableSongList
       // After a failed write only a remount returns the dragged rows to their positions.
       key={failureCount}
-      songs={droppedOrder ?? songs}
+      items={items}
+      header={session?.setlistId === setlistId ? <ResumeBanner session={session} /> : null}
+      footer={selectedIds ? null : footer}
+      renderRow={renderRow}
       onDragEnd={handleDragEnd}
-      onMove={reorderSong}
+      onShift={shiftItem}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexWrap: 'wrap', justifyContent: 'center', padding: 8 },
+});

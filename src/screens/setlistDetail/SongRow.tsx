@@ -1,85 +1,66 @@
 import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
-import { Icon } from '../../components/controls/Icon';
-import { Touchable } from '../../components/controls/Touchable';
+import { ChoiceIcon } from '../../components/forms/ChoiceRow';
 import { ScoreDot } from '../../components/song/ScoreDot';
-import { describeSong, SongLines } from '../../components/song/SongLines';
+import { describeScore, describeSong, SongLines } from '../../components/song/SongLines';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { joinLabels } from '../../locales/formatters';
-import type { SongListItem } from '../../model/song';
-import { useStackNavigation } from '../../navigation/routes';
-import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import { formatLength } from '../../model/songLength';
+import { Caption } from '../../theme/typography';
+import { DraggableRow, type DragProps } from './DraggableRow';
+import type { SongItem } from './listItems';
 
 interface SongRowProps {
-  song: SongListItem;
-  minHeight: number;
-  isDragging: boolean;
-  getIndex(): number | undefined;
-  onDragStart(): void;
-  /** The screen reader's alternative to dragging. */
-  onMove(song: SongListItem, targetIndex: number): void;
+  item: SongItem;
+  drag: DragProps;
+  /** Undefined unless songs are being selected. */
+  isSelected?: boolean;
+  onPress(songId: string): void;
+  onLongPress(songId: string): void;
 }
 
-function SongRowBase({
-  song,
-  minHeight,
-  isDragging,
-  getIndex,
-  onDragStart,
-  onMove,
-}: SongRowProps): ReactNode {
+function SongRowBase({ item, drag, isSelected, onPress, onLongPress }: SongRowProps): ReactNode {
+  const { song, number } = item;
   const t = useTranslate();
-  const navigation = useStackNavigation();
-  const { id: songId, setlistId, lastScore } = song;
-  const scoreLabel =
-    lastScore === null ? t('scores.notScored') : t('scores.confidenceValue', { value: lastScore });
+  const theme = useTheme();
+  const length = song.lengthSeconds !== null && formatLength(song.lengthSeconds);
 
   return (
-    <Container $isDragging={isDragging} style={{ minHeight }}>
-      <Content
-        aria-label={joinLabels(describeSong(t, song), scoreLabel)}
-        accessibilityActions={[
-          { name: 'moveUp', label: t('setlistDetail.moveUp') },
-          { name: 'moveDown', label: t('setlistDetail.moveDown') },
-        ]}
-        onAccessibilityAction={event => {
-          const offset = event.nativeEvent.actionName === 'moveUp' ? -1 : 1;
-          onMove(song, (getIndex() ?? 0) + offset);
-        }}
-        onPress={() => navigation.navigate('SongEditor', { setlistId, songId })}
-      >
-        <ScoreDot score={lastScore} />
-        <SongLines song={song} />
-      </Content>
-      <DragHandle testID="drag-handle" accessible={false} tabIndex={-1} onPressIn={onDragStart}>
-        <Icon name="drag-vertical" size={28} color={isDragging ? 'accent' : 'muted'} />
-      </DragHandle>
-    </Container>
+    <DraggableRow
+      item={item}
+      drag={drag}
+      tint={isSelected ? theme.accentTint : undefined}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={joinLabels(describeSong(t, song), length, describeScore(t, song.lastScore))}
+      onPress={() => onPress(song.id)}
+      onLongPress={() => onLongPress(song.id)}
+    >
+      {isSelected === undefined ? (
+        <Caption
+          size={number < 100 ? 18 : 14}
+          maxFontScale={1.2}
+          align="center"
+          numberOfLines={1}
+          style={styles.marker}
+        >
+          {number}
+        </Caption>
+      ) : (
+        <View style={styles.marker}>
+          <ChoiceIcon role="checkbox" isChecked={isSelected} />
+        </View>
+      )}
+      <SongLines song={song} details={joinDetails(song.artist, length)} />
+      <ScoreDot score={song.lastScore} />
+    </DraggableRow>
   );
 }
 
 // Compared by value, because each query returns new objects.
 export const SongRow = memo(SongRowBase, isEqual);
 
-const Container = styled.View<{ $isDragging: boolean }>`
-  flex-direction: row;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.line};
-  background-color: ${({ theme, $isDragging }) => ($isDragging ? theme.surface : theme.page)};
-`;
-
-const Content = styled(Touchable)`
-  flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding-left: 16px;
-`;
-
-const DragHandle = styled.Pressable`
-  width: ${MIN_TARGET_SIZE}px;
-  align-items: center;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({ marker: { minWidth: 30, marginLeft: 8, alignItems: 'center' } });

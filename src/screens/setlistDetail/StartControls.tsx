@@ -1,63 +1,70 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, PrimaryButton } from '../../components/controls/Button';
-import { ButtonRow } from '../../components/controls/ButtonRow';
-import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useNarrowLayout } from '../../hooks/useNarrowLayout';
-import type { SetlistMode } from '../../model/playOrder';
-import { countWeakScores } from '../../model/score';
 import type { SetlistOverview } from '../../model/setlist';
-import { useStackNavigation } from '../../navigation/routes';
+import { type OrderMode, OrderSelector } from './OrderSelector';
+import { SecondaryControls } from './SecondaryControls';
+import { useFooterSpace } from './useFooterSpace';
 
-const ORDER_OPTIONS = [
-  { value: 'inOrder', icon: 'format-list-numbered' },
-  { value: 'shuffle', icon: 'shuffle-variant' },
-  { value: 'hard', icon: 'fire' },
-] as const;
+const PERFORM_FONT_SIZE = 19;
+const START_FONT_SIZE = 21;
+/** The icons, padding and borders of Perform and Start, and the gap between them. */
+const START_ROW_INSET = 116;
 
 export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactNode {
-  const { id: setlistId, scoreCounts, songCount } = setlist;
+  const { id: setlistId, songCount } = setlist;
   const t = useTranslate();
-  const navigation = useStackNavigation();
-  const isNarrow = useNarrowLayout();
-  const [mode, setMode] = useState<SetlistMode>('inOrder');
+  const space = useFooterSpace();
+  const [mode, setMode] = useState<OrderMode>('inOrder');
   const startSession = useStartSession();
-  const weakCount = countWeakScores(scoreCounts);
   const isEmpty = songCount === 0;
+  const isCompact = space.variant === 'compact';
+  const performLabel = t('modes.perform');
+  const startLabel = t('setlistDetail.start');
+  const labelsWidth =
+    space.measureLabel(performLabel, PERFORM_FONT_SIZE) +
+    space.measureLabel(startLabel, START_FONT_SIZE);
+  const orderSelector = !isEmpty && <OrderSelector mode={mode} space={space} onChange={setMode} />;
 
   return (
     <>
-      <ButtonRow>
-        <Button
-          variant={isEmpty ? 'filled' : 'neutral'}
-          icon="plus"
-          label={t('setlistDetail.addSong')}
-          isIconOnly={isNarrow && !isEmpty}
-          onPress={() => navigation.navigate('SongEditor', { setlistId })}
-        />
+      <SecondaryControls
+        setlist={setlist}
+        space={space}
+        onPracticeWeak={() => startSession({ setlistId, mode: 'retry' })}
+      >
+        {isCompact && orderSelector}
+      </SecondaryControls>
+      {!isCompact && orderSelector}
+      <View style={styles.row}>
         <Button
           variant="accent"
-          label={t('setlistDetail.practiceWeak', { weakCount })}
-          disabled={weakCount === 0}
-          onPress={() => startSession({ setlistId, mode: 'retry' })}
+          icon="microphone-variant"
+          label={performLabel}
+          fontSize={PERFORM_FONT_SIZE}
+          isIconOnly={labelsWidth + START_ROW_INSET > space.width}
+          disabled={isEmpty}
+          onPress={() => startSession({ setlistId, mode: 'perform' })}
+          style={styles.perform}
         />
-      </ButtonRow>
-      {!isEmpty && (
-        <SegmentedControl
-          label={t('setlistDetail.order')}
-          options={ORDER_OPTIONS.map(option => ({ ...option, label: t(`modes.${option.value}`) }))}
-          selectedValue={mode}
-          onSelect={setMode}
+        <PrimaryButton
+          icon="play"
+          label={startLabel}
+          fontSize={START_FONT_SIZE}
+          disabled={isEmpty}
+          onPress={() => startSession({ setlistId, mode })}
+          style={styles.start}
         />
-      )}
-      <PrimaryButton
-        icon="play"
-        label={t('setlistDetail.start')}
-        disabled={isEmpty}
-        onPress={() => startSession({ setlistId, mode })}
-      />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8 },
+  perform: { flexGrow: 1 },
+  start: { flexGrow: 6 },
+});

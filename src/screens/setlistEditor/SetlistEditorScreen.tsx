@@ -7,26 +7,26 @@ import { TextField } from '../../components/forms/TextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { Store } from '../../database/store';
 import { useDraft } from '../../drafts/useDraft';
 import { useAction } from '../../hooks/useAction';
 import { getRotationColor, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
 import type { RouteProps } from '../../navigation/routes';
+import { useSetlistOperations } from '../../queries/useSetlistOperations';
 import { ColorGrid } from './ColorGrid';
-
-function readInitialFields(store: Store, setlistId?: string): SetlistFields {
-  const setlist = setlistId === undefined ? null : store.getSetlist(setlistId);
-  return setlist ?? { name: '', date: null, color: getRotationColor(store.listSetlists().length) };
-}
+import { GigDatePicker } from './GigDatePicker';
+import { useSetlistSaver } from './useSetlistSaver';
 
 export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
-  const store = useStore();
+  const { getSetlist, countSetlists } = useSetlistOperations();
+  const saveFields = useSetlistSaver(setlistId);
   const runAction = useAction();
-  const [initialFields] = useState(() => readInitialFields(store, setlistId));
+  const [initialFields] = useState((): SetlistFields => {
+    const setlist = setlistId === undefined ? null : getSetlist(setlistId);
+    return setlist ?? { name: '', date: null, color: getRotationColor(countSetlists()) };
+  });
   const draft = useDraft(setlistFieldsSchema, initialFields);
   const closeEditor = useDiscardGuard(draft.isDirty);
   const nameInputRef = useRef<TextInput>(null);
@@ -35,7 +35,7 @@ export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): Rea
   async function saveSetlist(): Promise<void> {
     const fields = draft.validateFields(() => nameInputRef.current?.focus());
     if (fields) {
-      await (isNew ? store.createSetlist(fields) : store.saveSetlist(setlistId, fields));
+      await saveFields(fields);
       closeEditor();
     }
   }
@@ -61,6 +61,7 @@ export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): Rea
           autoFocus={isNew}
           enterKeyHint="done"
         />
+        <GigDatePicker date={draft.values.date} onChange={date => draft.setField('date', date)} />
         <ColorGrid
           selectedColor={draft.values.color}
           onSelect={color => draft.setField('color', color)}

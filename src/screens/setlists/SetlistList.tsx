@@ -1,29 +1,38 @@
-import { type ReactNode, useRef } from 'react';
-import { FlatList } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import { FLOATING_BUTTON_CLEARANCE } from '../../components/controls/FloatingButton';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { ResumeBanner } from '../../components/session/ResumeBanner';
 import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
-import { useScrollToAppended } from '../../hooks/useScrollToAppended';
-import type { Session } from '../../model/session';
-import type { SetlistItem, SetlistOverview } from '../../model/setlist';
-import { useStackNavigation } from '../../navigation/routes';
+import { useActiveSession } from '../../queries/useActiveSession';
+import { PastGigsToggle } from './PastGigsToggle';
 import { SetlistRow } from './SetlistRow';
+import { type HomeItem, useHomeItems } from './useHomeItems';
+import { useScrollToItem } from './useScrollToItem';
 
-interface SetlistListProps {
-  setlists: readonly SetlistOverview[];
-  activeSession: Session | null;
-}
+export function SetlistList(): ReactNode {
+  const showSetlistMenu = useLatestCallback(useSetlistMenu());
+  const activeSession = useActiveSession();
+  const { items, addedSetlistId, loadMoreItems, setIsPastExpanded } = useHomeItems();
+  const listRef = useRef<FlatList<HomeItem>>(null);
+  const retryScroll = useScrollToItem(listRef, items, addedSetlistId);
 
-export function SetlistList({ setlists, activeSession }: SetlistListProps): ReactNode {
-  const navigation = useStackNavigation();
-  const showSetlistMenu = useSetlistMenu();
-  const listRef = useRef<FlatList<SetlistOverview>>(null);
-  const handleContentSizeChange = useScrollToAppended(listRef, setlists);
-  const activeSetlist = setlists.find(setlist => setlist.id === activeSession?.setlistId);
-
-  function openSetlist(setlist: SetlistItem): void {
-    navigation.navigate('SetlistDetail', { setlistId: setlist.id });
+  function renderItem({ item }: ListRenderItemInfo<HomeItem>): ReactElement {
+    return item.type === 'setlist' ? (
+      <SetlistRow
+        setlist={item.setlist}
+        countdownDays={item.countdownDays}
+        onLongPress={showSetlistMenu}
+      />
+    ) : (
+      <PastGigsToggle
+        pastCount={item.pastCount}
+        isExpanded={item.isExpanded}
+        onChange={setIsPastExpanded}
+      />
+    );
   }
 
   return (
@@ -31,17 +40,21 @@ export function SetlistList({ setlists, activeSession }: SetlistListProps): Reac
       {...LIST_BATCHING}
       initialNumToRender={7}
       ref={listRef}
-      data={setlists}
-      onContentSizeChange={handleContentSizeChange}
-      ListHeaderComponent={
-        activeSession &&
-        activeSetlist && (
-          <ResumeBanner session={{ ...activeSession, setlistName: activeSetlist.name }} />
-        )
-      }
-      renderItem={({ item }) => (
-        <SetlistRow setlist={item} onPress={openSetlist} onLongPress={showSetlistMenu} />
-      )}
+      testID="setlist-list"
+      data={items}
+      renderItem={renderItem}
+      onEndReached={loadMoreItems}
+      onScrollToIndexFailed={retryScroll}
+      ListHeaderComponent={activeSession && <ResumeBanner session={activeSession} />}
+      contentContainerStyle={addedSetlistId === null ? styles.aboveButton : styles.aboveToast}
     />
   );
 }
+
+const TOAST_CLEARANCE = 96;
+
+const styles = StyleSheet.create({
+  aboveButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  // The toast that confirms an added setlist must not cover its row.
+  aboveToast: { paddingBottom: FLOATING_BUTTON_CLEARANCE + TOAST_CLEARANCE },
+});

@@ -1,43 +1,38 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { Button } from '../../components/controls/Button';
+import { FloatingButton } from '../../components/controls/FloatingButton';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useStackNavigation } from '../../navigation/routes';
-import { useActiveSession } from '../../queries/useActiveSession';
-import { useSetlists } from '../../queries/useSetlists';
+import { useHasSetlists } from '../../queries/useHasSetlists';
 import { NoSetlists } from './NoSetlists';
 import { SetlistList } from './SetlistList';
 
 export function SetlistsScreen(): ReactNode {
-  const navigation = useStackNavigation();
   const t = useTranslate();
-  const setlists = useSetlists();
-  const activeSession = useActiveSession();
-  const header = <TabHeader title={t('setlists.title')} />;
+  const navigation = useStackNavigation();
+  const setToast = useSetToast();
+  const hasSetlists = useHasSetlists();
 
-  if (setlists.length === 0) {
-    return (
-      <Screen header={header}>
-        <NoSetlists />
-      </Screen>
-    );
-  }
+  // The actions of this screen's toasts navigate, which would be out of place on another screen.
+  useEffect(() => navigation.addListener('blur', () => setToast(null)), [navigation, setToast]);
+
   return (
     <Screen
-      header={header}
-      footer={
-        <Button
-          variant="accent"
-          icon="plus"
-          fontSize={20}
-          label={t('setlistEditor.newTitle')}
-          onPress={() => navigation.navigate('SetlistEditor', {})}
-        />
+      header={<TabHeader title={t('setlists.title')} />}
+      floatingButton={
+        hasSetlists && (
+          <FloatingButton
+            icon="plus"
+            label={t('setlistEditor.newTitle')}
+            onPress={() => navigation.navigate('SetlistEditor', {})}
+          />
+        )
       }
     >
-      <SetlistList setlists={setlists} activeSession={activeSession} />
+      {hasSetlists ? <SetlistList /> : <NoSetlists />}
     </Screen>
   );
 }
