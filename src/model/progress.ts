@@ -1,54 +1,46 @@
-import { isWeakScore, MAX_WEAK_SCORE } from './score';
-import type { Session } from './session';
-import type { Song } from './song';
+import { needsWork, type PracticeCalendar } from './dueDate';
+import type { LocalDate } from './localDate';
+import { UNSCORED_RANK } from './practiceRanking';
+import { getPracticeReason, type PracticeReason, type PracticeSuggestion } from './practiceReason';
+import type { PracticeState } from './repertoire';
+import { isWeakScore, type Score } from './score';
 
-/** An ended session, with the aggregates of its entries. */
-export interface SessionOverview extends Pick<Session, 'id' | 'mode' | 'status' | 'startedAt'> {
-  playedCount: number;
-  averageScore: number | null;
+/** One row of a setlist, with the state of its song across all setlists. */
+export interface SongProgress extends PracticeState {
+  songId: string;
+  title: string;
+  /** The `lastScore` of this row, which the setlist's figures count. */
+  copyScore: Score | null;
 }
 
-/** A song with the data of its most recent scored entry. */
-export interface SongProgress extends Pick<Song, 'id' | 'title' | 'lastScore'> {
-  lastPlayedAt: string | null;
-  neededHint: boolean;
-}
-
-export interface PracticeSuggestion extends SongProgress {
-  /** The days since `lastPlayedAt`, or null when they are fewer than MIN_STALE_DAY_COUNT. */
-  staleDayCount: number | null;
-}
-
-const MIN_STALE_DAY_COUNT = 7;
-const MAX_SUGGESTION_COUNT = 5;
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-function getStaleDayCount(lastPlayedAt: string | null, nowMs: number): number | null {
-  if (lastPlayedAt === null) {
-    return null;
+/** A row that is weak or unscored needs work even if another copy has since scored higher. */
+function findReason(
+  song: SongProgress,
+  calendar: PracticeCalendar,
+  deadline: LocalDate,
+): PracticeReason | null {
+  if (song.copyScore === null && song.lastScore !== null) {
+    return { kind: 'unscoredInSet' };
   }
-  const dayCount = Math.floor((nowMs - Date.parse(lastPlayedAt)) / DAY_MS);
-  return dayCount >= MIN_STALE_DAY_COUNT ? dayCount : null;
+  if (isWeakScore(song.copyScore) && song.copyScore !== song.lastScore) {
+    return { kind: 'weakInSet' };
+  }
+  return needsWork(song, calendar, deadline) ? getPracticeReason(song, calendar) : null;
 }
 
-/** Weak scores rank by value; every other song ranks equally, after them. */
-function getScoreRank({ lastScore }: SongProgress): number {
-  return Math.min(lastScore ?? Infinity, MAX_WEAK_SCORE + 1);
-}
-
-/** Returns the songs that most need work: by low score, then hint use, then time since played. */
-export function suggestPractice(
+/** Returns the songs that are weak, new, or due by a coming `gigDate`, lowest score first. */
+export function suggestSetlistPractice(
   songs: readonly SongProgress[],
-  nowMs: number,
+  gigDate: LocalDate | null,
+  calendar: PracticeCalendar,
 ): PracticeSuggestion[] {
+  const deadline = gigDate !== null && gigDate > calendar.today ? gigDate : calendar.today;
   return songs
-    .map(song => ({ ...song, staleDayCount: getStaleDayCount(song.lastPlayedAt, nowMs) }))
-    .filter(song => isWeakScore(song.lastScore) || song.neededHint || song.staleDayCount !== null)
-    .sort(
-      (a, b) =>
-        getScoreRank(a) - getScoreRank(b) ||
-        Number(b.neededHint) - Number(a.neededHint) ||
-        (b.staleDayCount ?? 0) - (a.staleDayCount ?? 0),
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
+    .flatMap(song => {
+      const reason = findReason(song, calendar, deadline);
+      return reason
+        ? { songId: song.songId, title: song.title, lastScore: song.copyScore, reason }
+        : [];
+    })
+    .sort((a, b) => (a.lastScore ?? UNSCORED_RANK) - (b.lastScore ?? UNSCORED_RANK));
 }

@@ -2,5 +2,5 @@ import type { PracticeState } from '../model/repertoire';
 import { useLiveQuery } from './useLiveQuery';
 
 export function usePracticeState(identity: string): PracticeState {
-  return useLiveQuery(store => store.getPracticeState(identity), [identity]);
+  return useLiveQuery(store => store.getRepertoireSong(identity), [identity]);
 }

@@ -10,11 +10,12 @@ test('a session of skipped songs shows a dash as its average', async () => {
   expect(screen.getByText('—')).toBeOnTheScreen();
 });
 
-test('Retry is disabled when no song is weak', async () => {
+test('a run without weak songs is marked as ready and disables Retry', async () => {
   await renderApp();
   await pressButtons(/^Friday Gig/, 'Start');
   await pressScores(4, 5, 4);
   expect(getControl('Retry weak songs (0)')).toBeDisabled();
+  expect(screen.getByText('Every song is ready')).toBeOnTheScreen();
 });
 
 test('each song shows how its score changed', async () => {
@@ -39,5 +40,50 @@ test('Retry includes weak songs that were skipped, in set order', async () => {
   expect(store.getActiveSession()).toMatchObject({
     mode: 'retry',
     songOrder: [first.id, third.id],
+  });
+});
+
+test('a row of a summary that has just opened changes its score', async () => {
+  const { listSongs } = await renderApp();
+  await pressButtons(/^Friday Gig/, 'Start');
+  await pressScores(5, 2, 1);
+  await pressButtons(/^Last Orders, confidence 1/, 'Solid');
+  expect(listSongs().map(song => song.lastScore)).toEqual([5, 2, 4]);
+  expect(screen.getByText('3.7')).toBeOnTheScreen();
+  expect(getControl('Retry weak songs (1)')).toBeEnabled();
+});
+
+describe('after two full runs', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await pressButtons(/^Friday Gig/, 'Start');
+    await pressScores(2, 2, 2);
+    await pressButtons('Done', 'Start');
+    await pressScores(4, 4, 3);
+  });
+
+  test('the summary compares the second with the first', () => {
+    expect(screen.getByText('Up 1.7 from last time')).toBeOnTheScreen();
+  });
+
+  test('the first summary says that its Retry counts the current weak songs', async () => {
+    await pressButtons('Done', 'Progress', /average 2\.0$/);
+    expect(screen.getByText('The set has 1 weak song now.')).toBeOnTheScreen();
+  });
+
+  test('a session that is exited early stays out of the trend in Progress', async () => {
+    await pressButtons('Done', 'Start', /^1, /, 'Exit', 'Exit', 'Progress');
+    expect(screen.getByLabelText('From 2.0 to 3.7 in 2 full runs')).toBeOnTheScreen();
+  });
+});
+
+test('Progress practises the songs that need work, in their setlist', async () => {
+  const { store, listSongs } = await renderApp([SCORED_GIG]);
+  await pressButtons(/^Sunday/, 'Progress', 'Practice 3 songs');
+  const [first, second, third] = listSongs();
+  expect(store.getActiveSession()).toMatchObject({
+    setlistId: first.setlistId,
+    mode: 'needsWork',
+    songOrder: [second.id, third.id, first.id],
   });
 });

@@ -1,14 +1,12 @@
 import type { PracticeCalendar } from '../../model/dueDate';
-import type { PracticeState } from '../../model/repertoire';
+import type { SongProgress } from '../../model/progress';
 import { MAX_WEAK_SCORE } from '../../model/score';
 import type { SqlConnection } from '../sqlDriver';
 import { selectCount } from '../sqlHelpers';
 
-// SQL equivalents of the predicates in model/dueDate.ts. ?1 is today and ?2 is tomorrow.
-export const HAS_FUTURE_HISTORY = '(practiceDate > ?2 OR playDate > ?2)';
-
+/** Returns the SQL equivalent of `isDue`, which also matches new songs. ?2 must be tomorrow. */
 export function createDueCondition(deadlineExpression: string): string {
-  return `(dueDate IS NULL OR dueDate <= ${deadlineExpression} OR ${HAS_FUTURE_HISTORY})`;
+  return `(dueDate IS NULL OR dueDate <= ${deadlineExpression} OR practiceDate > ?2 OR playDate > ?2)`;
 }
 
 /** Counts the songs that are due although their score in the setlist says that they are ready. */
@@ -25,11 +23,14 @@ export function countOverdueSongs(
   );
 }
 
-export function getPracticeState(db: SqlConnection, identity: string): PracticeState | null {
-  const [state] = db.execute<PracticeState>('SELECT * FROM repertoire WHERE identity = ?', [
-    identity,
-  ]);
-  return state ?? null;
+/** In set order. */
+export function listSongProgress(db: SqlConnection, setlistId: string): SongProgress[] {
+  return db.execute(
+    `SELECT id AS songId, songs.title, songs.lastScore AS copyScore, repertoire.lastScore,
+      practiceScore, practiceDate, neededHint, playDate, playSequence, dueDate
+    FROM songs CROSS JOIN repertoire USING (identity) WHERE setlistId = ? ORDER BY position`,
+    [setlistId],
+  );
 }
 
 export function isSongExcluded(db: SqlConnection, identity: string): boolean {

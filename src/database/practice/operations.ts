@@ -1,13 +1,28 @@
-import { countOverdueSongs, getPracticeState, isSongExcluded, setSongExcluded } from './dueQueries';
-import { listPastSessions, listRecentEntries, listSongProgress } from './progressQueries';
+import { listPracticeCandidates } from './candidateQueries';
+import { countOverdueSongs, isSongExcluded, listSongProgress, setSongExcluded } from './dueQueries';
+import {
+  findPreviousFullRun,
+  getSessionOverview,
+  listPastSessions,
+  listRecentSessions,
+} from './historyQueries';
+import { listRecentEntries } from './progressQueries';
+import { listDeletedSessionSongIds, listWeakSessionSongIds } from './summaryQueries';
+import { getPracticeWeek } from './weekQueries';
 
 export const PRACTICE_OPERATIONS = {
   reads: {
+    listPracticeCandidates,
     countOverdueSongs,
-    getPracticeState,
     isSongExcluded,
-    listPastSessions,
     listSongProgress,
+    getPracticeWeek,
+    getSessionOverview,
+    listPastSessions,
+    listRecentSessions,
+    findPreviousFullRun,
+    listWeakSessionSongIds,
+    listDeletedSessionSongIds,
     listRecentEntries,
   },
   writes: { setSongExcluded },

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/controls/Icon';
-import { Notice } from '../../components/layout/Notice';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import type { SessionOverview } from '../../model/progress';
-import { Row, WrappingRow } from '../../theme/layout';
-import { Caption } from '../../theme/typography';
+import { formatLocalDate } from '../../model/localDate';
+import { isFullRun, type SessionOverview } from '../../model/sessionOverview';
+import { usePracticeCalendar } from '../../queries/usePracticeCalendar';
+import { Card, Row, WrappingRow } from '../../theme/layout';
+import { BodyText, Caption, FieldLabel } from '../../theme/typography';
 import { ChartPlot } from './ChartPlot';
 import { createChartSeries } from './chartSeries';
 
@@ -15,50 +16,68 @@ import { createChartSeries } from './chartSeries';
 export function AverageChart({ sessions }: { sessions: readonly SessionOverview[] }): ReactNode {
   const t = useTranslate();
   const { formatAverage, formatDate } = useFormatters();
+  const { tomorrow } = usePracticeCalendar();
   const scoredSessions = sessions.filter(session => session.averageScore !== null).reverse();
-  const series = createChartSeries(scoredSessions);
-  const oldest = scoredSessions.at(0);
-  const newest = scoredSessions.at(-1);
-  if (!oldest || !newest) {
+  const title = <FieldLabel role="heading">{t('progress.chartTitle')}</FieldLabel>;
+  if (scoredSessions.length === 0) {
     return (
-      <>
-        <View aria-hidden>
-          <ChartPlot {...series} />
-        </View>
-        <Notice level="info" message={t('progress.chartEmpty')} />
-      </>
+      <Card gap={4}>
+        {title}
+        <Caption>{t('progress.chartEmpty')}</Caption>
+      </Card>
     );
   }
 
-  const dates = [...new Set([formatDate(oldest.startedAt), formatDate(newest.startedAt)])];
-  const description = t('progress.chartSpoken', {
-    count: scoredSessions.length,
-    first: formatAverage(oldest.averageScore),
-    last: formatAverage(newest.averageScore),
-  });
+  const series = createChartSeries(scoredSessions);
+  const averages = scoredSessions.filter(isFullRun).map(session => session.averageScore);
+  const trend =
+    averages.length === 0
+      ? t('progress.noFullRun')
+      : t('progress.trend', {
+          count: averages.length,
+          first: formatAverage(averages.at(0)!),
+          last: formatAverage(averages.at(-1)!),
+        });
+  // A session dated after tomorrow was recorded under a wrong clock.
+  const axisLabels = [scoredSessions.at(0)!, scoredSessions.at(-1)!].map(({ startedAt }) =>
+    formatLocalDate(new Date(startedAt)) > tomorrow ? '' : formatDate(startedAt),
+  );
+  const dates = [...new Set(axisLabels)];
 
   return (
-    <>
-      <View accessible role="img" aria-label={description}>
+    <Card gap={4}>
+      {title}
+      <BodyText size={18} weight="medium" aria-hidden>
+        {trend}
+      </BodyText>
+      <View accessible role="img" aria-label={trend}>
         <ChartPlot {...series} />
         <DateAxis $isSingleDate={dates.length === 1}>
           {dates.map(date => (
-            <Caption key={date}>{date}</Caption>
+            <Caption key={date} size={15}>
+              {date}
+            </Caption>
           ))}
         </DateAxis>
       </View>
-      <Legend aria-hidden>
-        <Row gap={4}>
-          <Icon name="circle" size={12} color="accent" />
-          <Caption>{t('progress.fullSessions')}</Caption>
-        </Row>
-        <Row gap={4}>
-          <Icon name="rhombus-outline" size={14} color="warning" />
-          <Caption>{t('progress.retrySessions')}</Caption>
-        </Row>
-        {series.isAggregated && <Caption align="center">{t('progress.aggregated')}</Caption>}
-      </Legend>
-    </>
+      {series.partialPoints.length > 0 && (
+        <Legend aria-hidden>
+          <LegendItem gap={4}>
+            <Icon name="circle" size={12} color="accent" />
+            <Caption size={15}>{t('progress.fullSessions')}</Caption>
+          </LegendItem>
+          <LegendItem gap={4}>
+            <Icon name="rhombus-outline" size={14} color="outline" />
+            <Caption size={15}>{t('progress.partialSessions')}</Caption>
+          </LegendItem>
+        </Legend>
+      )}
+      {series.isAggregated && (
+        <Caption size={15} align="center">
+          {t('progress.aggregated')}
+        </Caption>
+      )}
+    </Card>
   );
 }
 
@@ -71,4 +90,8 @@ const Legend = styled(WrappingRow)`
   justify-content: center;
   row-gap: 0;
   column-gap: 16px;
+`;
+
+const LegendItem = styled(Row)`
+  max-width: 100%;
 `;

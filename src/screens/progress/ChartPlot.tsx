@@ -10,18 +10,19 @@ import { PAGE_PADDING } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
 import type { ChartPoint, ChartSeries } from './chartSeries';
 
-const BAND_HEIGHT = 32;
+const BAND_HEIGHT = 28;
 const AXIS_WIDTH = 10;
 const AXIS_GAP = 8;
 const EDGE_PADDING = 10;
+const CARD_PADDING = 14;
 const DIAMOND_PATH = 'm0 -5 l5 5 l-5 5 l-5 -5 z';
 
-/** Fills the width of a padded page. */
-export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
+/** Fills the width of a Card on a padded page. A single full run is drawn as a level line. */
+export function ChartPlot({ fullPoints, partialPoints }: ChartSeries): ReactNode {
   const theme = useTheme();
   const fontScale = useFontScale();
   const axisWidth = AXIS_WIDTH * fontScale;
-  const width = useContentWidth() - 2 * PAGE_PADDING - axisWidth - AXIS_GAP;
+  const width = useContentWidth() - 2 * (PAGE_PADDING + CARD_PADDING) - axisWidth - AXIS_GAP;
   const bandHeight = BAND_HEIGHT * fontScale;
   const height = bandHeight * SCORES.length;
 
@@ -40,8 +41,16 @@ export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
       <Svg width={width} height={height}>
         <Path
           d={SCORES.map(score => `M0 ${getY(score)} H${width}`).join(' ')}
-          stroke={theme.line}
+          stroke={theme.raised}
         />
+        {fullPoints.length === 1 && (
+          <Path
+            d={`M0 ${getY(fullPoints[0]!.averageScore)} H${width}`}
+            stroke={theme.accent}
+            strokeWidth={2}
+            strokeDasharray="6 6"
+          />
+        )}
         {fullPoints.length > 1 && (
           <Polyline
             points={fullPoints.map(formatPoint).join(' ')}
@@ -56,15 +65,15 @@ export function ChartPlot({ fullPoints, retryPoints }: ChartSeries): ReactNode {
             key={point.xFraction}
             cx={getX(point)}
             cy={getY(point.averageScore)}
-            r={4.5}
+            r={fullPoints.length === 1 ? 7 : 4.5}
             fill={theme.accent}
           />
         ))}
-        {retryPoints.length > 0 && (
+        {partialPoints.length > 0 && (
           <Path
-            d={retryPoints.map(point => `M${formatPoint(point)} ${DIAMOND_PATH}`).join(' ')}
-            fill={theme.page}
-            stroke={theme.warning}
+            d={partialPoints.map(point => `M${formatPoint(point)} ${DIAMOND_PATH}`).join(' ')}
+            fill={theme.surface}
+            stroke={theme.outline}
             strokeWidth={2}
           />
         )}

@@ -3,49 +3,34 @@ import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
 import { LIST_BATCHING } from '../../components/layout/listBatching';
-import { ListSectionTitle, Section } from '../../components/layout/Section';
+import { ListSectionTitle } from '../../components/layout/Section';
+import { PastSessionRow } from '../../components/session/PastSessionRow';
 import { Readiness } from '../../components/setlist/Readiness';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { suggestPractice } from '../../model/progress';
+import type { PracticeSuggestion } from '../../model/practiceReason';
 import type { SetlistOverview } from '../../model/setlist';
-import { useStackNavigation } from '../../navigation/routes';
-import { useLiveQuery } from '../../queries/useLiveQuery';
+import { usePastSessions } from '../../queries/useSessionHistory';
 import { PaddedColumn } from '../../theme/layout';
 import { AverageChart } from './AverageChart';
-import { PastSessionRow } from './PastSessionRow';
-import { SuggestionRow } from './SuggestionRow';
+import { NeedsWork } from './NeedsWork';
+
+interface ProgressListProps {
+  setlist: SetlistOverview;
+  suggestions: readonly PracticeSuggestion[];
+}
 
 /** A setlist's figures and practice suggestions, above its past sessions. */
-export function ProgressList({ setlist }: { setlist: SetlistOverview }): ReactNode {
-  const { id: setlistId, scoreCounts, songCount } = setlist;
+export function ProgressList({ setlist, suggestions }: ProgressListProps): ReactNode {
   const t = useTranslate();
-  const navigation = useStackNavigation();
-  const sessions = useLiveQuery(store => store.listPastSessions(setlistId), [setlistId]);
-  const suggestions = useLiveQuery(
-    store => suggestPractice(store.listSongProgress(setlistId), Date.now()),
-    [setlistId],
-  );
-
-  function openSummary(sessionId: string): void {
-    navigation.navigate('SessionSummary', { sessionId, isFromHistory: true });
-  }
+  const sessions = usePastSessions(setlist.id);
 
   const overview = (
     <>
       <Figures gap={16}>
-        <Readiness scoreCounts={scoreCounts} songCount={songCount} />
-        <Section title={t('progress.chartTitle')}>
-          <AverageChart sessions={sessions} />
-        </Section>
+        <Readiness scoreCounts={setlist.scoreCounts} songCount={setlist.songCount} />
+        <AverageChart sessions={sessions} />
       </Figures>
-      {suggestions.length > 0 && <ListSectionTitle>{t('progress.needsWork')}</ListSectionTitle>}
-      {suggestions.map(suggestion => (
-        <SuggestionRow
-          key={suggestion.id}
-          suggestion={suggestion}
-          onPress={() => navigation.navigate('SongEditor', { setlistId, songId: suggestion.id })}
-        />
-      ))}
+      {setlist.songCount > 0 && <NeedsWork suggestions={suggestions} />}
       {sessions.length > 0 && <ListSectionTitle>{t('progress.pastSessions')}</ListSectionTitle>}
     </>
   );
@@ -55,9 +40,9 @@ export function ProgressList({ setlist }: { setlist: SetlistOverview }): ReactNo
       {...LIST_BATCHING}
       tabIndex={0}
       data={sessions}
-      initialNumToRender={1}
+      initialNumToRender={3}
       ListHeaderComponent={overview}
-      renderItem={({ item }) => <PastSessionRow session={item} onPress={openSummary} />}
+      renderItem={({ item }) => <PastSessionRow session={item} />}
     />
   );
 }

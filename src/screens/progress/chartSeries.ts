@@ -1,4 +1,4 @@
-import type { SessionOverview } from '../../model/progress';
+import { isFullRun, type SessionOverview } from '../../model/sessionOverview';
 
 const MAX_POINT_COUNT = 24;
 
@@ -10,8 +10,8 @@ export interface ChartPoint {
 
 export interface ChartSeries {
   fullPoints: ChartPoint[];
-  /** Separate, because a retry session holds only weak songs and so averages lower. */
-  retryPoints: ChartPoint[];
+  /** Separate, because the average of some songs does not compare with that of the setlist. */
+  partialPoints: ChartPoint[];
   /** True when a point stands for several consecutive sessions. */
   isAggregated: boolean;
 }
@@ -25,12 +25,12 @@ export function createChartSeries(sessions: readonly SessionOverview[]): ChartSe
   const bucketSize = Math.max(Math.ceil(sessions.length / MAX_POINT_COUNT), 1);
   const bucketCount = Math.ceil(sessions.length / bucketSize);
 
-  function listPoints(isRetry: boolean): ChartPoint[] {
+  function listPoints(isFull: boolean): ChartPoint[] {
     const points: ChartPoint[] = [];
     for (let bucketIndex = 0; bucketIndex < bucketCount; bucketIndex += 1) {
       const averages = sessions
         .slice(bucketIndex * bucketSize, (bucketIndex + 1) * bucketSize)
-        .filter(session => (session.mode === 'retry') === isRetry)
+        .filter(session => isFullRun(session) === isFull)
         .map(session => session.averageScore!);
       if (averages.length > 0) {
         const xFraction = bucketCount === 1 ? 0.5 : bucketIndex / (bucketCount - 1);
@@ -41,8 +41,8 @@ export function createChartSeries(sessions: readonly SessionOverview[]): ChartSe
   }
 
   return {
-    fullPoints: listPoints(false),
-    retryPoints: listPoints(true),
+    fullPoints: listPoints(true),
+    partialPoints: listPoints(false),
     isAggregated: bucketSize > 1,
   };
 }

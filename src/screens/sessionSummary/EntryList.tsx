@@ -1,13 +1,39 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import styled from 'styled-components/native';
 
 import { LIST_BATCHING } from '../../components/layout/listBatching';
-import { useLiveQuery } from '../../queries/useLiveQuery';
+import { useTranslate } from '../../contexts/TranslationContext';
+import type { SessionOverview } from '../../model/sessionOverview';
+import { useCompletedEntries } from '../../queries/useSessionSummary';
+import { PaddedColumn } from '../../theme/layout';
+import { Caption } from '../../theme/typography';
 import { EntryRow } from './EntryRow';
 import { SessionFigures } from './SessionFigures';
+import { SessionResult } from './SessionResult';
+import { useScoreMenu } from './useScoreMenu';
 
-export function EntryList({ sessionId }: { sessionId: string }): ReactNode {
-  const entries = useLiveQuery(store => store.listCompletedEntries(sessionId), [sessionId]);
+interface EntryListProps {
+  session: SessionOverview;
+  /** Past sessions are read-only: a correction would replace scores given since. */
+  isFromHistory: boolean;
+  isLocked: boolean;
+}
+
+export function EntryList({ session, isFromHistory, isLocked }: EntryListProps): ReactNode {
+  const t = useTranslate();
+  const entries = useCompletedEntries(session.id);
+  const { canChangeScore, openScoreMenu } = useScoreMenu(session.id);
+
+  const overview = (
+    <Overview gap={12}>
+      {session.averageScore !== null && (
+        <SessionResult session={session} entries={entries} isFromHistory={isFromHistory} />
+      )}
+      <SessionFigures session={session} entries={entries} />
+      {!isFromHistory && <Caption size={15}>{t('summary.correctionHint')}</Caption>}
+    </Overview>
+  );
 
   return (
     <FlatList
@@ -16,8 +42,18 @@ export function EntryList({ sessionId }: { sessionId: string }): ReactNode {
       tabIndex={0}
       data={entries}
       keyExtractor={entry => entry.songId}
-      ListHeaderComponent={<SessionFigures entries={entries} />}
-      renderItem={({ item }) => <EntryRow entry={item} />}
+      ListHeaderComponent={overview}
+      renderItem={({ item }) => (
+        <EntryRow
+          entry={item}
+          isLocked={isLocked}
+          onPress={!isFromHistory && canChangeScore(item) ? openScoreMenu : undefined}
+        />
+      )}
     />
   );
 }
+
+const Overview = styled(PaddedColumn)`
+  padding-bottom: 4px;
+`;

@@ -1,14 +1,16 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/controls/Icon';
+import { Touchable } from '../../components/controls/Touchable';
+import { useListRowStyle } from '../../components/layout/useListRowStyle';
 import { ScoreDot } from '../../components/song/ScoreDot';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { joinLabels } from '../../locales/formatters';
+import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { CompletedEntry } from '../../model/session';
-import { Fill, ListRow } from '../../theme/layout';
-import { Caption, RowTitle } from '../../theme/typography';
+import { Fill } from '../../theme/layout';
+import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
 
 function describeChange(t: TFunction, { score, previousScore }: CompletedEntry): string | null {
   if (score === null) {
@@ -23,28 +25,51 @@ function describeChange(t: TFunction, { score, previousScore }: CompletedEntry):
   return t(score > previousScore ? 'summary.upFrom' : 'summary.downFrom', { previousScore });
 }
 
-export function EntryRow({ entry }: { entry: CompletedEntry }): ReactNode {
+interface EntryRowProps {
+  entry: CompletedEntry;
+  isLocked: boolean;
+  /** Makes the row a button that changes the score. */
+  onPress?(entry: CompletedEntry): void;
+}
+
+export function EntryRow({ entry, isLocked, onPress }: EntryRowProps): ReactNode {
   const t = useTranslate();
-  const change = describeChange(t, entry);
+  const rowStyle = useListRowStyle();
+  const details = [describeChange(t, entry), entry.hintShown && t('summary.hintUsed')];
   const label = joinLabels(
     entry.title,
     entry.score !== null && t('scores.confidenceValue', { value: entry.score }),
-    change,
-    entry.hintShown && t('summary.hintUsed'),
+    ...details,
   );
 
-  return (
-    <ListRow accessible role="group" aria-label={label}>
-      <ScoreDot score={entry.score} />
+  const content = (
+    <>
       <Fill>
-        <RowTitle numberOfLines={2}>{entry.title}</RowTitle>
+        <RowTitle numberOfLines={1}>{entry.title}</RowTitle>
+        {details.some(Boolean) && (
+          <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{joinDetails(...details)}</Caption>
+        )}
       </Fill>
-      {entry.hintShown && <Icon name="lightbulb-on-outline" size={22} color="warning" />}
-      {change !== null && <ChangeText align="right">{change}</ChangeText>}
-    </ListRow>
+      <ScoreDot score={entry.score} />
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible role="group" aria-label={label} style={rowStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={label}
+      isLocked={isLocked}
+      onPress={() => onPress(entry)}
+      style={rowStyle}
+    >
+      {content}
+      <Icon name="pencil-outline" size={22} color="muted" />
+    </Touchable>
   );
 }
-
-const ChangeText = styled(Caption)`
-  max-width: 40%;
-`;

@@ -1,63 +1,62 @@
 import type { ReactNode } from 'react';
 
-import { Button, PrimaryButton } from '../../components/controls/Button';
+import { PrimaryButton } from '../../components/controls/Button';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { useStartSession } from '../../components/session/useStartSession';
-import { useTranslate } from '../../contexts/TranslationContext';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useTapLock } from '../../hooks/useTapLock';
 import { joinDetails } from '../../locales/formatters';
-import { countWeakScores } from '../../model/score';
 import type { RouteProps } from '../../navigation/routes';
-import { useLiveQuery } from '../../queries/useLiveQuery';
+import { useSessionOverview } from '../../queries/useSessionSummary';
 import { EntryList } from './EntryList';
+import { PerformanceList } from './PerformanceList';
+import { RetryControls } from './RetryControls';
 
 export function SessionSummaryScreen({
   navigation,
   route,
 }: RouteProps<'SessionSummary'>): ReactNode {
-  const { sessionId, isFromHistory } = route.params;
+  const { sessionId, isFromHistory = false } = route.params;
   const t = useTranslate();
-  const session = useLiveQuery(store => store.getSession(sessionId), [sessionId]);
-  const setlist = useLiveQuery(
-    store => store.getSetlistOverview(session.setlistId!),
-    [session.setlistId],
-  );
-  const weakCount = countWeakScores(setlist.scoreCounts);
-  const startSession = useStartSession('replace');
+  const { formatDateTime } = useFormatters();
+  const session = useSessionOverview(sessionId);
   const isLocked = useTapLock(sessionId);
+  const isPerformance = session.mode === 'perform';
+  const subtitle = joinDetails(
+    session.setlistName,
+    t(`modes.${session.mode}`),
+    isFromHistory && formatDateTime(session.startedAt),
+  );
 
   return (
     <Screen
       header={
         <Header
           title={t('summary.title')}
-          subtitle={joinDetails(setlist.name, t(`modes.${session.mode}`))}
+          subtitle={subtitle}
           leadingButton={isFromHistory ? 'back' : 'none'}
-          setlistColor={setlist.color}
+          setlistColor={session.setlistColor ?? undefined}
         />
       }
       footer={
-        <>
+        isPerformance ? (
           <PrimaryButton
-            icon="replay"
-            label={t('summary.retryWeak', { weakCount })}
-            disabled={weakCount === 0}
-            isLocked={isLocked}
-            onPress={() => startSession({ setlistId: setlist.id, mode: 'retry' })}
-          />
-          <Button
-            fontSize={20}
             label={t('common.done')}
             isLocked={isLocked}
             onPress={() => navigation.goBack()}
           />
-        </>
+        ) : (
+          <RetryControls session={session} isLocked={isLocked} />
+        )
       }
     >
       <DeferredContent>
-        <EntryList sessionId={sessionId} />
+        {isPerformance ? (
+          <PerformanceList session={session} />
+        ) : (
+          <EntryList session={session} isFromHistory={isFromHistory} isLocked={isLocked} />
+        )}
       </DeferredContent>
     </Screen>
   );

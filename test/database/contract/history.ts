@@ -1,3 +1,4 @@
+import { createPracticeCalendar } from '../../../src/model/dueDate';
 import { createSongFields, type CreateSeededStore } from '../../support/storeFixtures';
 
 export function defineHistoryTests(createSeededStore: CreateSeededStore) {
@@ -45,12 +46,47 @@ export function defineHistoryTests(createSeededStore: CreateSeededStore) {
     expect(entries.map(({ title, score }) => title + score)).toEqual(['A1', 'B2', 'C3', 'D4']);
   });
 
-  test('song progress comes from the latest scored entry', async () => {
-    const { store, fridayId } = await playOnTwoDays();
-    expect(store.listSongProgress(fridayId).slice(0, 2)).toMatchObject([
-      { title: 'A', lastPlayedAt: '2027-01-01T10:00:00.000Z', neededHint: false },
-      { title: 'B', lastPlayedAt: '2027-01-02T10:00:00.000Z', neededHint: true },
+  test('recent sessions include those without a setlist, in the order of their start', async () => {
+    const { store, songIds, secondId } = await playOnTwoDays();
+    jest.setSystemTime(Date.parse('2020-01-01T10:00:00Z'));
+    const todayId = await store.startSession(null, 'today', [songIds.x]);
+    await store.recordScore(todayId, songIds.x, 3, false);
+    expect(store.listRecentSessions(2)).toMatchObject([
+      { id: todayId, setlistName: null },
+      { id: secondId, setlistName: 'Friday' },
     ]);
+  });
+
+  test('a duration comes from play times only', async () => {
+    const { store, fridayId, secondId } = await playOnTwoDays();
+    await store.recordPlayTime(secondId, 90_000);
+    expect(store.listPastSessions(fridayId)).toMatchObject([
+      { durationSeconds: 90 },
+      { durationSeconds: null },
+    ]);
+  });
+
+  test('the previous full run is neither abandoned nor mostly skipped', async () => {
+    const { store, playSession, firstId } = await playOnTwoDays();
+    await playSession(1, null, null, null);
+    const session = store.getSessionOverview(await playSession(5, 5, 5, 5));
+    expect(store.findPreviousFullRun(session).id).toBe(firstId);
+  });
+
+  test('a weak song of a session is replaced by another copy when it is deleted', async () => {
+    const { store, sundayId, songIds, playSession } = await createSeededStore();
+    const sessionId = await playSession(1, 2, 5, 3);
+    await store.createSong(sundayId, createSongFields({ title: 'A' }));
+    await store.deleteSongs([songIds.a, songIds.b]);
+    expect(store.listWeakSessionSongIds(sessionId)).toEqual([
+      store.listSongs(sundayId)[1].id,
+      songIds.d,
+    ]);
+  });
+
+  test('every song of a small library is a practice candidate', async () => {
+    const { store } = await playOnTwoDays();
+    expect(store.listPracticeCandidates(createPracticeCalendar('2027-01-05'), 20)).toHaveLength(5);
   });
 
   test('recent entries are newest first and limited to maxCount', async () => {

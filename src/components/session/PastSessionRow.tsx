@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { formatDuration } from '../../locales/formatDuration';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import type { SessionMode } from '../../model/session';
+import type { SessionOverview } from '../../model/sessionOverview';
+import { useStackNavigation } from '../../navigation/routes';
+import { Fill, Row } from '../../theme/layout';
+import { CORNER_RADIUS } from '../../theme/metrics';
+import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
+import { Icon, type IconName } from '../controls/Icon';
+import { Touchable } from '../controls/Touchable';
+import { useListRowStyle } from '../layout/useListRowStyle';
+
+const MODE_ICONS: Record<SessionMode, IconName> = {
+  inOrder: 'format-list-numbered',
+  shuffle: 'shuffle-variant',
+  hard: 'fire',
+  retry: 'replay',
+  perform: 'microphone-variant',
+  needsWork: 'target',
+  today: 'calendar-check',
+  single: 'music-note',
+};
+
+interface PastSessionRowProps {
+  session: SessionOverview;
+  /** For a list that mixes setlists. */
+  hasSetlistName?: boolean;
+}
+
+/** Opens the session's summary. */
+export function PastSessionRow({ session, hasSetlistName }: PastSessionRowProps): ReactNode {
+  const { id: sessionId, mode, setlistColor, averageScore, durationSeconds } = session;
+  const t = useTranslate();
+  const theme = useTheme();
+  const navigation = useStackNavigation();
+  const { formatAverage, formatDate } = useFormatters();
+  const rowStyle = useListRowStyle();
+  const setlistName = hasSetlistName ? session.setlistName : null;
+  const title = setlistName ?? t(`modes.${mode}`);
+  const average = mode !== 'perform' && formatAverage(averageScore);
+  const details = [
+    formatDate(session.startedAt),
+    t('progress.playedCount', { count: session.playedCount }),
+    durationSeconds !== null && formatDuration(t, durationSeconds),
+    session.status === 'abandoned' && t('progress.endedEarly'),
+  ];
+  const label = joinLabels(
+    setlistName,
+    t(`modes.${mode}`),
+    ...details,
+    averageScore !== null && `${t('summary.average')} ${average}`,
+  );
+
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => navigation.navigate('SessionSummary', { sessionId, isFromHistory: true })}
+      style={rowStyle}
+    >
+      <View style={[styles.badge, { backgroundColor: setlistColor ?? theme.accentTint }]}>
+        <Icon name={MODE_ICONS[mode]} color={setlistColor ? 'onSwatch' : 'accent'} />
+      </View>
+      <Fill>
+        <Row>
+          <Fill>
+            <RowTitle numberOfLines={1}>{title}</RowTitle>
+          </Fill>
+          {average && <RowTitle weight="semiBold">{average}</RowTitle>}
+        </Row>
+        <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{joinDetails(...details)}</Caption>
+      </Fill>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { padding: 8, borderRadius: CORNER_RADIUS },
+});
