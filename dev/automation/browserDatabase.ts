@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 
-import { readLibrary, replaceLibrary } from '../../src/database/library/libraryQueries';
+import { readLibrary } from '../../src/database/library/libraryQueries';
+import { replaceLibrary } from '../../src/database/library/replaceLibrary';
 import { migrateDatabase } from '../../src/database/migrations/migrateDatabase';
 import type { Library } from '../../src/model/library';
 import { createSqlJsConnection } from '../standIns/sqlJsConnection';
@@ -33,7 +34,7 @@ export async function createDatabaseFile(library: Library): Promise<Buffer> {
   const database = new (await initSqlJs()).Database();
   const connection = createSqlJsConnection(database);
   await migrateDatabase(connection);
-  replaceLibrary(connection, library);
+  await replaceLibrary(connection, library);
   return Buffer.from(database.export());
 }
 

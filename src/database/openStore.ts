@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../model/taskProgress';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { READ_OPERATIONS, WRITE_OPERATIONS } from './operations';
 import type { SqlConnection, SqlDriver } from './sqlDriver';
@@ -51,10 +52,13 @@ function createStore(db: SqlConnection): Store {
 }
 
 /** Opens and migrates the database. On failure its content is left unchanged. */
-export async function openStore(driver: SqlDriver): Promise<Store> {
+export async function openStore(
+  driver: SqlDriver,
+  onMigrationProgress?: ProgressListener,
+): Promise<Store> {
   const db = await driver.openConnection();
   try {
-    await migrateDatabase(db);
+    await migrateDatabase(db, onMigrationProgress);
     return createStore(db);
   } catch (error) {
     db.close();

@@ -4,18 +4,27 @@ import type { SqlConnection, SqlValue } from './sqlDriver';
 type TableName = keyof Library | 'repertoire';
 
 /** Keys are column names, which are interpolated into SQL: they must not come from user input. */
-type ColumnValues = Record<string, SqlValue>;
+export type ColumnValues = Record<string, SqlValue>;
 
 // Keeps the widest table far below SQLite's limit of 32,766 parameters per statement.
 const ROWS_PER_INSERT = 200;
 
+function isThenable(value: unknown): boolean {
+  return typeof value === 'object' && value !== null && 'then' in value;
+}
+
+/** If `runStatements` is asynchronous, other writes reject until it has settled. */
 export async function runTransaction<Result>(
   db: SqlConnection,
-  runStatements: () => Result,
+  runStatements: () => Result | Promise<Result>,
 ): Promise<Result> {
   db.execute('BEGIN IMMEDIATE');
   try {
     const result = runStatements();
+    // A synchronous write commits in the same tick, so that the next one can follow immediately.
+    if (isThenable(result)) {
+      await result;
+    }
     await db.commitTransaction();
     return result;
   } catch (error) {
@@ -37,9 +46,13 @@ export function insertRows(
   const placeholders = `(${columns.map(() => '?').join()})`;
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     const batch = rows.slice(start, start + ROWS_PER_INSERT);
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      columns.forEach(column => parameters.push(row[column] ?? null));
+    }
     db.execute(
       `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}`,
-      batch.flatMap(row => columns.map(column => row[column] ?? null)),
+      parameters,
     );
   }
 }

@@ -23,7 +23,7 @@ type Reads<Operations> = {
 
 type Writes<Operations> = {
   [Name in keyof Operations]: Operations[Name] extends Operation<infer Args, infer Result>
-    ? (...args: Args) => Promise<Result>
+    ? (...args: Args) => Promise<Awaited<Result>>
     : never;
 };
 

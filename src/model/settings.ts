@@ -11,8 +11,8 @@ export const PLAY_TEXT_SIZES = [28, 36, 44] as const;
 export const SONG_SORTS = ['title', 'artist', 'key', 'bpm', 'score', 'lastPlayed'] as const;
 export const PRACTICE_MINUTE_OPTIONS = [10, 20, 30, 60] as const;
 
-/** Each field falls back to its default independently of the others. */
-export const settingsSchema = z.object({
+/** What the user chooses, and a backup holds. Each field falls back to its default independently. */
+export const preferencesSchema = z.object({
   /** Null follows the device language. */
   language: z.enum(LANGUAGES).nullable().catch(null),
   theme: z.enum(THEME_SETTINGS).catch('system'),
@@ -26,9 +26,13 @@ export const settingsSchema = z.object({
   autoStartMetronome: z.boolean().catch(false),
   songSort: z.enum(SONG_SORTS).catch('title'),
   practiceMinutes: z.literal(PRACTICE_MINUTE_OPTIONS).catch(20),
+});
+
+export const settingsSchema = preferencesSchema.extend({
   lastBackupAt: timestampSchema.nullable().catch(null),
 });
 
+export type Preferences = z.infer<typeof preferencesSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type SongSort = (typeof SONG_SORTS)[number];
 export type Language = (typeof LANGUAGES)[number];

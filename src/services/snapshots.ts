@@ -1,11 +1,10 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
-import type { Store } from '../database/store';
-import { serializeBackup } from '../model/backup';
-import type { Settings } from '../model/settings';
 import type { FileDirectory } from './files';
 
 export const MAX_SNAPSHOT_COUNT = 5;
+
+const CHUNK_BYTE_COUNT = 1_000_000;
 
 // The sequence number orders the files, because the device clock can move backwards.
 const FILE_NAME_PATTERN = /^snapshot-(\d+)-(\d+)-(import|restore)\.json$/;
@@ -20,9 +19,11 @@ export interface Snapshot {
   cause: SnapshotCause;
 }
 
-export function createBackupBytes(store: Store, settings: Settings): Uint8Array {
-  const createdAt = new Date().toISOString();
-  return serializeBackup({ createdAt, settings, library: store.readLibrary() });
+/** Encoding a large file at once would hold a second, larger copy of it. */
+function* encodeBase64Chunks(bytes: Uint8Array): Generator<string> {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
+    yield toBase64(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
+  }
 }
 
 /** Returns the snapshots, newest first. */
@@ -53,7 +54,7 @@ export async function runWithSnapshot(
   const olderSnapshots = await listSnapshots(directory);
   const sequenceNumber = (olderSnapshots[0]?.sequenceNumber ?? 0) + 1;
   const fileName = `snapshot-${sequenceNumber}-${Date.now()}-${cause}.json`;
-  await directory.writeFile(fileName, [toBase64(backupBytes)]);
+  await directory.writeFile(fileName, encodeBase64Chunks(backupBytes));
   try {
     await overwriteData();
   } catch (error) {

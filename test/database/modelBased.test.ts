@@ -1,5 +1,5 @@
 import { createSeededRandom, pickItem } from '../../dev/library/seededRandom';
-import { findIntegrityViolations } from '../../src/model/library';
+import { findIntegrityViolations } from '../../src/model/libraryIntegrity';
 import { openStore } from '../../src/database/openStore';
 import { createTestSqlDriver } from '../support/testSqlDriver';
 import { LIBRARY_ACTIONS, SESSION_ACTIONS, SETLIST_ACTIONS, SONG_ACTIONS } from './modelActions';

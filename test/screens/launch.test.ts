@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { StatusBar } from 'react-native';
 
 import { DEFAULT_SETTINGS } from '../../src/model/settings';
-import { createBackupBytes } from '../../src/services/snapshots';
+import { createBackupBytes } from '../../src/services/createBackupBytes';
+import { corruptTable, readVersion1Fixture } from '../database/version1Files';
 import { launchApp, renderApp } from '../support/renderApp';
 import { FRIDAY_GIG } from '../support/sampleSetlists';
 import { getControl, pressButtons } from '../support/screenActions';
@@ -41,11 +41,11 @@ test('the app starts in the device language', async () => {
 });
 
 test.each([
-  ['dark', 'light-content'],
-  ['light', 'dark-content'],
+  ['dark', 'light'],
+  ['light', 'dark'],
 ] as const)('the status bar follows the %s theme', async (theme, expectedStyle) => {
   await renderApp([], { theme });
-  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(expectedStyle);
+  expect(screen.UNSAFE_getAllByType('RNSScreen')[0].props.statusBarStyle).toBe(expectedStyle);
 });
 
 test('the chosen theme applies to native views', async () => {
@@ -74,11 +74,46 @@ test('a database from a newer version asks for an update and offers no restore',
 
 test('restoring over a damaged database keeps the damaged file', async () => {
   const services = await launchWithDamagedDatabase();
-  const bytes = createBackupBytes(await createTestStore([FRIDAY_GIG]), DEFAULT_SETTINGS);
+  const bytes = await createBackupBytes(await createTestStore([FRIDAY_GIG]), DEFAULT_SETTINGS);
   services.fileExchange.pickFile.mockResolvedValue({ name: 'backup.json', bytes });
   await pressButtons('Restore', 'Restore');
   expect(getControl(/^Friday Gig, 3 songs/)).toBeOnTheScreen();
   expect(services.sqlDriver.archivedDatabases).toHaveLength(1);
+});
+
+async function launchWithFailingUpgrade() {
+  const services = await createServices(readVersion1Fixture('shared-songs.sqlite'));
+  services.sqlDriver.failCommits();
+  await launchApp(services);
+  return services;
+}
+
+test('a failed upgrade offers only a retry, which resumes the paused session', async () => {
+  const services = await launchWithFailingUpgrade();
+  expect(screen.getByText('Your library is not updated yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+
+  services.sqlDriver.clearFailures();
+  await pressButtons('Try again', 'Resume');
+  expect(screen.getByText('Song 3 / 4')).toBeOnTheScreen();
+});
+
+test('an upgrade that fails twice also offers a restore', async () => {
+  await launchWithFailingUpgrade();
+  await pressButtons('Try again');
+  expect(getControl('Restore')).toBeOnTheScreen();
+});
+
+test('a backup can be restored over a corrupt version 1 database', async () => {
+  const fileBytes = await corruptTable(readVersion1Fixture('shared-songs.sqlite'), 'songs');
+  const services = await createServices(fileBytes);
+  const bytes = readVersion1Fixture('shared-songs-backup.json');
+  services.fileExchange.pickFile.mockResolvedValue({ name: 'backup.json', bytes });
+  await launchApp(services);
+
+  await pressButtons('Restore', 'Restore');
+
+  expect(getControl(/^Pub night, 4 songs/)).toBeOnTheScreen();
 });
 
 test('a read that fails after launch leads to the recovery screen', async () => {

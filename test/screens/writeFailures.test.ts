@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS } from '../../src/model/settings';
-import { createBackupBytes } from '../../src/services/snapshots';
+import { createBackupBytes } from '../../src/services/createBackupBytes';
 import { renderApp } from '../support/renderApp';
 import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
 import {
@@ -27,7 +27,7 @@ const selectCsv: Step = ({ services }) =>
     bytes: Buffer.from('Title\nA'),
   });
 const selectBackup: Step = async ({ services }) => {
-  const bytes = createBackupBytes(await createTestStore(), DEFAULT_SETTINGS);
+  const bytes = await createBackupBytes(await createTestStore(), DEFAULT_SETTINGS);
   services.fileExchange.pickFile.mockResolvedValue({ name: 'backup.json', bytes });
 };
 const moveSongUp: Step = () => {

@@ -1,9 +1,11 @@
-// Restores mutated backups and prints how many gave each outcome. Arguments: SEED COUNT.
+// Restores mutated version 1 backups, which have no checksum, and prints how many gave each outcome.
+// Arguments: SEED COUNT.
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { BackupError, parseBackup } from '../../src/model/backup';
+import { BackupError } from '../../src/model/backup';
+import { parseBackup } from '../../src/model/backupFormat/parseBackup';
 import { applyEdit, createEditsArbitrary } from '../support/byteEdits';
 import { createTestStore } from '../support/storeFixtures';
 
@@ -16,7 +18,8 @@ async function restoreMutations(seed: number, numRuns: number) {
 
   for (const edits of fc.sample(createEditsArbitrary(TOKENS), { seed, numRuns })) {
     try {
-      await store.replaceLibrary(parseBackup(edits.reduce(applyEdit, backupBytes)).library);
+      const backup = await parseBackup(edits.reduce(applyEdit, backupBytes));
+      await store.replaceLibrary(backup.library);
       outcomeCounts.read += 1;
     } catch (error) {
       if (!(error instanceof BackupError)) {

@@ -15,6 +15,10 @@ test('a fresh install has the specified defaults', async () => {
     beatsPerBar: 4,
     countInBars: null,
     playTextSize: 28,
+    autoStartMetronome: false,
+    songSort: 'title',
+    practiceMinutes: 20,
+    lastBackupAt: null,
   });
 });
 

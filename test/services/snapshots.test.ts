@@ -28,6 +28,14 @@ test('a snapshot is the newest even if the clock moved backwards', async () => {
   expect(await readFirstBytes(directory)).toEqual([6, 5, 4, 3, 2]);
 });
 
+test('a snapshot of several chunks is stored whole', async () => {
+  const directory = createMemoryDirectory();
+  const bytes = new Uint8Array(2_000_001).map((_byte, index) => index % 251);
+  await runWithSnapshot(directory, 'import', bytes, async () => {});
+  const [{ fileName }] = await listSnapshots(directory);
+  expect(Buffer.compare(await directory.readFile(fileName), bytes)).toBe(0);
+});
+
 test('a failed write evicts no snapshot', async () => {
   const directory = await createDirectory(5);
   const failWrite = () => Promise.reject(new Error('Write failed'));

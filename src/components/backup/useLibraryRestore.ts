@@ -1,23 +1,25 @@
-import { useStore } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { sumSongCounts } from '../../model/setlist';
+import { useLibraryBackup } from '../../queries/useLibraryBackup';
 import { type Restore, useRestore } from './useRestore';
 import { useSnapshotGuard } from './useSnapshotGuard';
 
 /** Restores a backup over the open library, after saving a snapshot of it. */
 export function useLibraryRestore(): Restore {
   const t = useTranslate();
-  const store = useStore();
+  const { isLibraryEmpty, readTotals, replaceLibrary } = useLibraryBackup();
   const runWithSnapshot = useSnapshotGuard('restore');
 
   return useRestore({
     describeLoss() {
-      const setlists = store.listSetlists();
+      if (isLibraryEmpty()) {
+        return null;
+      }
+      const { setlistCount, songCount } = readTotals();
       return t('backup.replacesLibrary', {
-        setlists: t('common.setlistCount', { count: setlists.length }),
-        songs: t('common.songCount', { count: sumSongCounts(setlists) }),
+        setlists: t('common.setlistCount', { count: setlistCount }),
+        songs: t('common.songCount', { count: songCount }),
       });
     },
-    replaceLibrary: library => runWithSnapshot(() => store.replaceLibrary(library)),
+    replaceLibrary: library => runWithSnapshot(onProgress => replaceLibrary(library, onProgress)),
   });
 }

@@ -1,15 +1,59 @@
-import { useStore } from '../../contexts/LibraryContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../contexts/SettingsContext';
-import { createBackupBytes, runWithSnapshot, type SnapshotCause } from '../../services/snapshots';
+import { useTranslate } from '../../contexts/TranslationContext';
+import { BackupError } from '../../model/backup';
+import { type ProgressListener, scaleProgress } from '../../model/taskProgress';
+import { useLibraryBackup } from '../../queries/useLibraryBackup';
+import { runWithSnapshot, type SnapshotCause } from '../../services/snapshots';
+import { useDialogs } from '../dialogs/useDialogs';
+import { describeWriteError } from './describeBackupError';
+import { useProgressDialog } from './useProgressDialog';
 
-/** Returns a function that saves a snapshot of the library and then calls `overwriteData`. */
+type OverwriteData = (onProgress: ProgressListener) => Promise<void>;
+
+/**
+ * Returns a function that saves a snapshot of a non-empty library and then calls `overwriteData`.
+ * If the snapshot would not restore, it asks to continue without one, and resolves to false when the
+ * user declines.
+ */
 export function useSnapshotGuard(
   cause: SnapshotCause,
-): (overwriteData: () => Promise<void>) => Promise<void> {
-  const store = useStore();
+): (overwriteData: OverwriteData) => Promise<boolean> {
+  const t = useTranslate();
   const { snapshotDirectory } = useServices();
-  const { settings } = useSettings();
-  return overwriteData =>
-    runWithSnapshot(snapshotDirectory, cause, createBackupBytes(store, settings), overwriteData);
+  const { isLibraryEmpty, createBackup } = useLibraryBackup();
+  const { confirmAction } = useDialogs();
+  const runWithProgress = useProgressDialog();
+  const title = t(`backup.progress.${cause}`);
+
+  async function overwriteWithoutSnapshot(overwriteData: OverwriteData): Promise<true> {
+    await runWithProgress(title, overwriteData);
+    return true;
+  }
+
+  async function overwriteAfterSnapshot(overwriteData: OverwriteData): Promise<true> {
+    await runWithProgress(title, async onProgress => {
+      const bytes = await createBackup(scaleProgress(onProgress, 0, 0.5));
+      await runWithSnapshot(snapshotDirectory, cause, bytes, () =>
+        overwriteData(scaleProgress(onProgress, 0.5, 1)),
+      );
+    });
+    return true;
+  }
+
+  return async overwriteData => {
+    if (isLibraryEmpty()) {
+      return overwriteWithoutSnapshot(overwriteData);
+    }
+    return overwriteAfterSnapshot(overwriteData).catch(async error => {
+      if (!(error instanceof BackupError)) {
+        throw error;
+      }
+      const isConfirmed = await confirmAction({
+        title: t('backup.noSnapshotTitle'),
+        message: t('backup.noSnapshotMessage', { reason: describeWriteError(t, error) }),
+        confirmLabel: t('backup.continue'),
+      });
+      return isConfirmed && overwriteWithoutSnapshot(overwriteData);
+    });
+  };
 }

@@ -1,6 +1,19 @@
-import { readLibrary, replaceLibrary } from './libraryQueries';
+import {
+  countLibraryRows,
+  countLongTextBytes,
+  readLibrary,
+  readLibraryWithoutEntries,
+  readSessionEntries,
+} from './libraryQueries';
+import { replaceLibrary } from './replaceLibrary';
 
 export const LIBRARY_OPERATIONS = {
-  reads: { readLibrary },
+  reads: {
+    countLibraryRows,
+    countLongTextBytes,
+    readLibrary,
+    readLibraryWithoutEntries,
+    readSessionEntries,
+  },
   writes: { replaceLibrary },
 };

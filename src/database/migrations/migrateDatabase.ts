@@ -1,32 +1,63 @@
+import { ignoreProgress, type ProgressListener } from '../../model/taskProgress';
 import type { SqlConnection } from '../sqlDriver';
 import { runTransaction } from '../sqlHelpers';
 import { MigrationError, NewerDatabaseError } from '../store';
 import { migrateToVersion1 } from './version1';
 import { migrateToVersion2 } from './version2';
 
+interface Migration {
+  version: number;
+  migrate(db: SqlConnection, onProgress: ProgressListener): Promise<void> | void;
+}
+
 /** A released migration never changes, so its limits are literals, not the model's constants. */
-const MIGRATIONS = [
+const MIGRATIONS: readonly Migration[] = [
   { version: 1, migrate: migrateToVersion1 },
   { version: 2, migrate: migrateToVersion2 },
 ];
 
 const LATEST_VERSION = MIGRATIONS.at(-1)!.version;
 
-function applyMigrations(db: SqlConnection, storedVersion: number): void {
-  for (const { version, migrate } of MIGRATIONS) {
-    if (version > storedVersion) {
-      migrate(db);
-    }
-  }
+/** The drivers report SQLite's message, but not its result code. */
+const CORRUPTION_MESSAGE_PATTERN =
+  /malformed|not a database|constraint failed|no such (table|column)/;
+
+/** A SyntaxError comes from a JSON column. */
+function isCorruptionError(error: unknown): boolean {
+  return error instanceof SyntaxError || CORRUPTION_MESSAGE_PATTERN.test(String(error));
+}
+
+function checkForeignKeys(db: SqlConnection): void {
   const violationCount = db.execute('PRAGMA foreign_key_check').length;
   if (violationCount > 0) {
-    throw new Error(`foreign_key_check reports ${violationCount} violations`);
+    throw new Error(`FOREIGN KEY constraint failed for ${violationCount} rows`);
   }
+}
+
+async function applyMigrations(
+  db: SqlConnection,
+  storedVersion: number,
+  onProgress: ProgressListener,
+): Promise<void> {
+  // A migration that reads rows by their parent would silently drop an orphan.
+  checkForeignKeys(db);
+  for (const { version, migrate } of MIGRATIONS) {
+    if (version > storedVersion) {
+      await migrate(db, onProgress);
+    }
+  }
+  checkForeignKeys(db);
   db.execute(`PRAGMA user_version = ${LATEST_VERSION}`);
 }
 
-/** Upgrades the schema in one transaction, and leaves foreign keys enforced. */
-export async function migrateDatabase(db: SqlConnection): Promise<void> {
+/**
+ * Upgrades the schema in one transaction, and leaves foreign keys enforced. Rejects with
+ * MigrationError only if a retry can succeed, and so not for a corrupt file.
+ */
+export async function migrateDatabase(
+  db: SqlConnection,
+  onProgress = ignoreProgress,
+): Promise<void> {
   const version = db.execute<{ user_version: number }>('PRAGMA user_version')[0]!.user_version;
   if (version > LATEST_VERSION) {
     throw new NewerDatabaseError(
@@ -37,9 +68,11 @@ export async function migrateDatabase(db: SqlConnection): Promise<void> {
     try {
       // Dropping a table would otherwise cascade. A transaction cannot change this setting.
       db.execute('PRAGMA foreign_keys = OFF');
-      await runTransaction(db, () => applyMigrations(db, version));
+      await runTransaction(db, () => applyMigrations(db, version, onProgress));
     } catch (error) {
-      throw new MigrationError(`Migration from schema version ${version} failed`, { cause: error });
+      throw isCorruptionError(error)
+        ? error
+        : new MigrationError(`Migration from schema version ${version} failed`, { cause: error });
     }
   }
   db.execute('PRAGMA foreign_keys = ON');

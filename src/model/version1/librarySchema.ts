@@ -61,3 +61,4 @@ export const version1LibrarySchema = z.object({
 });
 
 export type Version1Library = z.infer<typeof version1LibrarySchema>;
+export type Version1Entry = Version1Library['sessionEntries'][number];

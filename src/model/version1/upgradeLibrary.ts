@@ -1,65 +1,60 @@
 import { groupBy } from '../groupBy';
 import { createEmptyLibrary, type Library } from '../library';
 import { formatLocalDate } from '../localDate';
-import type { SessionEntry } from '../session';
+import type { Session, SessionEntry } from '../session';
 import type { Song } from '../song';
-import { getComparisonKey, getSongIdentity } from '../songIdentity';
-import type { Version1Library } from './librarySchema';
+import { getSongIdentity } from '../songIdentity';
+import { mapWithProgress, type ProgressListener, scaleProgress } from '../taskProgress';
+import type { Version1Entry, Version1Library } from './librarySchema';
+import { resolveIdentities } from './resolveIdentities';
 
-type Version1Entry = Version1Library['sessionEntries'][number];
-
-function upgradeSongs({ songs }: Version1Library): Song[] {
+function upgradeSongs({ songs }: Version1Library, onProgress: ProgressListener): Promise<Song[]> {
   const timestamps = [...new Set(songs.map(song => song.updatedAt))].sort();
   const timestampRanks = new Map(timestamps.map((timestamp, rank) => [timestamp, rank]));
-  return songs.map(song => ({
+  const upgradeSong = (song: Version1Library['songs'][number]): Song => ({
     ...song,
     meter: '',
     lengthSeconds: null,
     identity: getSongIdentity(song),
     scoreSequence: 0,
     editSequence: timestampRanks.get(song.updatedAt)!,
-  }));
+  });
+  return mapWithProgress(songs, upgradeSong, onProgress);
 }
 
-/** An entry of a deleted copy has no artist. It joins a song if only one has its title. */
-function createIdentityResolver(songs: readonly Song[]): (entry: Version1Entry) => string {
-  const identitiesBySongId = new Map(songs.map(song => [song.id, song.identity]));
-  const songsByTitle = groupBy(songs, song => getComparisonKey(song.title));
-  return ({ songId, title }) => {
-    if (!identitiesBySongId.has(songId)) {
-      const candidates = [
-        ...new Set(songsByTitle.get(getComparisonKey(title))?.map(song => song.identity)),
-      ];
-      identitiesBySongId.set(
-        songId,
-        candidates.length === 1 ? candidates[0]! : getSongIdentity({ title, artist: '' }),
-      );
-    }
-    return identitiesBySongId.get(songId)!;
-  };
-}
-
-/** Only one session is active at a time, so the order of sessions also orders their entries. */
-function upgradeEntries(
-  { sessions, sessionEntries }: Version1Library,
-  songs: readonly Song[],
-): SessionEntry[] {
-  const resolveIdentity = createIdentityResolver(songs);
+/**
+ * Only one session is active at a time, so their order of creation orders all events without the
+ * clock. Each session's sequence is followed by a gap for its entries.
+ */
+function upgradeSessions({ sessions, sessionEntries }: Version1Library): Session[] {
   const entriesBySession = groupBy(sessionEntries, entry => entry.sessionId);
-  const firstSequences = new Map<string, number>();
   let nextSequence = 1;
-  for (const session of sessions) {
-    firstSequences.set(session.id, nextSequence);
-    nextSequence += entriesBySession.get(session.id)?.length ?? 0;
-  }
-  return sessionEntries.map(entry => ({
+  return sessions.map(session => {
+    const sequence = nextSequence;
+    nextSequence += 1 + (entriesBySession.get(session.id)?.length ?? 0);
+    return { ...session, sequence, retraceCount: 0, requestedSongIds: [] };
+  });
+}
+
+function upgradeEntries(
+  entries: readonly Version1Entry[],
+  { songs, sessions }: Pick<Library, 'songs' | 'sessions'>,
+  onProgress: ProgressListener,
+): Promise<SessionEntry[]> {
+  const sessionSequences = new Map(sessions.map(session => [session.id, session.sequence]));
+  // An entry without a session fails the validation that follows the upgrade.
+  const getSequence = (entry: Version1Entry): number =>
+    (sessionSequences.get(entry.sessionId) ?? 0) + 1 + entry.position;
+  const identitiesBySongId = resolveIdentities(songs, entries, getSequence);
+  const upgradeEntry = (entry: Version1Entry): SessionEntry => ({
     ...entry,
-    identity: resolveIdentity(entry),
+    identity: identitiesBySongId.get(entry.songId)!,
     sectionId: '',
     sectionName: '',
-    sequence: (firstSequences.get(entry.sessionId) ?? 0) + entry.position,
+    sequence: getSequence(entry),
     date: formatLocalDate(new Date(entry.at)),
-  }));
+  });
+  return mapWithProgress(entries, upgradeEntry, onProgress);
 }
 
 /** A copied score has no entry, and keeps the sequence 0. */
@@ -77,20 +72,18 @@ function assignScoreSequences(songs: readonly Song[], entries: readonly SessionE
  * Upgrades the rows of a version 1 database or backup. Its sessions get no play times: their start
  * and end times include pauses.
  */
-export function upgradeVersion1Library(library: Version1Library): Library {
-  const songs = upgradeSongs(library);
-  const sessionEntries = upgradeEntries(library, songs);
+export async function upgradeVersion1Library(
+  library: Version1Library,
+  onProgress: ProgressListener,
+): Promise<Library> {
+  const setlists = library.setlists.map(setlist => ({ ...setlist, date: null }));
+  const songs = await upgradeSongs(library, scaleProgress(onProgress, 0, 0.2));
+  const sessions = upgradeSessions(library);
+  const sessionEntries = await upgradeEntries(
+    library.sessionEntries,
+    { songs, sessions },
+    scaleProgress(onProgress, 0.2, 1),
+  );
   assignScoreSequences(songs, sessionEntries);
-  return {
-    ...createEmptyLibrary(),
-    setlists: library.setlists.map(setlist => ({ ...setlist, date: null })),
-    songs,
-    sessions: library.sessions.map((session, sequence) => ({
-      ...session,
-      sequence,
-      retraceCount: 0,
-      requestedSongIds: [],
-    })),
-    sessionEntries,
-  };
+  return { ...createEmptyLibrary(), setlists, songs, sessions, sessionEntries };
 }

@@ -3,9 +3,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { PrimaryButton } from '../../components/controls/Button';
-import { Icon } from '../../components/controls/Icon';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { StatusIllustration } from './StatusIllustration';
 
 /** Replaces the navigator, so it cannot use Screen, dialogs or toasts. */
 export function RenderErrorScreen({ onReset }: { onReset(): void }): ReactNode {
@@ -13,7 +13,7 @@ export function RenderErrorScreen({ onReset }: { onReset(): void }): ReactNode {
   return (
     <Page>
       <EmptyState
-        illustration={<Icon name="music-rest-quarter" size={72} color="accent" />}
+        illustration={<StatusIllustration icon="music-rest-quarter" />}
         title={t('renderError.title')}
         message={t('renderError.message')}
       >

@@ -1,12 +1,9 @@
-import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
 
+import { useDialogs } from '../../components/dialogs/useDialogs';
+import { GroupedListButton } from '../../components/layout/GroupedList';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { type Language, LANGUAGES } from '../../model/settings';
-import { OutlinedBox } from '../../theme/layout';
-import { FONT_FAMILIES, MIN_TARGET_SIZE } from '../../theme/metrics';
 
 // Not translated: users must find their language while the app shows another one.
 const LANGUAGE_NAMES: Record<Language, string> = {
@@ -17,9 +14,6 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
-// The native picker converts values to strings, so it cannot carry null.
-const DEVICE_VALUE = 'device';
-
 interface LanguagePickerProps {
   selectedLanguage: Language | null;
   onSelect(language: Language | null): void;
@@ -27,36 +21,34 @@ interface LanguagePickerProps {
 
 export function LanguagePicker({ selectedLanguage, onSelect }: LanguagePickerProps): ReactNode {
   const t = useTranslate();
-  const theme = useTheme();
-  const colors = { color: theme.ink, backgroundColor: theme.page };
+  const { showMenu } = useDialogs();
+  const label = t('settings.labels.language');
+
+  function getLanguageName(language: Language | null): string {
+    return language === null ? t('settings.deviceLanguage') : LANGUAGE_NAMES[language];
+  }
+
+  async function chooseLanguage(): Promise<void> {
+    const selection = await showMenu({
+      title: label,
+      items: [null, ...LANGUAGES].map(language => ({
+        // Wrapped, because a null result means that the user cancelled.
+        value: { language },
+        label: getLanguageName(language),
+        isCurrent: language === selectedLanguage,
+      })),
+    });
+    if (selection) {
+      onSelect(selection.language);
+    }
+  }
 
   return (
-    <Frame $color="outline">
-      <Picker<Language | typeof DEVICE_VALUE>
-        accessibilityLabel={t('settings.language')}
-        selectedValue={selectedLanguage ?? DEVICE_VALUE}
-        onValueChange={value => onSelect(value === DEVICE_VALUE ? null : value)}
-        dropdownIconColor={theme.ink}
-        style={[styles.picker, colors]}
-        itemStyle={[styles.wheel, colors]}
-      >
-        <Picker.Item value={DEVICE_VALUE} label={t('settings.deviceLanguage')} />
-        {LANGUAGES.map(language => (
-          <Picker.Item key={language} value={language} label={LANGUAGE_NAMES[language]} />
-        ))}
-      </Picker>
-    </Frame>
+    <GroupedListButton
+      icon="translate"
+      label={label}
+      description={getLanguageName(selectedLanguage)}
+      onPress={chooseLanguage}
+    />
   );
 }
-
-const Frame = styled(OutlinedBox)`
-  padding: 0 8px;
-  overflow: hidden;
-`;
-
-const font = { fontFamily: FONT_FAMILIES.medium, fontSize: 20 };
-
-const styles = StyleSheet.create({
-  picker: { ...font, minHeight: MIN_TARGET_SIZE, borderWidth: 0 },
-  wheel: { ...font, height: 132 },
-});

@@ -1,65 +1,58 @@
 import type { ReactNode } from 'react';
 
-import { RestoreControls } from '../../components/backup/RestoreControls';
-import { useSnapshotGuard } from '../../components/backup/useSnapshotGuard';
+import { RestoreButton } from '../../components/backup/RestoreButton';
+import { SnapshotList } from '../../components/backup/SnapshotList';
+import { useBackupSharing } from '../../components/backup/useBackupSharing';
+import { useLibraryRestore } from '../../components/backup/useLibraryRestore';
 import { Button } from '../../components/controls/Button';
-import { Section } from '../../components/layout/Section';
-import { useStore } from '../../contexts/LibraryContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { useSettings } from '../../contexts/SettingsContext';
+import { ButtonRow } from '../../components/controls/ButtonRow';
+import {
+  GroupedList,
+  GroupedListButton,
+  GroupedListItem,
+  ItemCaption,
+} from '../../components/layout/GroupedList';
+import { Notice } from '../../components/layout/Notice';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../hooks/useAction';
-import { useBusyState } from '../../hooks/useBusyState';
-import { formatLocalDate } from '../../model/localDate';
-import { sumSongCounts } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
-import { createBackupBytes } from '../../services/snapshots';
-import { Caption } from '../../theme/typography';
+import { BackupStatus } from './BackupStatus';
+import { useSettingsForm } from './useSettingsForm';
 
 export function LibrarySettings(): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
-  const store = useStore();
-  const { fileExchange } = useServices();
-  const { settings } = useSettings();
-  const runAction = useAction();
-  const runWithSnapshot = useSnapshotGuard('restore');
-  const { isBusy, runWhileBusy } = useBusyState();
-
-  function shareBackup(): Promise<void> {
-    return fileExchange.shareFile('backup', {
-      name: `setmark-backup-${formatLocalDate(new Date())}.json`,
-      bytes: createBackupBytes(store, settings),
-    });
-  }
-
-  function describeLoss(): string {
-    const setlists = store.listSetlists();
-    return t('backup.replacesLibrary', {
-      setlists: t('common.setlistCount', { count: setlists.length }),
-      songs: t('common.songCount', { count: sumSongCounts(setlists) }),
-    });
-  }
+  const { settings, changeSettings } = useSettingsForm();
+  const backup = useBackupSharing(lastBackupAt => changeSettings({ lastBackupAt }));
+  const restore = useLibraryRestore();
 
   return (
-    <Section title={t('settings.library')}>
-      <Caption>{t('backup.intro')}</Caption>
-      <Button
-        icon="export-variant"
-        label={t('settings.export')}
-        onPress={() => navigation.navigate('Export', {})}
-      />
-      <Button
-        variant="accent"
-        icon="archive-arrow-up-outline"
-        label={t('backup.create')}
-        isBusy={isBusy}
-        onPress={() => runAction(() => runWhileBusy(shareBackup), t('errors.shareFailed'))}
-      />
-      <RestoreControls
-        describeLoss={describeLoss}
-        replaceLibrary={library => runWithSnapshot(() => store.replaceLibrary(library))}
-      />
-    </Section>
+    <>
+      <GroupedList title={t('settings.library')}>
+        <GroupedListItem>
+          <BackupStatus lastBackupAt={settings.lastBackupAt} />
+          <ItemCaption>{t('backup.intro')}</ItemCaption>
+          {backup.refusal !== null && <Notice level="error" message={backup.refusal} />}
+          <ButtonRow>
+            <Button
+              variant="filled"
+              icon="archive-arrow-up-outline"
+              label={t('backup.create')}
+              isBusy={backup.isBusy}
+              onPress={backup.shareBackup}
+            />
+            <RestoreButton restore={restore} />
+          </ButtonRow>
+        </GroupedListItem>
+        <GroupedListButton
+          icon="file-table-outline"
+          label={t('settings.export')}
+          description={t('settings.exportDescription')}
+          aria-label={t('settings.export')}
+          accessibilityHint={t('settings.exportDescription')}
+          onPress={() => navigation.navigate('Export', {})}
+        />
+      </GroupedList>
+      <SnapshotList restore={restore} />
+    </>
   );
 }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { Button } from '../../components/controls/Button';
+import { ItemLabel } from '../../components/layout/GroupedList';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { Fill, Row } from '../../theme/layout';
+import { Row, WrappingRow } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 
 interface StepperProps {
@@ -19,30 +20,30 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
   const accessibilityValue = { text: String(value) };
 
   return (
-    <Row role="group" aria-label={label}>
-      <Fill>
-        <BodyText weight="medium">{label}</BodyText>
-      </Fill>
-      <Button
-        icon="minus"
-        isIconOnly
-        label={t('settings.decrease', { label })}
-        accessibilityValue={accessibilityValue}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
-      />
-      <ValueText size={24} weight="semiBold" align="center">
-        {value}
-      </ValueText>
-      <Button
-        icon="plus"
-        isIconOnly
-        label={t('settings.increase', { label })}
-        accessibilityValue={accessibilityValue}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
-      />
-    </Row>
+    <WrappingRow role="group" aria-label={label}>
+      <ItemLabel label={label} />
+      <Row>
+        <Button
+          icon="minus"
+          isIconOnly
+          label={t('settings.decrease', { label })}
+          accessibilityValue={accessibilityValue}
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
+        <ValueText size={24} weight="semiBold" align="center">
+          {value}
+        </ValueText>
+        <Button
+          icon="plus"
+          isIconOnly
+          label={t('settings.increase', { label })}
+          accessibilityValue={accessibilityValue}
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
+    </WrappingRow>
   );
 }
 
