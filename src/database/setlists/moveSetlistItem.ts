@@ -13,10 +13,12 @@ function setSongPosition(
   newPosition: number,
 ): void {
   db.execute(
-    'UPDATE songs SET position = position + ? WHERE setlistId = ? AND position BETWEEN ? AND ?',
+    `UPDATE songs SET position = position + ?
+    WHERE setlistId = ? AND id != ? AND position BETWEEN ? AND ?`,
     [
       Math.sign(oldPosition - newPosition),
       setlistId,
+      songId,
       Math.min(oldPosition, newPosition),
       Math.max(oldPosition, newPosition),
     ],
