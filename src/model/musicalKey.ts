@@ -14,7 +14,7 @@ export const KEY_TONICS: Record<KeyMode, readonly string[]> = {
   minor: ['C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'G#', 'A', 'Bb', 'B'],
 };
 
-const SEMITONES_PER_OCTAVE = 12;
+export const SEMITONES_PER_OCTAVE = 12;
 
 const LETTER_NOTES = { c: 0, d: 2, e: 4, f: 5, g: 7, a: 9, b: 11 };
 const SOLFEGE_NOTES = { do: 0, ut: 0, re: 2, mi: 4, fa: 5, sol: 7, la: 9, si: 11 };
