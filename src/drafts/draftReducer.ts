@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 
-import type { FieldErrorCode } from '../model/text';
+import { countCodePoints, type FieldErrorCode } from '../model/text';
 
 export interface FieldError {
   code: FieldErrorCode;
+  /** In code points, as is `maxLength`. */
+  length?: number;
   maxLength?: number;
 }
 
@@ -36,11 +38,13 @@ export function reduceDraft<Values>(
   }
 }
 
+/** `error` must come from a parse with `reportInput`. */
 export function getFieldErrors<Values>(error: z.ZodError): FieldErrors<Values> {
   const errors: FieldErrors<Values> = {};
   for (const issue of error.issues) {
     errors[issue.path[0] as keyof Values] = {
       code: issue.message as FieldErrorCode,
+      length: typeof issue.input === 'string' ? countCodePoints(issue.input) : undefined,
       maxLength: issue.code === 'custom' ? issue.params?.maxLength : undefined,
     };
   }

@@ -23,7 +23,7 @@ export function useDraft<Values extends object, Fields>(
   // These keep their identity, so that a keystroke does not re-render the buttons that call them.
   const resetFields = useLatestCallback(() => dispatch({ type: 'reset', values: initialValues }));
   const validateFields = useLatestCallback<Draft<Values, Fields>['validateFields']>(onInvalid => {
-    const result = schema.safeParse(state.values);
+    const result = schema.safeParse(state.values, { reportInput: true });
     if (result.success) {
       return result.data;
     }

@@ -1,7 +1,7 @@
 import type { LocalDate } from './localDate';
 import type { Score } from './score';
-import type { SetlistColor } from './setlist';
-import type { SongFields } from './song';
+import type { SetlistColor, SetlistItem } from './setlist';
+import type { Song, SongFields } from './song';
 
 /** What a song's scores and performances in every setlist amount to. */
 export interface PracticeState {
@@ -38,4 +38,24 @@ export interface RepertoireListItem extends RepertoireSong {
   setlistColors: SetlistColor[];
   /** In search results: the song matches only with its notes or its hint. */
   isNotesMatch?: boolean;
+}
+
+export interface SongCopy extends Song {
+  setlist: SetlistItem;
+}
+
+/** A song's scores and performances in every setlist. */
+export interface SongHistory {
+  /** The song's current score. */
+  lastScore: Score | null;
+  /** Oldest first. */
+  recentScores: { score: Score; date: LocalDate }[];
+  performanceCount: number;
+  lastPerformanceDate: LocalDate | null;
+}
+
+/** Finds a song again after a rename, which changes its identity, or the deletion of a copy. */
+export interface SongReference {
+  identity: string;
+  songIds: string[];
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { idSchema, indexSchema, sequenceSchema, timestampSchema } from './commonSchemas';
 import { meterSchema, parseMeter } from './meter';
 import { scoreSchema } from './score';
-import { lengthSchema, lengthTextSchema } from './songLength';
+import { formatLength, lengthSchema, lengthTextSchema } from './songLength';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -51,12 +51,15 @@ export const songFieldsSchema = z.object({
   notes: createTextSchema(SONG_TEXT_MAX_LENGTHS.notes, normalizeMultilineText),
 });
 
+/** The "in" of "6/8 in 2" in the other languages. */
+const TRANSLATED_IN_PATTERN = /e[nm]|[aà]/i;
+
 /** Parses song fields that are all text, as in a form or a spreadsheet row. */
 export const songInputSchema = songFieldsSchema.extend({
   bpm: bpmTextSchema,
   meter: z
     .string()
-    .transform(text => parseMeter(text) ?? text)
+    .transform(text => parseMeter(text.replace(TRANSLATED_IN_PATTERN, 'in')) ?? text)
     .pipe(meterSchema),
   lengthSeconds: lengthTextSchema,
 });
@@ -116,4 +119,13 @@ export function isEmptyValue(value: SongFields[SongField]): boolean {
 export function pickSongFields(song: SongFields): SongFields {
   const { title, artist, startChord, key, bpm, meter, lengthSeconds, hint, notes } = song;
   return { title, artist, startChord, key, bpm, meter, lengthSeconds, hint, notes };
+}
+
+/** The inverse of `songInputSchema`. The keys are in the order of the editor's fields. */
+export function formatSongInput(song: SongFields): SongInput {
+  return {
+    ...pickSongFields(song),
+    bpm: String(song.bpm ?? ''),
+    lengthSeconds: song.lengthSeconds === null ? '' : formatLength(song.lengthSeconds),
+  };
 }

@@ -55,3 +55,7 @@ export function findRepresentativeCopy(copies: readonly Song[], usualValues: Son
     SONG_FIELDS.filter(field => hasSameValue(copy, usualValues, field)).length;
   return findMaximum(sortByLatestEdit(copies), countUsualFields)!;
 }
+
+export function listDifferingFields(copy: SongFields, usualValues: SongFields): SongField[] {
+  return SONG_FIELDS.filter(field => !hasSameValue(copy, usualValues, field));
+}

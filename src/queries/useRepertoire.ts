@@ -20,6 +20,7 @@ export function useRepertoireSongs(
   query: string,
   filter: SongFilter = 'all',
   sort: SongSort = 'title',
+  targetSetlistId?: string,
 ): RepertoireResults {
   const trimmedQuery = query.trim();
   const listKey = `${filter} ${sort} ${trimmedQuery}`;
@@ -32,8 +33,8 @@ export function useRepertoireSongs(
     store =>
       trimmedQuery === ''
         ? store.listRepertoireItems(filter, sort, limit)
-        : store.searchRepertoire(trimmedQuery, limit),
-    [trimmedQuery, filter, sort, limit],
+        : store.searchRepertoire(trimmedQuery, limit, targetSetlistId),
+    [trimmedQuery, filter, sort, limit, targetSetlistId],
   );
 
   function loadMoreSongs(): void {
@@ -48,4 +49,23 @@ export function useRepertoireSongs(
 
 export function useRepertoireCounts(): Record<SongFilter, number> {
   return useLiveQuery(store => store.countRepertoireSongs(), []);
+}
+
+const MIN_SUGGESTION_QUERY_LENGTH = 2;
+const MAX_SUGGESTION_COUNT = 3;
+
+export function useSongSuggestions(title: string, artist: string): RepertoireListItem[] {
+  const query = title.trim().length < MIN_SUGGESTION_QUERY_LENGTH ? '' : `${title} ${artist}`;
+  return useLiveQuery(store => store.searchSongNames(query, MAX_SUGGESTION_COUNT), [query]);
+}
+
+export function useHasSongsInOtherSetlists(setlistId: string): boolean {
+  return useLiveQuery(store => store.hasSongsInOtherSetlists(setlistId), [setlistId]);
+}
+
+export function useSetlistIdentities(setlistId: string): Set<string> {
+  return useLiveQuery(
+    store => new Set(store.listSongItems(setlistId).map(song => song.identity)),
+    [setlistId],
+  );
 }

@@ -1,4 +1,12 @@
-import { bpmTextSchema, SONG_TEXT_MAX_LENGTHS, songFieldsSchema } from '../../src/model/song';
+import { createI18n } from '../../src/locales/createI18n';
+import { formatMeter } from '../../src/locales/formatMeter';
+import { LANGUAGES } from '../../src/model/settings';
+import {
+  bpmTextSchema,
+  SONG_TEXT_MAX_LENGTHS,
+  songFieldsSchema,
+  songInputSchema,
+} from '../../src/model/song';
 import { createSongFields } from '../support/storeFixtures';
 
 test.each([
@@ -18,8 +26,13 @@ test.each(['19', '301', '96.5', 'fast', '-90', '1e2'])('the BPM text %j is inval
 
 test.each(Object.entries(SONG_TEXT_MAX_LENGTHS))('%s holds %i code points', (name, maxLength) => {
   const parseWithLength = (length: number) =>
-    songFieldsSchema.safeParse(createSongFields({ [name]: ` ${'🎸'.repeat(length)} ` }));
+    songFieldsSchema.safeParse(createSongFields({ [name]: `\n${'🎸'.repeat(length)} ` }));
 
   expect(parseWithLength(maxLength).success).toBe(true);
   expect(parseWithLength(maxLength + 1).error?.issues[0].message).toBe('tooLong');
+});
+
+test.each(LANGUAGES)('a grouped meter as shown in %s can be typed', language => {
+  const text = formatMeter(createI18n(language).t, '6/8 in 2');
+  expect(songInputSchema.shape.meter.parse(text)).toBe('6/8 in 2');
 });

@@ -12,10 +12,13 @@ import { ScrollView, type View } from 'react-native';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { PaddedColumn } from '../../theme/layout';
 
-const FIELD_MARGIN = 8;
+export const FIELD_MARGIN = 8;
 
-/** Receives the container of the focused field, or null when that field loses focus. */
-type SetFocusedField = (field: View | null) => void;
+/**
+ * Receives the container of the focused field, or null when that field loses focus. `priorityEdge`
+ * stays in view when the field is taller than the form.
+ */
+type SetFocusedField = (field: View | null, priorityEdge?: 'top' | 'bottom') => void;
 
 const FocusedFieldContext = createContext<SetFocusedField | null>(null);
 const FormHeightContext = createContext<number | null>(null);
@@ -25,6 +28,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View | null>(null);
+  const priorityEdgeRef = useRef('top');
   const [formHeight, setFormHeight] = useState<number | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
@@ -36,7 +40,10 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
       const { offset, height } = viewportRef.current;
       const offsetShowingBottom = top + fieldHeight + FIELD_MARGIN - height;
       const offsetShowingTop = top - FIELD_MARGIN;
-      const y = Math.min(Math.max(offset, offsetShowingBottom), offsetShowingTop);
+      const y =
+        priorityEdgeRef.current === 'top'
+          ? Math.min(Math.max(offset, offsetShowingBottom), offsetShowingTop)
+          : Math.max(Math.min(offset, offsetShowingTop), offsetShowingBottom);
       if (height > 0 && y !== offset) {
         scrollViewRef.current?.scrollTo({ y, animated: false });
       }
@@ -44,8 +51,9 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
   }, []);
 
   const setFocusedField = useCallback<SetFocusedField>(
-    field => {
+    (field, priorityEdge) => {
       focusedFieldRef.current = field;
+      priorityEdgeRef.current = priorityEdge ?? 'top';
       scrollToFocusedField();
     },
     [scrollToFocusedField],

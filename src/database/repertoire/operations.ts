@@ -5,6 +5,12 @@ import {
   listRepertoireItems,
 } from './repertoireQueries';
 import { searchRepertoire, searchSongNames } from './searchRepertoire';
+import {
+  getSongHistory,
+  getUsualSongValues,
+  listSongCopies,
+  resolveSongReference,
+} from './songDetailQueries';
 
 export const REPERTOIRE_OPERATIONS = {
   reads: {
@@ -14,5 +20,9 @@ export const REPERTOIRE_OPERATIONS = {
     listRepertoireItems,
     searchRepertoire,
     searchSongNames,
+    resolveSongReference,
+    getUsualSongValues,
+    listSongCopies,
+    getSongHistory,
   },
 };

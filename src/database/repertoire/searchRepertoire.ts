@@ -1,6 +1,7 @@
 import type { RepertoireListItem } from '../../model/repertoire';
 import { getRequiredWords, normalizeSearchWords } from '../../model/searchText';
 import type { SqlConnection } from '../sqlDriver';
+import { IN_JSON_ARRAY, selectCount } from '../sqlHelpers';
 import { selectListItems } from './repertoireQueries';
 import {
   joinExpressions,
@@ -36,14 +37,9 @@ function findRowIds(
   }
   const condition = joinExpressions('AND', conditions);
   const relevance = createRelevance(query);
+  const sql = `SELECT rowid FROM repertoire WHERE ${condition.sql} ORDER BY ${relevance.sql} LIMIT ?`;
   return db
-    .execute<{
-      rowid: number;
-    }>(`SELECT rowid FROM repertoire WHERE ${condition.sql} ORDER BY ${relevance.sql} LIMIT ?`, [
-      ...condition.parameters,
-      ...relevance.parameters,
-      limit,
-    ])
+    .execute<{ rowid: number }>(sql, [...condition.parameters, ...relevance.parameters, limit])
     .map(row => row.rowid);
 }
 
@@ -52,6 +48,19 @@ function readListItems(db: SqlConnection, rowIds: readonly number[]): Repertoire
     db,
     'json_each(?) AS result JOIN repertoire ON repertoire.rowid = result.value ORDER BY result.key',
     [JSON.stringify(rowIds)],
+  );
+}
+
+function countSongsOutside(
+  db: SqlConnection,
+  rowIds: readonly number[],
+  setlistId: string | null,
+): number {
+  return selectCount(
+    db,
+    `repertoire WHERE rowid ${IN_JSON_ARRAY}
+    AND identity NOT IN (SELECT identity FROM songs WHERE setlistId = ?)`,
+    [JSON.stringify(rowIds), setlistId],
   );
 }
 
@@ -87,19 +96,22 @@ export function searchSongNames(
 
 /**
  * Returns the matches in titles and artists, then those that need notes or hints. When no title or
- * artist matches as typed, the ones that match with typos follow.
+ * artist matches as typed, the ones that match with typos follow. A match that is already in
+ * `targetSetlistId` does not suppress them.
  */
 export function searchRepertoire(
   db: SqlConnection,
   query: string,
   limit: number,
+  targetSetlistId: string | null = null,
 ): RepertoireListItem[] {
   const words = getRequiredWords(query);
   const nameRowIds = findRowIds(db, query, words.map(matchName), limit);
   const notesRowIds =
     nameRowIds.length < limit ? findRowIds(db, query, words.map(matchNameOrNotes), limit) : [];
   const exactRowIds = new Set([...nameRowIds, ...notesRowIds]);
-  const typoRowIds = nameRowIds.length === 0 ? findTypoRowIds(db, query, limit) : [];
+  const sourceMatchCount = countSongsOutside(db, nameRowIds, targetSetlistId);
+  const typoRowIds = sourceMatchCount === 0 ? findTypoRowIds(db, query, limit) : [];
   const rowIds = [...new Set([...exactRowIds, ...typoRowIds])].slice(0, limit);
   return readListItems(db, rowIds).map((item, index) => ({
     ...item,

@@ -1,8 +1,15 @@
-import { saveAndMoveSong } from './saveAndMoveSong';
-import { createSong, saveSong } from './songMutations';
-import { getSong, listCopies, listLastCopies, listSongItems, listSongs } from './songQueries';
+import { addRepertoireSongs, applyUsualValues, saveAndMoveSong, saveSong } from './songEdits';
+import { createSong } from './songMutations';
+import {
+  getSong,
+  hasSongsInOtherSetlists,
+  listCopies,
+  listLastCopies,
+  listSongItems,
+  listSongs,
+} from './songQueries';
 
 export const SONG_OPERATIONS = {
-  reads: { getSong, listSongs, listSongItems, listCopies, listLastCopies },
-  writes: { createSong, saveSong, saveAndMoveSong },
+  reads: { getSong, hasSongsInOtherSetlists, listSongs, listSongItems, listCopies, listLastCopies },
+  writes: { createSong, saveSong, saveAndMoveSong, applyUsualValues, addRepertoireSongs },
 };

@@ -7,7 +7,7 @@ import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { addToActiveSession } from '../sessions/activeSessionSync';
 import type { SqlConnection } from '../sqlDriver';
 import { getNextSequence, getTimestamp, insertRows, selectCount, updateRow } from '../sqlHelpers';
-import { countSongs, requireSong } from './songQueries';
+import { countSongs } from './songQueries';
 
 type NewSong = SongFields & Partial<Pick<Song, 'lastScore' | 'scoreSequence'>>;
 
@@ -102,8 +102,4 @@ export function updateSong(db: SqlConnection, song: Song, fields: SongFields): s
     transferHistory(db, song, identity);
   }
   return [song.identity, identity];
-}
-
-export function saveSong(db: SqlConnection, songId: string, fields: SongFields): void {
-  refreshRepertoire(db, updateSong(db, requireSong(db, songId), fields));
 }

@@ -53,3 +53,7 @@ export function requireSong(db: SqlConnection, songId: string): Song {
 export function countSongs(db: SqlConnection, setlistId: string): number {
   return selectCount(db, 'songs WHERE setlistId = ?', [setlistId]);
 }
+
+export function hasSongsInOtherSetlists(db: SqlConnection, setlistId: string): boolean {
+  return db.execute('SELECT 1 FROM songs WHERE setlistId != ? LIMIT 1', [setlistId]).length > 0;
+}

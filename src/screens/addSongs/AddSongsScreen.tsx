@@ -1,49 +1,49 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { PrimaryButton } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { SongSearchField } from '../../components/song/SongSearchField';
-import { useStore } from '../../contexts/LibraryContext';
-import { useSetToast } from '../../contexts/ToastContext';
+import { RepertoireBrowser } from '../../components/song/RepertoireBrowser';
+import { RepertoireRow } from '../../components/song/RepertoireRow';
+import { RepertoireSearchField } from '../../components/song/RepertoireSearchField';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../hooks/useAction';
-import type { SongListItem } from '../../model/song';
+import type { RepertoireListItem, RepertoireSong } from '../../model/repertoire';
 import type { RouteProps } from '../../navigation/routes';
-import { useLiveQuery } from '../../queries/useLiveQuery';
-import type { SongSearch } from '../../queries/useSongSearch';
-import { SourceSongList } from './SourceSongList';
+import { useHasSongsInOtherSetlists, useSetlistIdentities } from '../../queries/useRepertoire';
+import { useSetlist } from '../../queries/useSetlists';
+import { AddSongsFooter } from './AddSongsFooter';
 
 export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
-  const store = useStore();
-  const setToast = useSetToast();
-  const runAction = useAction();
-  const targetSetlist = useLiveQuery(library => library.getSetlist(setlistId), [setlistId]);
-  const sourceSetlists = useLiveQuery(
-    library =>
-      library.listSetlists().filter(setlist => setlist.id !== setlistId && setlist.songCount > 0),
-    [setlistId],
-  );
-  const [search, setSearch] = useState<SongSearch | null>(null);
-  const [checkedSongIds, setCheckedSongIds] = useState<string[]>([]);
-  const hasSources = sourceSetlists.length > 0;
-  const count = checkedSongIds.length;
+  const setlist = useSetlist(setlistId);
+  const hasSources = useHasSongsInOtherSetlists(setlistId);
+  const setlistIdentities = useSetlistIdentities(setlistId);
+  const [query, setQuery] = useState('');
+  const [checkedSongs, setCheckedSongs] = useState<RepertoireSong[]>([]);
+  const closeScreen = useDiscardGuard(checkedSongs.length > 0);
 
-  function toggleSong(song: SongListItem): void {
-    setCheckedSongIds(ids =>
-      ids.includes(song.id) ? ids.filter(id => id !== song.id) : [...ids, song.id],
-    );
+  function toggleSong(song: RepertoireSong): void {
+    setCheckedSongs(songs => {
+      const otherSongs = songs.filter(({ identity }) => identity !== song.identity);
+      return otherSongs.length < songs.length ? otherSongs : [...songs, song];
+    });
+    setQuery('');
   }
 
-  async function addSongs(): Promise<void> {
-    await store.copySongs(checkedSongIds, setlistId);
-    navigation.goBack();
-    setToast({ level: 'success', message: t('addSongs.added', { count }) });
+  function renderSong(song: RepertoireListItem): ReactElement {
+    return (
+      <RepertoireRow
+        song={song}
+        note={setlistIdentities.has(song.identity) ? t('addSongs.alreadyThere') : undefined}
+        checkedIndex={checkedSongs.findIndex(({ identity }) => identity === song.identity)}
+        onPress={toggleSong}
+      />
+    );
   }
 
   return (
@@ -51,31 +51,21 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
       header={
         <Header
           title={t('setlistMenu.actions.addFromOtherSets')}
-          subtitle={targetSetlist.name}
-          setlistColor={targetSetlist.color}
+          subtitle={setlist.name}
+          setlistColor={setlist.color}
         >
-          {hasSources && <SongSearchField onSearch={setSearch} />}
+          {hasSources && <RepertoireSearchField query={query} onChangeQuery={setQuery} />}
         </Header>
       }
       footer={
         hasSources && (
-          <PrimaryButton
-            label={count > 0 ? t('addSongs.confirm', { count }) : t('addSongs.noneChecked')}
-            disabled={count === 0}
-            onPress={() => runAction(addSongs)}
-          />
+          <AddSongsFooter setlistId={setlistId} songs={checkedSongs} onAdded={closeScreen} />
         )
       }
     >
       {hasSources ? (
         <DeferredContent>
-          <SourceSongList
-            targetSetlistId={setlistId}
-            sourceSetlists={sourceSetlists}
-            search={search}
-            checkedSongIds={checkedSongIds}
-            onToggleSong={toggleSong}
-          />
+          <RepertoireBrowser query={query} targetSetlistId={setlistId} renderSong={renderSong} />
         </DeferredContent>
       ) : (
         <EmptyState

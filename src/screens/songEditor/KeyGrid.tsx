@@ -7,7 +7,13 @@ import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Grid } from '../../components/layout/Grid';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useFontScale } from '../../hooks/useFontScale';
-import { formatKey, KEY_TONICS, type KeyMode, parseKey } from '../../model/musicalKey';
+import {
+  canonicalizeKey,
+  formatKey,
+  KEY_TONICS,
+  type KeyMode,
+  parseKey,
+} from '../../model/musicalKey';
 import { Column } from '../../theme/layout';
 
 interface KeyGridProps {
@@ -22,6 +28,7 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
   const [chosenMode, setChosenMode] = useState<KeyMode>('major');
   const containerRef = useRef<View>(null);
+  const otherModeTextRef = useRef('');
   const setFocusedField = useSetFocusedField();
   const selectedKey = parseKey(keyText);
   const mode = selectedKey?.mode ?? chosenMode;
@@ -35,7 +42,11 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   function selectMode(nextMode: KeyMode): void {
     setChosenMode(nextMode);
     if (selectedKey && nextMode !== mode) {
-      onSelect(formatKey({ ...selectedKey, mode: nextMode }));
+      // Returning to a mode restores its spelling: "Gb" becomes "F#m", and then "Gb" again.
+      const nextText = formatKey({ ...selectedKey, mode: nextMode });
+      const previousText = otherModeTextRef.current;
+      otherModeTextRef.current = keyText;
+      onSelect(canonicalizeKey(previousText) === nextText ? previousText : nextText);
     }
   }
 
@@ -50,7 +61,7 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
               key={pitchClass}
               role="radio"
               aria-checked={isSelected}
-              variant={isSelected ? 'filled' : 'neutral'}
+              variant={isSelected ? 'selected' : 'neutral'}
               fontSize={19}
               label={label}
               onPress={() => onSelect(label)}

@@ -16,12 +16,5 @@ export function TapTempoButton({ onTempo }: { onTempo(bpm: number): void }): Rea
     }
   }
 
-  return (
-    <Button
-      variant="accent"
-      icon="gesture-tap"
-      label={t('songEditor.tapTempo')}
-      onPress={recordTap}
-    />
-  );
+  return <Button icon="gesture-tap" label={t('songEditor.tapTempo')} onPress={recordTap} />;
 }

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+
+import { useTranslate } from '../../contexts/TranslationContext';
+import { isEmptyValue, type SongFields } from '../../model/song';
+import { Card } from '../../theme/layout';
+import { BodyText, Caption, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
+import { formatFieldValue, getShortFieldLabel } from './fieldText';
+
+const FACT_FIELDS = ['startChord', 'key', 'bpm', 'meter', 'lengthSeconds'] as const;
+
+/** Omits the facts that the song does not have. */
+export function FactPanel({ song }: { song: SongFields }): ReactNode {
+  const t = useTranslate();
+  const facts = FACT_FIELDS.filter(field => !isEmptyValue(song[field])).map(field => ({
+    label: getShortFieldLabel(t, field),
+    value: formatFieldValue(t, song, field),
+  }));
+
+  if (facts.length === 0) {
+    return null;
+  }
+  return (
+    <Panel>
+      {facts.map(({ label, value }) => (
+        <Cell key={label} accessible role="group" aria-label={`${label} ${value}`}>
+          <Caption>{label}</Caption>
+          <BodyText size={26} weight="semiBold" maxFontScale={MAX_HEADING_FONT_SCALE}>
+            {value}
+          </BodyText>
+        </Cell>
+      ))}
+    </Panel>
+  );
+}
+
+const Panel = styled(Card)`
+  flex-direction: row;
+  flex-wrap: wrap;
+  padding: 10px 4px;
+`;
+
+const Cell = styled.View`
+  flex-grow: 1;
+  max-width: 100%;
+  align-items: center;
+  padding: 0 2px;
+`;
