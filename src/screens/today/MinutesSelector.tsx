@@ -2,15 +2,19 @@ import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useNarrowLayout } from '../../hooks/useNarrowLayout';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { PRACTICE_MINUTE_OPTIONS } from '../../model/settings';
 import { useSettingsForm } from '../settings/useSettingsForm';
 
+/** Fits four options with their units in every language. */
+const MIN_REGULAR_WIDTH = 320;
+
 export function MinutesSelector(): ReactNode {
   const t = useTranslate();
   const { settings, changeSettings } = useSettingsForm();
-  const isNarrow = useNarrowLayout();
+  const isNarrow = useContentWidth() / useFontScale() < MIN_REGULAR_WIDTH;
   // Stacked options would take the list's height, so a narrow control has the unit only once.
   const isCompact = usePhoneLandscape() || isNarrow;
   const options = PRACTICE_MINUTE_OPTIONS.map(minutes => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { PrimaryButton } from '../../components/controls/Button';
 import { DeferredContent } from '../../components/layout/DeferredContent';
@@ -14,7 +13,7 @@ import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { useActiveSession } from '../../queries/useActiveSession';
 import { usePracticeCalendar } from '../../queries/usePracticeCalendar';
 import { usePracticePlan } from '../../queries/usePracticePlan';
-import { PAGE_PADDING } from '../../theme/metrics';
+import { ActionScrollView } from './ActionScrollView';
 import { MinutesSelector } from './MinutesSelector';
 import { NothingDue } from './NothingDue';
 import { RecentSessions } from './RecentSessions';
@@ -27,45 +26,51 @@ export function TodayScreen(): ReactNode {
   const { suggestions, nextDueSong } = usePracticePlan(settings.practiceMinutes);
   const activeSession = useActiveSession();
   const startSession = useStartSession();
-  // In landscape the footer is a side panel with spare height, and the header has none.
+  // In landscape the controls move to the side panel, which leaves the list its height.
   const isLandscape = usePhoneLandscape();
   const songOrder = suggestions.map(suggestion => suggestion.songId);
   const hasSongs = songOrder.length > 0;
 
-  const footer = hasSongs && (
+  const minutesSelector = hasSongs && <MinutesSelector />;
+  const practiceButton = hasSongs && (
+    <PrimaryButton
+      icon="play"
+      variant={activeSession ? 'accent' : 'filled'}
+      label={
+        nextDueSong ? t('today.practiceAhead') : t('today.practice', { count: songOrder.length })
+      }
+      onPress={() => startSession({ setlistId: null, mode: 'today', songOrder })}
+    />
+  );
+  const list = (
     <>
-      {isLandscape && <MinutesSelector />}
-      <PrimaryButton
-        icon="play"
-        variant={activeSession ? 'accent' : 'filled'}
-        label={
-          nextDueSong ? t('today.practiceAhead') : t('today.practice', { count: songOrder.length })
-        }
-        onPress={() => startSession({ setlistId: null, mode: 'today', songOrder })}
-      />
+      {activeSession && <ResumeBanner session={activeSession} />}
+      {(nextDueSong || !hasSongs) && <NothingDue nextDueSong={nextDueSong} calendar={calendar} />}
+      {suggestions.map(suggestion => (
+        <SuggestionRow key={suggestion.songId} suggestion={suggestion} calendar={calendar} />
+      ))}
     </>
   );
 
   return (
     <Screen
-      header={
-        <TabHeader title={t('tabs.Today')}>
-          {hasSongs && !isLandscape && <MinutesSelector />}
-        </TabHeader>
+      header={<TabHeader title={t('tabs.Today')}>{!isLandscape && minutesSelector}</TabHeader>}
+      footer={
+        isLandscape &&
+        hasSongs && (
+          <>
+            {minutesSelector}
+            {practiceButton}
+          </>
+        )
       }
-      footer={footer}
     >
-      <ScrollView tabIndex={0} contentContainerStyle={{ paddingBottom: PAGE_PADDING }}>
-        {activeSession && <ResumeBanner session={activeSession} />}
-        {(nextDueSong || !hasSongs) && <NothingDue nextDueSong={nextDueSong} calendar={calendar} />}
-        {suggestions.map(suggestion => (
-          <SuggestionRow key={suggestion.songId} suggestion={suggestion} calendar={calendar} />
-        ))}
+      <ActionScrollView list={list} action={!isLandscape && practiceButton}>
         <WeekChart />
         <DeferredContent>
           <RecentSessions />
         </DeferredContent>
-      </ScrollView>
+      </ActionScrollView>
     </Screen>
   );
 }

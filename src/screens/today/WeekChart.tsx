@@ -65,7 +65,7 @@ export function WeekChart(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: PAGE_PADDING, marginHorizontal: PAGE_PADDING },
+  card: { marginHorizontal: PAGE_PADDING },
   titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   plot: { flexDirection: 'row', alignItems: 'flex-end', marginTop: 8, marginHorizontal: -5 },
   bar: { marginHorizontal: 5, borderRadius: 5 },
