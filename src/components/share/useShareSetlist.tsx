@@ -1,4 +1,4 @@
-import { useServices } from '../../contexts/ServicesContext';
+import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
 import type { SetlistItem } from '../../model/setlist';
@@ -6,32 +6,27 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useSharedSetlistReader } from '../../queries/useSharedSetlistReader';
 import { Icon } from '../controls/Icon';
 import { useDialogs } from '../dialogs/useDialogs';
+import { useShareFloorSheet } from './useShareFloorSheet';
+import { useShareText } from './useShareText';
 
 const MENU_ITEMS = [
   { format: 'text', icon: 'message-text-outline' },
+  { format: 'floorSheet', icon: 'printer-outline' },
   { format: 'excel', icon: 'table' },
 ] as const;
-
-type ShareFormat = (typeof MENU_ITEMS)[number]['format'];
 
 /** Returns a function that asks for a format and shares the setlist in it. It never rejects. */
 export function useShareSetlist(): (setlist: SetlistItem) => Promise<void> {
   const t = useTranslate();
   const navigation = useStackNavigation();
-  const { fileExchange } = useServices();
+  const setToast = useSetToast();
+  const shareText = useShareText();
+  const shareFloorSheet = useShareFloorSheet();
   const { showMenu } = useDialogs();
   const runAction = useAction();
   const readSharedSetlist = useSharedSetlistReader();
 
   return async function shareSetlist(setlist) {
-    const handlers: Record<ShareFormat, () => Promise<void>> = {
-      async text() {
-        const { writeSetlistText } = await import('../../exchange/write/text/writeSetlistText');
-        await fileExchange.shareText(setlist.name, writeSetlistText(readSharedSetlist(setlist)));
-      },
-      excel: async () => navigation.navigate('Export', { setlistId: setlist.id }),
-    };
-
     const chosenFormat = await showMenu({
       title: t('share.menuTitle', { name: setlist.name }),
       items: MENU_ITEMS.map(({ format, icon }) => ({
@@ -41,8 +36,17 @@ export function useShareSetlist(): (setlist: SetlistItem) => Promise<void> {
         leading: <Icon name={icon} color="accent" />,
       })),
     });
-    if (chosenFormat) {
-      await runAction(handlers[chosenFormat], t('errors.shareFailed'));
+    if (chosenFormat === 'excel') {
+      navigation.navigate('Export', { setlistId: setlist.id });
+    } else if (chosenFormat) {
+      await runAction(async () => {
+        const content = readSharedSetlist(setlist);
+        if (content.songs.length === 0) {
+          setToast({ level: 'error', message: t('share.noSongs') });
+        } else {
+          await (chosenFormat === 'text' ? shareText(content) : shareFloorSheet(content));
+        }
+      }, t('errors.shareFailed'));
     }
   };
 }

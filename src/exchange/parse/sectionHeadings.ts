@@ -1,5 +1,6 @@
 import { SECTION_NAME_MAX_LENGTH, type SectionFields } from '../../model/section';
 import { foldText, normalizeText, truncateText } from '../../model/text';
+import { createTrimmer, PICTOGRAPHS } from './text/trimming';
 
 /** A break ("Pause", "-----") starts the next set without naming it. */
 export type SectionMarker = { kind: 'heading'; name: string } | { kind: 'break' };
@@ -38,13 +39,13 @@ const BREAK_PATTERN = new RegExp(
   `^(?:${MINUTES} (?:de )?)?${BREAK}(?: ?[([]${MINUTES}[)\\]]|[ :,–—-]+(?:de )?${MINUTES})?$`,
 );
 const RULE_PATTERN = /^(?:[-–—_=*~•·─━═➖.] ?){3,}$|^[-–—]*—[-–—]+$/;
-const DECORATION = '[-–—_=*~#<>:|/•·─━═!?.\\s\\p{Extended_Pictographic}\\uFE0F]+';
-const DECORATION_PATTERN = new RegExp(`^${DECORATION}|${DECORATION}$`, 'gu');
+const ENCORE_PATTERN = new RegExp(`^${ENCORE}`);
+
+const trimDecoration = createTrimmer(`-–—_=*~#<>:|/•·─━═\\s${PICTOGRAPHS}`);
 
 /** Returns "SET 2" for "--- SET 2 ---", "*SET 2:*" and "[SET 2]". */
 export function stripDecoration(text: string): string {
-  return text
-    .replace(DECORATION_PATTERN, '')
+  return trimDecoration(text)
     .replace(/^[([]([^()[\]]*)[)\]]$/, '$1')
     .trim();
 }
@@ -55,12 +56,16 @@ export function parseSectionMarker(text: string): SectionMarker | null {
     return null;
   }
   const line = normalizeText(text).replace(/\s+/g, ' ');
-  const name = stripDecoration(line);
+  const name = stripDecoration(line.replace(/ ?[!?.]{1,3}$/, ''));
   const foldedName = foldText(name);
   if (HEADING_PATTERN.test(foldedName)) {
     return { kind: 'heading', name: truncateText(name, SECTION_NAME_MAX_LENGTH) };
   }
   return BREAK_PATTERN.test(foldedName) || RULE_PATTERN.test(line) ? { kind: 'break' } : null;
+}
+
+export function isEncoreHeading(name: string): boolean {
+  return ENCORE_PATTERN.test(foldText(name));
 }
 
 /**

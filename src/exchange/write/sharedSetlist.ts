@@ -12,3 +12,8 @@ export interface SharedSetlist extends Pick<SetlistFields, 'name' | 'date'> {
   sections: readonly SectionFields[];
   songs: readonly SharedSong[];
 }
+
+/** A title that came from a spreadsheet can contain line breaks and tabs. */
+export function joinLines(text: string): string {
+  return text.replace(/[\t-\r\u2028\u2029]+/g, ' ');
+}

@@ -1,0 +1,66 @@
+import { foldText } from '../../../model/text';
+import { parseSectionMarker, stripDecoration } from '../sectionHeadings';
+import { isProse } from './prose';
+import { parseValues } from './songValues';
+import type { SourceLine } from './sourceLine';
+import { hasLetterOrDigit } from './trimming';
+
+/** "Key: G" and "capo 2", but not "A" or "99", which can be titles. */
+function isValueLine({ text, marker }: SourceLine): boolean {
+  return marker !== 'number' && /[:,] |[ck]apo|bpm|^key /i.test(text) && parseValues(text) !== null;
+}
+
+/** Decides the role of a line that shows it without its context. */
+export function assignEvidentRole(line: SourceLine): void {
+  if (line.role) {
+    return;
+  }
+  const marker = parseSectionMarker(line.text);
+  if (marker) {
+    line.role = marker.kind;
+    line.text = marker.kind === 'heading' ? marker.name : line.text;
+  } else if (line.marker === 'number') {
+    line.role = 'song';
+  } else if (isProse(line.text)) {
+    line.role = 'omitted';
+  } else if (isValueLine(line)) {
+    line.role = 'note';
+  }
+}
+
+/** Turns a line that starts a paragraph and is underlined with "===" or "---" into a heading. */
+export function applyUnderlines(lines: readonly SourceLine[]): SourceLine[] {
+  return lines.filter((line, index) => {
+    const previous = lines[index - 1];
+    const isUnderline =
+      /^(?:={3,}|-{3,})$/.test(line.text) &&
+      !line.startsParagraph &&
+      previous?.startsParagraph &&
+      previous.marker === null &&
+      hasLetterOrDigit(previous.text);
+    if (isUnderline) {
+      previous.headingLevel = line.text.startsWith('=') ? 1 : 2;
+    }
+    return !isUnderline;
+  });
+}
+
+/** Where one chat message holds a list, leaves out the one-line messages around it. */
+export function omitReplies(lines: readonly SourceLine[]): void {
+  if (lines.filter(line => !line.startsMessage).length < 2) {
+    return;
+  }
+  lines.forEach((line, index) => {
+    if (line.startsMessage && !line.marker && lines[index + 1]?.startsMessage !== false) {
+      line.role ??= 'omitted';
+    }
+  });
+}
+
+const REMARKS_HEADING_PATTERN =
+  /^(?:notes?|gear|equipment|to ?do|reminders?|schedule|logistics|line-?up|infos?|details|notas|notizen|hinweise|besetzung|remarques|materiel|observacoes|avisos)$/;
+
+/** True for a heading such as "Notes" or "Gear", whose items are not songs. */
+export function isRemarksHeading(text: string): boolean {
+  return REMARKS_HEADING_PATTERN.test(foldText(stripDecoration(text)));
+}

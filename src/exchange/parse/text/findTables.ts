@@ -1,0 +1,95 @@
+import { readCsvText } from '../../read/readCsv';
+import type { Table } from '../../table';
+import { findHeader } from '../findHeader';
+import { stripMarkup } from './markup';
+
+/** Consecutive lines of the text. `readTable` is set when they look like a table. */
+export interface TextBlock {
+  rawLines: string[];
+  readTable?(): Table;
+}
+
+const LIST_ITEM_PATTERN = /^\s*(?:\d+[.)]|[-*•]) /;
+/** A word processor puts a tab after a list marker, which makes no table. */
+const TABBED_ITEM_PATTERN = /^(?:\d+[.)]?|\W)\t[^\t]*$/;
+const DELIMITER_ROW_PATTERN = /^[\s|:]*-[\s|:+-]*$/;
+const HEADER_SAMPLE_LENGTH = 1000;
+
+/** True when `line` names the title and another field. */
+function isHeaderLine(line: string, delimiter: string): boolean {
+  const cells = line.slice(0, HEADER_SAMPLE_LENGTH).split(delimiter);
+  const matches = cells.length > 1 ? (findHeader([{ rowNumber: 1, cells }])?.matches ?? []) : [];
+  return matches.length > 1 && matches.some(match => match.field === 'title');
+}
+
+function createTableBlock(rawLines: string[], delimiter: string, rows = rawLines): TextBlock {
+  return { rawLines, readTable: () => readCsvText(`sep=${delimiter}\n${rows.join('\n')}`) };
+}
+
+function convertMarkdownRow(line: string): string {
+  if (DELIMITER_ROW_PATTERN.test(line)) {
+    return '';
+  }
+  return line
+    .trim()
+    .replace(/^\||\|$/g, '')
+    .split(/(?<!\\)\|/)
+    .map(cell => `"${stripMarkup(cell).replaceAll('"', '""')}"`)
+    .join('\t');
+}
+
+function splitMarkdownTables(rawLines: readonly string[]): TextBlock[] {
+  const isRow = (line = ''): boolean => line.includes('|') && !LIST_ITEM_PATTERN.test(line);
+  const blocks: TextBlock[] = [];
+  let start = 0;
+  for (let index = 0; index < rawLines.length; index += 1) {
+    const [line = '', nextLine = ''] = [rawLines[index], rawLines[index + 1]];
+    const isTableStart =
+      isRow(line) &&
+      isRow(nextLine) &&
+      (DELIMITER_ROW_PATTERN.test(nextLine) ||
+        (!isRow(rawLines[index - 1]) && isHeaderLine(line, '|')));
+    if (isTableStart) {
+      blocks.push({ rawLines: rawLines.slice(start, index) });
+      start = index;
+      while (isRow(rawLines[index])) {
+        index += 1;
+      }
+      const rows = rawLines.slice(start, index);
+      blocks.push(createTableBlock(rows, '\t', rows.map(convertMarkdownRow)));
+      start = index;
+    }
+  }
+  return [...blocks, { rawLines: rawLines.slice(start) }];
+}
+
+function hasCopiedCells(rawLine: string): boolean {
+  const line = rawLine.trim();
+  return line.includes('\t') && !LIST_ITEM_PATTERN.test(line) && !TABBED_ITEM_PATTERN.test(line);
+}
+
+/** Finds Markdown tables, cells copied from a spreadsheet, and CSV text that has a header. */
+export function splitIntoBlocks(rawLines: string[]): TextBlock[] {
+  const [firstLine = '', secondLine = ''] = rawLines;
+  const csvDelimiter = [';', ','].find(
+    delimiter => secondLine.includes(delimiter) && isHeaderLine(firstLine, delimiter),
+  );
+  if (csvDelimiter) {
+    return [createTableBlock(rawLines, csvDelimiter)];
+  }
+  const markdownBlocks = splitMarkdownTables(rawLines);
+  const start = rawLines.findIndex(hasCopiedCells);
+  const last = rawLines.map(line => line.includes('\t') && line.trim() !== '').lastIndexOf(true);
+  if (markdownBlocks.length > 1 || start < 0 || start === last) {
+    return markdownBlocks;
+  }
+  // A quoted last cell can continue on lines that have no tab.
+  const isQuoteOpen = /\t"[^\t]*[^"\t]$/.test(rawLines[last]!);
+  const closingIndex = rawLines.findIndex((line, index) => index > last && line.endsWith('"'));
+  const end = (isQuoteOpen ? Math.max(closingIndex, last) : last) + 1;
+  return [
+    { rawLines: rawLines.slice(0, start) },
+    createTableBlock(rawLines.slice(start, end), '\t'),
+    { rawLines: rawLines.slice(end) },
+  ];
+}

@@ -1,0 +1,55 @@
+import { extractBracketedValues, extractTrailingValues } from './songValues';
+
+/** Conventions that one line cannot show, and that most lines of a list follow. */
+export interface ListStyle {
+  /** "Blue Road G": only a space precedes the values. */
+  hasBareValues: boolean;
+  /** Captures the title and the artist of a line that has no dash between them. */
+  artistPattern: RegExp | null;
+}
+
+export const PLAIN_STYLE: ListStyle = { hasBareValues: false, artistPattern: null };
+
+/** A dash, bar, tab or dot leader that is not inside brackets. */
+export const SEPARATOR_PATTERN =
+  /(?: -{1,3}(?![->]) ?|-{1,3} | [–·•~] |(?<!\d)–|[—|\t]|(?<!\.)\.{4,})(?![^()[\]]{0,60}[)\]])/;
+
+const ARTIST_PATTERNS = [
+  /^(.+) (?:by|von|par|por) (?!(?:me|you|your|my|mir|dir|moi|toi|ti|m[ií]m?|você)(?: |$))(.+)$/i,
+  /^([^/]+) \/ (.+)$/,
+  /^([^;]+); ?(.+)$/,
+  /^(.+), ?([^,]+)$/,
+  /^(.+) [([]([\p{Lu}\d][^()[\]]*)[)\]]$/u,
+  /^(.*\S) {2,}(\S.*)$/,
+  /^([^-]+)-([^-]+)$/,
+];
+const SAMPLE_SIZE = 60;
+const MIN_EVIDENCE_COUNT = 2;
+
+/** `songTexts` are the lines that were recognised as songs. */
+export function detectListStyle(songTexts: readonly string[]): ListStyle {
+  const lines = songTexts.slice(0, SAMPLE_SIZE).map(text =>
+    extractBracketedValues(text)
+      .rest.split(SEPARATOR_PATTERN)
+      .map(segment => extractTrailingValues(segment.trim(), false).rest)
+      .filter(Boolean),
+  );
+  const isMajority = (count: number): boolean =>
+    count >= MIN_EVIDENCE_COUNT && count > lines.length / 2;
+  const stripBareValues = (text: string): string => extractTrailingValues(text, true).rest;
+
+  const hasBareValues = isMajority(
+    lines.filter(segments => segments.some(text => stripBareValues(text) !== text)).length,
+  );
+  const titles = lines
+    .flatMap(segments => (segments.length === 1 ? segments : []))
+    .map(title => (hasBareValues ? stripBareValues(title) : title));
+  // Counting distinct artists rules out "(Live)" and the band's two singers.
+  const artistPattern = ARTIST_PATTERNS.find((pattern, index) => {
+    const artists = titles.flatMap(title => pattern.exec(title)?.[2] ?? []);
+    return (
+      isMajority(artists.length) && (index === 0 || new Set(artists).size > artists.length / 2)
+    );
+  });
+  return { hasBareValues, artistPattern: artistPattern ?? null };
+}

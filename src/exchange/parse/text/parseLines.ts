@@ -1,0 +1,63 @@
+import type { LocalDate } from '../../../model/localDate';
+import { EMPTY_SONG_FIELDS, SONG_TEXT_MAX_LENGTHS, type SongFields } from '../../../model/song';
+import { truncateText } from '../../../model/text';
+import { mapInSteps, type Steps } from '../../steps';
+import { stripBareNumbers } from './bareNumbers';
+import { assignContextRoles, detectListShape } from './contextRoles';
+import { applyUnderlines, assignEvidentRole, omitReplies } from './evidentRoles';
+import { detectListStyle, type ListStyle } from './listStyle';
+import { parseSongLine } from './parseSongLine';
+import { readPreamble } from './preamble';
+import { mergeValues } from './songValues';
+import { readSourceLine, type SourceLine } from './sourceLine';
+import { splitInlineHeading, splitLoneEnumeration, splitSegues } from './splitLine';
+import type { ListLine } from './textList';
+
+function createListLine(line: SourceLine, style: ListStyle): ListLine {
+  const values = line.song ?? parseSongLine(line.text, style);
+  const song = { ...EMPTY_SONG_FIELDS, ...mergeValues(values, { notes: line.notes.join('\n') }) };
+  let { isTruncated } = line;
+  for (const field of ['title', 'artist', 'key'] as const) {
+    const text = song[field].trim();
+    song[field] = truncateText(text, SONG_TEXT_MAX_LENGTHS[field]);
+    isTruncated ||= song[field] !== text;
+  }
+  // One grapheme can exceed the limit by itself.
+  song.title ||= '…';
+  return { role: line.role!, text: line.text, song, date: line.date, isTruncated };
+}
+
+/** Returns the lines that are not blank. */
+export function* readSourceLines(rawLines: readonly string[]): Steps<SourceLine[]> {
+  const lines = yield* mapInSteps(rawLines, readSourceLine);
+  return lines.flatMap((line, index) =>
+    line ? Object.assign(line, { startsParagraph: !lines[index - 1] }) : [],
+  );
+}
+
+/** Gives each line its role and reads its song. */
+export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<ListLine[]> {
+  let lines = applyUnderlines(sourceLines);
+  stripBareNumbers(lines);
+  lines = (yield* mapInSteps(lines, splitInlineHeading)).flat();
+  yield* mapInSteps(lines, assignEvidentRole);
+  omitReplies(lines);
+  lines = lines.flatMap(splitLoneEnumeration);
+
+  const shape = detectListShape(lines);
+  lines = readPreamble(lines, shape, today);
+  yield* assignContextRoles(lines, shape);
+  lines = (yield* mapInSteps(lines, splitSegues)).flat();
+
+  const songLines = lines.filter(line => line.role === 'song' && line.marker !== 'tableRow');
+  const style = detectListStyle(songLines.map(line => line.text));
+  return yield* mapInSteps(lines, line => createListLine(line, style));
+}
+
+/** Reads a numbered line, which needs no context. Returns null unless it is exactly one song. */
+export function parseNumberedLine(rawLine: string, style: ListStyle): SongFields | null {
+  const lines = splitInlineHeading(readSourceLine(rawLine)!);
+  lines.forEach(assignEvidentRole);
+  const [line, nextLine] = lines.flatMap(splitSegues);
+  return line?.role === 'song' && !nextLine ? createListLine(line, style).song : null;
+}

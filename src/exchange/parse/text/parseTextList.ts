@@ -1,0 +1,47 @@
+import type { LocalDate } from '../../../model/localDate';
+import { SpreadsheetError } from '../../errors';
+import { MAX_FILE_BYTE_COUNT } from '../../limits';
+import { enforceRowLimit } from '../../read/sizeLimits';
+import { runSteps, type Steps } from '../../steps';
+import { splitIntoBlocks } from './findTables';
+import { parseLines, readSourceLines } from './parseLines';
+import { readTableLines } from './tableLines';
+import type { TextList } from './textList';
+
+function splitIntoLines(text: string): string[] {
+  // A character takes at least one byte.
+  if (text.length > MAX_FILE_BYTE_COUNT) {
+    throw new SpreadsheetError('fileTooLarge');
+  }
+  const normalizedText = text.replaceAll('\0', '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+  enforceRowLimit([normalizedText.match(/\S[^\n]*/g)?.length ?? 0]);
+  return normalizedText.split('\n');
+}
+
+/** Like `parseTextList`, for a caller that pauses between steps. */
+export function* parseTextListInSteps(text: string, today: LocalDate): Steps<TextList> {
+  const blocks = [];
+  for (const { rawLines, readTable } of splitIntoBlocks(splitIntoLines(text))) {
+    const table = readTable && readTableLines(readTable);
+    blocks.push(
+      table ?? { lines: yield* readSourceLines(rawLines), problems: [], ignoredColumns: [] },
+    );
+    yield;
+  }
+  return {
+    lines: yield* parseLines(
+      blocks.flatMap(block => block.lines),
+      today,
+    ),
+    problems: blocks.flatMap(block => block.problems),
+    ignoredColumns: [...new Set(blocks.flatMap(block => block.ignoredColumns))],
+  };
+}
+
+/**
+ * Reads a typed list, a chat message, Markdown or copied cells. `today` completes a date that has
+ * no year. Throws a SpreadsheetError when `text` exceeds the limits for files.
+ */
+export function parseTextList(text: string, today: LocalDate): TextList {
+  return runSteps(parseTextListInSteps(text, today));
+}

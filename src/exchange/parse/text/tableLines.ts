@@ -1,0 +1,71 @@
+import { groupBySection } from '../../../model/section';
+import { SpreadsheetError } from '../../errors';
+import type { Table, TableRow } from '../../table';
+import { createTablePreview, type ParsedSet } from '../preview';
+import { createSourceLine, type SourceLine } from './sourceLine';
+import type { TextList } from './textList';
+
+interface TableLines extends Omit<TextList, 'lines'> {
+  lines: SourceLine[];
+}
+
+/** Stands for "the table has no setlist column". A cell cannot hold it. */
+const UNNAMED_SET = '\0';
+
+function createRowLine(row: TableRow, role: SourceLine['role']): SourceLine {
+  return createSourceLine(Object.values(row.cells).join(' ').slice(0, 200).toWellFormed(), {
+    role,
+  });
+}
+
+/** The text makes one setlist, so the sets of a table that has several become its sections. */
+function convertSet({ name, date, songs, sections }: ParsedSet, isOnlySet: boolean): SourceLine[] {
+  const nameLine = createSourceLine(name, { role: isOnlySet ? 'name' : 'heading' });
+  return [
+    ...(name === UNNAMED_SET ? [] : [nameLine]),
+    ...(date && isOnlySet ? [createSourceLine(date, { role: 'date', date })] : []),
+    ...groupBySection(songs, sections).flatMap(group => [
+      ...(group.section ? [createSourceLine(group.section.name, { role: 'heading' })] : []),
+      ...group.songs.map(({ fields }) =>
+        createSourceLine(fields.title, { role: 'song', marker: 'tableRow', song: fields }),
+      ),
+    ]),
+  ];
+}
+
+function readWellFormedTable(readTable: () => Table): Table | null {
+  try {
+    return readTable();
+  } catch (error) {
+    if (error instanceof SpreadsheetError && ['unreadable', 'unclosedQuote'].includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Reads a table as the importer does. Returns null when that finds no song. */
+export function readTableLines(readTable: () => Table): TableLines | null {
+  const table = readWellFormedTable(readTable);
+  const preview = table && createTablePreview(table, UNNAMED_SET);
+  if (!table || !preview || preview.songCount === 0) {
+    return null;
+  }
+  const { sets, problems, sheets } = preview;
+  const { leadingRowCount, ignoredColumns } = sheets[0]!;
+  const skippedRowNumbers = new Set(
+    problems.filter(problem => problem.level === 'error').map(problem => problem.rowNumber),
+  );
+  const skippedRows = table.rows.filter(row => skippedRowNumbers.has(row.rowNumber));
+  return {
+    lines: [
+      ...table.rows.slice(0, leadingRowCount).map(row => createRowLine(row, null)),
+      ...sets.flatMap(set => convertSet(set, sets.length === 1)),
+      ...skippedRows.map(row => createRowLine(row, 'omitted')),
+    ],
+    problems,
+    ignoredColumns: ignoredColumns
+      .filter(column => !/^1\.?$/.test(column.sampleText))
+      .map(column => column.headerText || column.sampleText),
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/layout/Notice';
+import { useTranslate } from '../../contexts/TranslationContext';
+import type { SpreadsheetError } from '../../exchange/errors';
+import { LIMIT_VALUES } from '../../exchange/limits';
+import { createExcerpt, formatProblem } from '../../exchange/messages';
+import type { TextList } from '../../exchange/parse/text/textList';
+
+interface ListNoticesProps {
+  list: TextList;
+  refusal: SpreadsheetError | null;
+}
+
+const MAX_PROBLEM_COUNT = 5;
+const MAX_COLUMN_COUNT = 20;
+
+/** Says why the text was refused, and what was not read from its tables. */
+export function ListNotices({
+  list: { problems, ignoredColumns },
+  refusal,
+}: ListNoticesProps): ReactNode {
+  const t = useTranslate();
+  const { t: translateSpreadsheet } = useTranslation('spreadsheet');
+
+  if (refusal) {
+    const message =
+      refusal.code === 'unreadable' ? t('paste.unreadable') : t('paste.tooLarge', LIMIT_VALUES);
+    return <Notice level="error" message={message} />;
+  }
+  const columns = ignoredColumns.slice(0, MAX_COLUMN_COUNT).map(createExcerpt).join(', ');
+  const warnings = [
+    columns !== '' && t('paste.ignoredColumns', { columns }),
+    ...problems
+      .slice(0, MAX_PROBLEM_COUNT)
+      .map(problem => formatProblem(translateSpreadsheet, problem)),
+    problems.length > MAX_PROBLEM_COUNT &&
+      t('paste.moreProblems', { hiddenCount: problems.length - MAX_PROBLEM_COUNT }),
+  ].filter(Boolean);
+  return warnings.length > 0 && <Notice level="warning" message={warnings.join('\n')} />;
+}

@@ -1,0 +1,40 @@
+import {
+  type MatchedLine,
+  matchLine,
+  swapTitleAndArtist,
+} from '../../exchange/parse/text/matchLine';
+import { parseTextListInSteps } from '../../exchange/parse/text/parseTextList';
+import {
+  createRepertoireMatcher,
+  type KnownSong,
+} from '../../exchange/parse/text/repertoireMatcher';
+import type { TextList } from '../../exchange/parse/text/textList';
+import { mapInSteps, type Steps } from '../../exchange/steps';
+import { getToday } from '../../model/localDate';
+
+export interface PastedLine extends MatchedLine {
+  /** Stays the same while other lines are edited. */
+  id: string;
+}
+
+export interface PastedList extends TextList {
+  lines: PastedLine[];
+}
+
+export type ListReader = (text: string, isSwapped: boolean) => Steps<PastedList>;
+
+export function createListReader(knownSongs: readonly KnownSong[]): ListReader {
+  const matcher = createRepertoireMatcher(knownSongs);
+
+  return function* readPastedList(text, isSwapped) {
+    const list = yield* parseTextListInSteps(text, getToday());
+    const countByText = new Map<string, number>();
+    const lines = yield* mapInSteps(list.lines, line => {
+      const count = (countByText.get(line.text) ?? 0) + 1;
+      countByText.set(line.text, count);
+      const song = isSwapped ? swapTitleAndArtist(line.song) : line.song;
+      return { ...matchLine({ ...line, song }, matcher), id: `${count} ${line.text}` };
+    });
+    return { ...list, lines };
+  };
+}

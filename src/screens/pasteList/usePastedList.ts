@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { SpreadsheetError } from '../../exchange/errors';
+import { runStepsInSlices } from '../../exchange/steps';
+import { waitForPaint } from '../../hooks/waitForPaint';
+import { useKnownSongsReader } from '../../queries/usePastedSetlist';
+import type * as ReaderModule from './readPastedList';
+import type { ListReader, PastedList } from './readPastedList';
+
+interface Reading {
+  list: PastedList;
+  refusal: SpreadsheetError | null;
+}
+
+const EMPTY_READING: Reading = {
+  list: { lines: [], problems: [], ignoredColumns: [] },
+  refusal: null,
+};
+
+// The parser loads SheetJS for tables.
+const loadReaderModule = (): Promise<typeof ReaderModule> => import('./readPastedList');
+
+/** Reads `text` without blocking the screen. While `isPending`, the result is of an earlier text. */
+export function usePastedList(text: string, isSwapped: boolean): Reading & { isPending: boolean } {
+  const listKnownSongs = useKnownSongsReader();
+  const readerRef = useRef<ListReader | null>(null);
+  const [state, setState] = useState({ ...EMPTY_READING, text: '', isSwapped });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    async function readList(): Promise<PastedList | null> {
+      await waitForPaint();
+      const { createListReader } = await loadReaderModule();
+      readerRef.current = readerRef.current ?? createListReader(listKnownSongs());
+      return runStepsInSlices(readerRef.current(text, isSwapped), controller.signal);
+    }
+    function publishReading(reading: Partial<Reading>): void {
+      if (!controller.signal.aborted) {
+        setState({ ...EMPTY_READING, ...reading, text, isSwapped });
+      }
+    }
+    readList().then(
+      list => list && publishReading({ list }),
+      (cause: unknown) =>
+        publishReading({
+          refusal:
+            cause instanceof SpreadsheetError
+              ? cause
+              : new SpreadsheetError('unreadable', { cause }),
+        }),
+    );
+    return () => controller.abort();
+  }, [text, isSwapped, listKnownSongs]);
+
+  return { ...state, isPending: state.text !== text || state.isSwapped !== isSwapped };
+}
