@@ -2,10 +2,11 @@ import { type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled, { type DefaultTheme, ThemeProvider } from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { PANEL_RADIUS } from '../../theme/metrics';
+import { FontScaleLimit } from '../layout/FontScaleLimit';
 
 interface DialogFrameProps extends PropsWithChildren {
   title: string;
@@ -16,10 +17,6 @@ interface DialogFrameProps extends PropsWithChildren {
 const MARGIN = 12;
 /** Beyond this, one long word is wider than a dialog on a phone. */
 const MAX_FONT_SCALE = 1.5;
-
-function limitFontScale(theme?: DefaultTheme): DefaultTheme {
-  return { ...theme!, fontScale: Math.min(theme!.fontScale, MAX_FONT_SCALE) };
-}
 
 export function DialogFrame({ title, placement, onCancel, children }: DialogFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -42,7 +39,7 @@ export function DialogFrame({ title, placement, onCancel, children }: DialogFram
           style={StyleSheet.absoluteFill}
         />
         <Panel role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onCancel}>
-          <ThemeProvider theme={limitFontScale}>{children}</ThemeProvider>
+          <FontScaleLimit maxFontScale={MAX_FONT_SCALE}>{children}</FontScaleLimit>
         </Panel>
       </Scrim>
     </Animated.View>

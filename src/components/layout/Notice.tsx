@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 
-import { Fill, Row } from '../../theme/layout';
+import { WrappingRow } from '../../theme/layout';
 import { PANEL_RADIUS } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
 import { BodyText, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
@@ -30,19 +30,26 @@ export function Notice({ level, message, isOutlined, children }: NoticeProps): R
   return (
     <Frame $fill={fill} $border={isOutlined ? color : fill}>
       <Icon name={icon} size={22} color={color} />
-      <Fill>
+      <Message>
         <BodyText size={18} maxFontScale={MAX_HEADING_FONT_SCALE}>
           {message}
         </BodyText>
-      </Fill>
+      </Message>
       {children}
     </Frame>
   );
 }
 
-const Frame = styled(Row)<{ $fill: ColorToken; $border: ColorToken }>`
+const Frame = styled(WrappingRow)<{ $fill: ColorToken; $border: ColorToken }>`
+  justify-content: flex-end;
   padding: 8px 10px;
   border: 2px solid ${({ theme, $border }) => theme[$border]};
   border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme, $fill }) => theme[$fill]};
+`;
+
+// The button wraps below a message that would be narrower than this.
+const Message = styled.View`
+  flex-grow: 1;
+  width: ${({ theme }) => 100 * theme.fontScale}px;
 `;
