@@ -1,12 +1,16 @@
 import type { AppDriver } from '../../dev/automation/AppDriver';
 import { buildLibrary } from '../../dev/library/buildLibrary';
+import { getRowHeight } from '../../src/theme/metrics';
 import { expect, test } from './support/fixtures';
 
-const ROW_HEIGHT = 70;
+const ROW_HEIGHT = getRowHeight(1);
 const songs = Array.from({ length: 80 }, (_value, index) => ({ title: `Song ${index}` }));
 
 function getHandle(app: AppDriver, title: string) {
-  return app.getControl(`${title}, not scored`).locator('..').getByTestId('drag-handle');
+  return app
+    .getControl(new RegExp(`^${title},`))
+    .locator('..')
+    .getByTestId('drag-handle');
 }
 
 async function waitForFrames(app: AppDriver) {
@@ -28,7 +32,7 @@ async function startDrag(app: AppDriver, title: string, distance: number) {
   }
 }
 
-async function dragSong(app: AppDriver, title: string, rowCount: number) {
+async function dragRow(app: AppDriver, title: string, rowCount: number) {
   await startDrag(app, title, rowCount * ROW_HEIGHT);
   await app.page.mouse.up();
 }
@@ -47,16 +51,16 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('consecutive drags move songs down and up', async ({ app }) => {
-  await dragSong(app, 'Song 0', 2);
+  await dragRow(app, 'Song 0', 2);
   await pollPosition(app, 'Song 0').toBe(2);
-  await dragSong(app, 'Song 4', -3);
+  await dragRow(app, 'Song 4', -3);
   await pollPosition(app, 'Song 4').toBe(1);
 });
 
 test('a drag in a scrolled list lands on the intended row', async ({ app, page }) => {
   await page.mouse.wheel(0, 30 * ROW_HEIGHT);
   await expect(app.getText('Song 36')).toBeInViewport();
-  await dragSong(app, 'Song 32', 2);
+  await dragRow(app, 'Song 32', 2);
   await pollPosition(app, 'Song 32').toBe(34);
 });
 
@@ -64,7 +68,7 @@ test('the list scrolls at its edge, also after a drag that moved nothing', async
   app,
   page,
 }) => {
-  await dragSong(app, 'Song 1', 0);
+  await dragRow(app, 'Song 1', 0);
   await startDrag(app, 'Song 4', 3.5 * ROW_HEIGHT);
   await expect(app.getText('Song 12')).toBeInViewport();
   await page.mouse.up();
@@ -75,6 +79,21 @@ test('a row stays visible while it is dragged across many screens', async ({ app
   await startDrag(app, 'Song 4', 3.5 * ROW_HEIGHT);
   await expect(app.getText('Song 79')).toBeInViewport({ timeout: 120_000 });
   await expect(app.getText('Song 4')).toBeInViewport();
+});
+
+test('songs and headings are dragged between sections below the Resume banner', async ({ app }) => {
+  const sections = [
+    { name: 'Set 1', startPosition: 0 },
+    { name: 'Set 2', startPosition: 1 },
+  ];
+  await app.openApp(buildLibrary([{ name: 'Gig', songs: songs.slice(0, 3), sections }]));
+  await app.tapButtons(/^Gig/, 'Start', 'Exit', 'Pause');
+  await app.getControl('Resume').click({ trial: true });
+
+  await dragRow(app, 'Song 0', 1);
+  await expect(app.getControl('Set 2, 3 songs')).toBeVisible();
+  await dragRow(app, 'Set 2', 2);
+  await expect(app.getControl('Set 1, 2 songs')).toBeVisible();
 });
 
 test.describe('with a touch screen', () => {

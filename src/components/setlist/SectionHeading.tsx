@@ -15,11 +15,11 @@ interface SectionHeadingProps {
 
 const MAX_DETAILS_FONT_SCALE = 1.2;
 
-/** The text of a heading, for a parent that is a row. */
+/** The text of a heading, for a parent that is a row. The details wrap below a long name. */
 export function SectionLabels({ name, details }: Omit<SectionHeadingProps, 'color'>): ReactNode {
   return (
-    <>
-      <Heading size={20} numberOfLines={1} style={styles.name}>
+    <View style={styles.labels}>
+      <Heading size={20} numberOfLines={1}>
         {name}
       </Heading>
       {details !== undefined && (
@@ -27,7 +27,7 @@ export function SectionLabels({ name, details }: Omit<SectionHeadingProps, 'colo
           {details}
         </Caption>
       )}
-    </>
+    </View>
   );
 }
 
@@ -47,5 +47,12 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: PAGE_PADDING,
   },
-  name: { flex: 1, minWidth: '30%' },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
 });

@@ -16,7 +16,8 @@ import type { DragProps } from './DraggableRow';
 import type { ListItem } from './listItems';
 import { useDragWindow } from './useDragWindow';
 
-const SECTION_HEIGHT = 52;
+/** A heading holds two lines too, with less padding than a song's row. */
+const SECTION_HEIGHT_REDUCTION = 14;
 
 // The list reports a drop only after this animation, so it is skipped.
 const DROP_ANIMATION = { reduceMotion: ReduceMotion.Always };
@@ -49,7 +50,8 @@ export function DraggableSongList({
   const handleContentSizeChange = useScrollToAppended(listRef, items);
   const dragWindowProps = useDragWindow();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const heightsByType = { song: getRowHeight(useFontScale()), section: SECTION_HEIGHT };
+  const rowHeight = getRowHeight(useFontScale());
+  const heightsByType = { song: rowHeight, section: rowHeight - SECTION_HEIGHT_REDUCTION };
   const heights = items.map(item => heightsByType[item.type]);
   const offsets = listOffsets(heights, header ? headerHeight : 0);
   const moveActions = [

@@ -11,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import type { SetlistItem } from '../../model/setlist';
 import { useSetlistContentOperations } from '../../queries/useSetlistOperations';
 import { useSetlistCount } from '../../queries/useSetlists';
+import { useFooterSpace } from './useFooterSpace';
 
 interface SelectionControlsProps {
   setlist: SetlistItem;
@@ -30,6 +31,7 @@ export function SelectionControls({
   const pickSetlist = useSetlistPicker();
   const setToast = useSetToast();
   const runAction = useAction();
+  const isCompact = useFooterSpace().variant === 'compact';
   const count = selectedIds.size;
   const canTransfer = useSetlistCount() > 1 && count > 0;
 
@@ -72,12 +74,14 @@ export function SelectionControls({
       <Button
         icon="content-copy"
         label={t('songSelection.copy')}
+        isIconOnly={isCompact}
         disabled={!canTransfer}
         onPress={() => runAction(() => transferSongs('copy'))}
       />
       <Button
         icon="folder-move-outline"
         label={t('songSelection.move')}
+        isIconOnly={isCompact}
         disabled={!canTransfer}
         onPress={() => runAction(() => transferSongs('move'))}
       />
@@ -85,6 +89,7 @@ export function SelectionControls({
         variant="danger"
         icon="trash-can-outline"
         label={t('songSelection.remove')}
+        isIconOnly={isCompact}
         disabled={count === 0}
         onPress={() => runAction(removeSongs)}
       />

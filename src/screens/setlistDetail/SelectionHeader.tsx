@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Header } from '../../components/layout/Header';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { formatRunningTime } from '../../locales/formatDuration';
-import { joinDetails } from '../../locales/formatters';
 import type { SetlistItem } from '../../model/setlist';
 import { getRunningTime } from '../../model/songLength';
 import { useSetlistContent } from '../../queries/useSetlistContent';
@@ -23,7 +22,7 @@ export function SelectionHeader({ setlist, selection }: SelectionHeaderProps): R
   return (
     <Header
       title={t('songSelection.count', { count: selectedSongs.length })}
-      subtitle={joinDetails(setlist.name, formatRunningTime(t, getRunningTime(selectedSongs)))}
+      subtitle={formatRunningTime(t, getRunningTime(selectedSongs)) ?? setlist.name}
       setlistColor={setlist.color}
       leadingButton="close"
       onLeadingPress={selection.endSelection}

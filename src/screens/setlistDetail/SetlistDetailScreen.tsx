@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { type DefaultTheme, ThemeProvider } from 'styled-components/native';
 
 import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Screen } from '../../components/layout/Screen';
@@ -11,6 +12,13 @@ import { SongList } from './SongList';
 import { StartControls } from './StartControls';
 import { useSectionActions } from './useSectionActions';
 import { useSongSelection } from './useSongSelection';
+
+/** Beyond this, a row on a phone shows only the first few letters of a title. */
+const MAX_LIST_FONT_SCALE = 1.5;
+
+function createListTheme(theme?: DefaultTheme): DefaultTheme {
+  return { ...theme!, fontScale: Math.min(theme!.fontScale, MAX_LIST_FONT_SCALE) };
+}
 
 export function SetlistDetailScreen({ route }: RouteProps<'SetlistDetail'>): ReactNode {
   const setlist = useSetlistOverview(route.params.setlistId);
@@ -36,7 +44,9 @@ export function SetlistDetailScreen({ route }: RouteProps<'SetlistDetail'>): Rea
   return (
     <Screen header={header} footer={footer}>
       <DeferredContent>
-        <SongList setlist={setlist} selection={selection} sectionActions={sectionActions} />
+        <ThemeProvider theme={createListTheme}>
+          <SongList setlist={setlist} selection={selection} sectionActions={sectionActions} />
+        </ThemeProvider>
       </DeferredContent>
     </Screen>
   );

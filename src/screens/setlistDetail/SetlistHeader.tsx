@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '../../components/controls/Icon';
 import { Header } from '../../components/layout/Header';
+import { joinUnbreakableDetails } from '../../components/setlist/joinUnbreakableDetails';
 import { listSizeDetails } from '../../components/setlist/listSizeDetails';
 import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
 import { useShareSetlist } from '../../components/share/useShareSetlist';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { joinDetails } from '../../locales/formatters';
 import { getToday } from '../../model/localDate';
 import { isPastGig, type SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
@@ -51,7 +51,7 @@ export function SetlistHeader({
   return (
     <Header
       title={setlist.name}
-      subtitle={joinDetails(dateText, ...listSizeDetails(t, setlist))}
+      subtitle={joinUnbreakableDetails(dateText, ...listSizeDetails(t, setlist))}
       setlistColor={setlist.color}
       actions={[
         {

@@ -2,6 +2,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useTheme } from 'styled-components/native';
 
 import { MAX_BUTTON_FONT_SCALE } from '../../components/controls/Button';
+import { SIDE_FOOTER_WIDTH_RATIO } from '../../components/layout/Screen';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { measureTextWidth } from '../../theme/measureText';
@@ -16,7 +17,6 @@ export interface FooterSpace {
   measureLabel(label: string, fontSize: number): number;
 }
 
-const SIDE_FOOTER_WIDTH_RATIO = 0.38;
 const HEADER_AND_REGULAR_FOOTER_HEIGHT = 280;
 const MIN_REGULAR_ROW_COUNT = 4.5;
 

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 
+import { useSetFocusedField } from '../../components/forms/FormScrollView';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../contexts/TranslationContext';
 import { useToday } from '../../hooks/useToday';
@@ -28,15 +29,23 @@ function setCalendarLocale({ localeTag, formatDay }: Formatters): void {
   LocaleConfig.defaultLocale = localeTag;
 }
 
+/** Scrolls into view when it mounts. Must be inside a FormScrollView. */
 export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): ReactNode {
   const formatters = useFormatters();
   const { device } = useServices();
   const today = useToday();
+  const setFocusedField = useSetFocusedField();
+  const panelRef = useRef<View>(null);
 
   useEffect(() => setCalendarLocale(formatters), [formatters]);
 
+  useEffect(() => {
+    setFocusedField(panelRef.current);
+    return () => setFocusedField(null);
+  }, [setFocusedField]);
+
   return (
-    <View testID="calendar" style={styles.panel}>
+    <View ref={panelRef} collapsable={false} testID="calendar" style={styles.panel}>
       <Calendar
         current={selectedDate ?? today}
         firstDay={getFirstWeekday(device.getRegionCode())}

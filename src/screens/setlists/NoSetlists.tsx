@@ -15,7 +15,7 @@ import { SetlistsIllustration } from './SetlistsIllustration';
 // Estimates of the other content. The illustration takes the height that remains.
 const HEADER_AND_SPACING_HEIGHT = 104;
 const BUTTONS_HEIGHT = 184;
-const TEXT_HEIGHT = 132;
+const TEXT_HEIGHT = 136;
 
 export function NoSetlists(): ReactNode {
   const t = useTranslate();
@@ -24,7 +24,8 @@ export function NoSetlists(): ReactNode {
   const width = useContentWidth();
   const { top, bottom } = useSafeAreaInsets();
   const height = useSafeAreaFrame().height - top - bottom - HEADER_AND_SPACING_HEIGHT;
-  const textHeight = TEXT_HEIGHT * useFontScale();
+  // Larger text has both taller and more lines.
+  const textHeight = TEXT_HEIGHT * Math.min(useFontScale(), MAX_HEADING_FONT_SCALE) ** 2;
   const columnStyle = isLandscape ? styles.landscapeColumn : styles.column;
 
   return (

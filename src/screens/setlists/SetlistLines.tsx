@@ -16,8 +16,8 @@ interface SetlistLinesProps {
 
 const GAP = 8;
 const CAPTION_SIZE = 17;
-const REGULAR_FONT = { sizes: [22, 20], weight: 'medium' } as const;
-const PROMINENT_FONT = { sizes: [26, 22, 20], weight: 'semiBold' } as const;
+const REGULAR_FONT = { sizes: [22, 20, 18], weight: 'medium' } as const;
+const PROMINENT_FONT = { sizes: [26, 22, 20, 18], weight: 'semiBold' } as const;
 
 /** The text of a setlist's row: name over size on the left, and the average on the right. */
 export function SetlistLines({ name, labels, width, isProminent }: SetlistLinesProps): ReactNode {

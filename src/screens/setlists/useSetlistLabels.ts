@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import { joinUnbreakableDetails } from '../../components/setlist/joinUnbreakableDetails';
 import { listSizeDetails } from '../../components/setlist/listSizeDetails';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { joinDetails, joinLabels } from '../../locales/formatters';
+import { joinLabels } from '../../locales/formatters';
 import { countWeakScores, getAverageScore, sumScoreCounts } from '../../model/score';
 import type { SetlistOverview } from '../../model/setlist';
 import { useOverdueCount } from '../../queries/useOverdueCount';
@@ -54,10 +55,10 @@ export function useSetlistLabels(setlist: SetlistOverview, countdownDays?: numbe
       readiness,
       overdue,
     ),
-    size: joinDetails(...sizeDetails),
+    size: joinUnbreakableDetails(...sizeDetails),
     average,
     averageCaption,
-    countdown: isNextGig ? joinDetails(...countdownDetails) : null,
+    countdown: isNextGig ? joinUnbreakableDetails(...countdownDetails) : null,
     readiness,
     overdue,
   };
