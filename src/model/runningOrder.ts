@@ -5,7 +5,12 @@ export type RunningOrder = Pick<
   'songOrder' | 'currentIndex' | 'retraceCount' | 'requestedSongIds'
 >;
 
-type SongIds = ReadonlySet<string>;
+type SongIds = Pick<ReadonlySet<string>, 'has'>;
+
+export type CompletionResult =
+  | { kind: 'advanced' | 'finished' }
+  /** No later song remains, but jumps left songs unplayed. The session is still active. */
+  | { kind: 'incomplete'; incompleteCount: number };
 
 export function jumpToIndex(order: RunningOrder, index: number): RunningOrder {
   return { ...order, currentIndex: index, retraceCount: 0 };
@@ -32,6 +37,22 @@ export function moveToNextSong(order: RunningOrder, completedIds: SongIds): Runn
     return { ...order, currentIndex: order.currentIndex + 1, retraceCount: order.retraceCount - 1 };
   }
   return moveToIncompleteSong(order, order.currentIndex + 1, completedIds);
+}
+
+/** `completedIds` includes the current song. Only 'advanced' changes the order. */
+export function advanceRunningOrder(
+  order: RunningOrder,
+  completedIds: SongIds,
+): { order: RunningOrder; result: CompletionResult } {
+  const nextOrder = moveToNextSong(order, completedIds);
+  if (nextOrder) {
+    return { order: nextOrder, result: { kind: 'advanced' } };
+  }
+  const incompleteCount = order.songOrder.filter(id => !completedIds.has(id)).length;
+  return {
+    order,
+    result: incompleteCount > 0 ? { kind: 'incomplete', incompleteCount } : { kind: 'finished' },
+  };
 }
 
 /** Moves the incomplete songs to the end and makes the first current. Null when there is none. */
@@ -81,15 +102,14 @@ export function insertRequestedSong(order: RunningOrder, songId: string): Runnin
   if (songId === currentId) {
     return order;
   }
-  const retraceEndId = order.songOrder[order.currentIndex + order.retraceCount]!;
+  const retracedIds = order.songOrder.slice(order.currentIndex + 1).slice(0, order.retraceCount);
   const songOrder = order.songOrder
     .filter(id => id !== songId)
     .flatMap(id => (id === currentId ? [id, songId] : id));
-  const currentIndex = songOrder.indexOf(currentId);
   return {
     songOrder,
-    currentIndex,
-    retraceCount: Math.max(songOrder.indexOf(retraceEndId) - currentIndex, 1),
+    currentIndex: songOrder.indexOf(currentId),
+    retraceCount: new Set(retracedIds).add(songId).size,
     requestedSongIds: [...new Set(order.requestedSongIds).add(songId)],
   };
 }

@@ -65,6 +65,7 @@ export type Session = z.infer<typeof sessionSchema>;
 export type SessionMode = Session['mode'];
 export type SessionEntry = z.infer<typeof sessionEntrySchema>;
 export type PlayTime = z.infer<typeof playTimeSchema>;
+export type SectionTime = Pick<PlayTime, 'sectionId' | 'durationMs'>;
 
 /** An entry that is not pending, with the columns that a summary shows. */
 export type CompletedEntry = Pick<

@@ -34,21 +34,39 @@ export function measureTextWidth(text: string, { fontSize, weight }: Font): numb
   return (unitCount / UNITS_PER_EM) * fontSize * SAFETY_FACTOR;
 }
 
-/** Simulates wrapping one paragraph at spaces. Returns Infinity if a word exceeds `maxWidth`. */
-export function countTextLines(text: string, maxWidth: number, font: Font): number {
+/** A word with its trailing space. Chinese and Japanese text can break after any character. */
+const SEGMENT_PATTERN = /[\u2E80-\u9FFF] ?|[^ \u2E80-\u9FFF]+ ?| /g;
+
+/** Simulates wrapping one paragraph. A word that exceeds `maxWidth` continues on the next line. */
+export function wrapParagraph(
+  text: string,
+  maxWidth: number,
+  font: Font,
+): { lineCount: number; hasBrokenWord: boolean } {
   const spaceWidth = measureTextWidth(' ', font);
-  let lineCount = 0;
-  let remainingWidth = -1;
-  for (const word of text.split(' ')) {
-    const wordWidth = measureTextWidth(word, font);
-    if (wordWidth > maxWidth) {
-      return Infinity;
-    }
-    if (wordWidth > remainingWidth) {
+  let lineCount = 1;
+  let lineWidth = 0;
+  let hasBrokenWord = false;
+  for (const segment of text.match(SEGMENT_PATTERN) ?? []) {
+    const segmentWidth = measureTextWidth(segment, font);
+    const wrapWidth = maxWidth + (segment.endsWith(' ') ? spaceWidth : 0);
+    if (lineWidth > 0 && lineWidth + segmentWidth > wrapWidth) {
       lineCount += 1;
-      remainingWidth = maxWidth;
+      lineWidth = 0;
     }
-    remainingWidth -= wordWidth + spaceWidth;
+    lineWidth += segmentWidth;
+    if (lineWidth > wrapWidth) {
+      hasBrokenWord = true;
+      // Up to one glyph's width stays unused on each line.
+      lineCount += Math.floor(lineWidth / Math.max(maxWidth - font.fontSize, font.fontSize));
+      lineWidth = maxWidth;
+    }
   }
-  return lineCount;
+  return { lineCount, hasBrokenWord };
+}
+
+/** Returns the line count of one paragraph, or Infinity if a word exceeds `maxWidth`. */
+export function countTextLines(text: string, maxWidth: number, font: Font): number {
+  const { lineCount, hasBrokenWord } = wrapParagraph(text, maxWidth, font);
+  return hasBrokenWord ? Infinity : lineCount;
 }

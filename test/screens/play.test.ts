@@ -1,20 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { expectCurrentSong, startSession } from '../support/playActions';
 import { renderApp } from '../support/renderApp';
+import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
 import {
   advanceTime,
+  enterText,
   getControl,
   pressButtons,
   pressControl,
   pressScores,
+  settleScreen,
 } from '../support/screenActions';
-
-async function startSession(...options: Parameters<typeof renderApp>) {
-  const app = await renderApp(...options);
-  await pressButtons(/^Friday Gig/, 'Start');
-  return app;
-}
 
 test('a song opens with all its details and its hint hidden', async () => {
   await startSession();
@@ -44,15 +42,91 @@ test('Back shows the score already given', async () => {
   expect(getControl('4, Solid, your score')).toBeOnTheScreen();
 });
 
-test('the controls are disabled for 250 ms after the song changes', async () => {
+test('the controls are disabled for 400 ms after the song changes', async () => {
   await startSession();
   fireEvent.press(getControl('Next'));
   await advanceTime(0);
-  await advanceTime(240);
+  await advanceTime(390);
   expect(getControl('Next')).toBeDisabled();
   expect(getControl('4, Solid')).toBeDisabled();
   await advanceTime(20);
   expect(getControl('4, Solid')).toBeEnabled();
+});
+
+test('two taps 300 ms apart score one song', async () => {
+  const { listSongs } = await startSession();
+  fireEvent.press(getControl('4, Solid'));
+  await advanceTime(0);
+  await advanceTime(300);
+  await pressScores(4);
+  expect(listSongs().map(song => song.lastScore)).toEqual([4, null, null]);
+});
+
+test('Up next names the song with its key and tempo', async () => {
+  await startSession([
+    { name: 'Friday Gig', songs: [{ title: 'A' }, { title: 'B', key: 'Bb', bpm: 138 }] },
+  ]);
+  expect(screen.getByLabelText('Up next: B, Bb, 138 BPM')).toHaveTextContent(/Bb · 138$/);
+});
+
+describe('a hint whose write fails', () => {
+  async function showUnsavedHint() {
+    const app = await startSession();
+    app.services.sqlDriver.failCommits();
+    await pressButtons('Show hint');
+    app.services.sqlDriver.clearFailures();
+    return app;
+  }
+
+  test('is revealed anyway', async () => {
+    await showUnsavedHint();
+    expect(screen.getByText('Starts on the bass riff')).toBeOnTheScreen();
+  });
+
+  test('is recorded with the score', async () => {
+    const { store } = await showUnsavedHint();
+    await pressScores(4);
+    expect(store.readLibrary().sessionEntries).toMatchObject([{ score: 4, hintShown: true }]);
+  });
+});
+
+test('a hint tap while a score is being written shows no error', async () => {
+  await startSession();
+  fireEvent.press(getControl('4, Solid'));
+  await pressButtons('Show hint');
+  expectCurrentSong('Low Tide');
+  expect(screen.queryByText(/^Could not save/)).toBeNull();
+});
+
+describe('after a jump to the last song and its score', () => {
+  async function scoreLastSong() {
+    const app = await startSession();
+    await pressButtons(/Running order$/, /^3\. Last Orders/, '5, Gig-ready');
+    return app;
+  }
+
+  test('the songs passed over can be played', async () => {
+    await scoreLastSong();
+    await pressButtons('Play them');
+    expectCurrentSong('Blue Road');
+  });
+
+  test('finishing counts the songs passed over as skipped', async () => {
+    const { store } = await scoreLastSong();
+    await pressButtons('Finish');
+    const outcomes = store.readLibrary().sessionEntries.map(entry => entry.outcome);
+    expect(outcomes.sort()).toEqual(['scored', 'skipped', 'skipped']);
+  });
+});
+
+test('a request plays next and leaves the setlist unchanged', async () => {
+  const { listSongs } = await startSession([FRIDAY_GIG, SCORED_GIG]);
+  await pressButtons(/Running order$/, 'Add a request');
+  enterText('Search songs', 'cafe');
+  await pressButtons(/^Café Lights/, 'Next');
+  expectCurrentSong('Café Lights');
+  expect(screen.getByText('Song 2 / 4')).toBeOnTheScreen();
+  expect(listSongs()).toHaveLength(3);
 });
 
 test('an unlocked control reports disabled as false, which Android needs to re-enable it', async () => {
@@ -100,6 +174,18 @@ test('a confirmed exit abandons the session', async () => {
   expect(getControl('Start')).toBeOnTheScreen();
 });
 
+test('a double tap on Exit opens one confirmation', async () => {
+  const { services } = await startSession();
+  const exitButton = getControl('Exit');
+  fireEvent.press(exitButton);
+  const dialogTitle = screen.getByText('Exit this session?');
+  fireEvent.press(exitButton);
+  await settleScreen();
+  // A second dialog would replace the first, whose cancellation would release the pedals.
+  expect(dialogTitle).toBeOnTheScreen();
+  expect(services.pedals.isCapturing()).toBe(false);
+});
+
 describe('Start while another session is active', () => {
   async function startSecondSession() {
     const app = await startSession();
@@ -129,5 +215,5 @@ test('Shuffle does not reveal the next song', async () => {
   await pressControl('Shuffle', 'radio');
   await pressButtons('Start');
   expect(screen.getByText('Song 1 / 3')).toBeOnTheScreen();
-  expect(screen.queryByText(/Up next/)).toBeNull();
+  expect(screen.queryByLabelText(/^Up next/)).toBeNull();
 });

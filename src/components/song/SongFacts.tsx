@@ -1,72 +1,100 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { SongFields } from '../../model/song';
-import { Row } from '../../theme/layout';
+import type { ColorToken } from '../../theme/palettes';
 import { BodyText } from '../../theme/typography';
-import { Icon, type IconName } from '../controls/Icon';
-import { StatCell, StatPanelFrame } from '../layout/StatPanel';
+import { Icon } from '../controls/Icon';
+import { StatPanelFrame } from '../layout/StatPanel';
+import {
+  FACT_FIELDS,
+  FACT_ICON_SIZE,
+  FACT_ICON_WIDTH,
+  type FactField,
+  listFactFields,
+} from './factFields';
 
-interface FactProps {
-  label: string;
-  icon: IconName;
-  value: string;
-  fontSize: number;
-  hasLabel: boolean;
+interface SongFactProps {
+  field: FactField;
+  value: string | number | null;
+  valueSize: number;
+  /** Null replaces the label with an icon. */
+  labelSize: number | null;
+  color?: ColorToken;
+  trailing?: ReactNode;
+  /** False inside a button, which has its own accessible name. */
+  isAccessible?: boolean;
 }
 
-function Fact({ label, icon, value, fontSize, hasLabel }: FactProps): ReactNode {
-  const valueText = (
-    <BodyText size={fontSize} weight="semiBold">
-      {value}
-    </BodyText>
-  );
+export function SongFact({
+  field,
+  value,
+  valueSize,
+  labelSize,
+  color,
+  trailing,
+  isAccessible = true,
+}: SongFactProps): ReactNode {
+  const t = useTranslate();
+  const { labelKey, icon } = FACT_FIELDS[field];
+  const label = t(labelKey);
+
   return (
-    <StatCell accessible role="group" aria-label={`${label} ${value}`}>
-      {hasLabel && <BodyText color="muted">{label}</BodyText>}
-      {hasLabel ? (
-        valueText
-      ) : (
-        <Row gap={4}>
-          <Icon name={icon} size={20} color="muted" />
-          {valueText}
-        </Row>
+    <View
+      accessible={isAccessible}
+      role={isAccessible ? 'group' : undefined}
+      aria-label={isAccessible ? `${label} ${value}` : undefined}
+      style={styles.fact}
+    >
+      {labelSize !== null && (
+        <BodyText size={labelSize} color="muted">
+          {label}
+        </BodyText>
       )}
-    </StatCell>
+      <View style={styles.valueRow}>
+        {labelSize === null && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={FACT_ICON_SIZE} color="muted" />
+          </View>
+        )}
+        <BodyText size={valueSize} weight="semiBold" color={color} numberOfLines={1}>
+          {value}
+        </BodyText>
+        {trailing}
+      </View>
+    </View>
   );
 }
 
 interface SongFactsProps {
-  song: Pick<SongFields, 'startChord' | 'key' | 'bpm'>;
+  song: Pick<SongFields, FactField>;
   /** Replaces the labels with icons. */
   isCompact: boolean;
 }
 
-const MAX_LARGE_CHARACTER_COUNT = 11;
-const MAX_LABELLED_CHARACTER_COUNT = 17;
-
 /** The chord, key and BPM of a song. Omits the empty ones. */
 export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
-  const t = useTranslate();
-  const allFacts = [
-    { label: t('play.chord'), icon: 'piano', value: song.startChord },
-    { label: t('song.fields.key'), icon: 'music-clef-treble', value: song.key },
-    { label: t('song.fields.bpm'), icon: 'metronome', value: String(song.bpm ?? '') },
-  ] as const;
-  const facts = allFacts.filter(fact => fact.value !== '');
-  if (facts.length === 0) {
-    return null;
-  }
-
-  const characterCount = facts.reduce((sum, fact) => sum + fact.value.length, 0);
-  const fontSize = isCompact || characterCount > MAX_LARGE_CHARACTER_COUNT ? 28 : 40;
-  const hasLabels = !isCompact && characterCount <= MAX_LABELLED_CHARACTER_COUNT;
-
+  const fields = listFactFields(song);
   return (
-    <StatPanelFrame>
-      {facts.map(fact => (
-        <Fact key={fact.label} {...fact} fontSize={fontSize} hasLabel={hasLabels} />
-      ))}
-    </StatPanelFrame>
+    fields.length > 0 && (
+      <StatPanelFrame>
+        {fields.map(field => (
+          <SongFact
+            key={field}
+            field={field}
+            value={song[field]}
+            valueSize={isCompact ? 28 : 40}
+            labelSize={isCompact ? null : 20}
+          />
+        ))}
+      </StatPanelFrame>
+    )
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  valueRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  icon: { width: FACT_ICON_WIDTH },
+});

@@ -1,10 +1,13 @@
 import { getSessionEntry, listCompletedEntries } from './entryQueries';
+import { getPreferredCopyId, listOrderItems } from './orderItemQueries';
 import { listPlayTimes, recordPlayTime } from './playTimeQueries';
+import { savePerformance } from './savePerformance';
 import { correctScore, recordHintShown, recordScore } from './scoreMutations';
 import {
   abandonSession,
   finishSession,
   playIncompleteSongs,
+  requestSong,
   setCurrentIndex,
   startSession,
   stepBack,
@@ -12,7 +15,15 @@ import {
 import { getActiveSession, getSession } from './sessionQueries';
 
 export const SESSION_OPERATIONS = {
-  reads: { getSession, getActiveSession, getSessionEntry, listCompletedEntries, listPlayTimes },
+  reads: {
+    getSession,
+    getActiveSession,
+    getSessionEntry,
+    listCompletedEntries,
+    listPlayTimes,
+    listOrderItems,
+    getPreferredCopyId,
+  },
   writes: {
     startSession,
     setCurrentIndex,
@@ -24,5 +35,7 @@ export const SESSION_OPERATIONS = {
     recordHintShown,
     correctScore,
     recordPlayTime,
+    requestSong,
+    savePerformance,
   },
 };

@@ -14,11 +14,9 @@ export function recordPlayTime(
   durationMs: number,
   sectionId = '',
 ): void {
-  if (durationMs > 0) {
-    db.execute(
-      `INSERT INTO playTimes (sessionId, date, sectionId, durationMs) VALUES (?, ?, ?, ?)
+  db.execute(
+    `INSERT INTO playTimes (sessionId, date, sectionId, durationMs) VALUES (?, ?, ?, ?)
       ON CONFLICT DO UPDATE SET durationMs = durationMs + excluded.durationMs`,
-      [sessionId, getToday(), sectionId, Math.round(durationMs)],
-    );
-  }
+    [sessionId, getToday(), sectionId, Math.round(durationMs)],
+  );
 }

@@ -1,4 +1,4 @@
-import { moveToNextSong } from '../../model/runningOrder';
+import { advanceRunningOrder, type CompletionResult } from '../../model/runningOrder';
 import type { Score } from '../../model/score';
 import type { Session } from '../../model/session';
 import { getSongScore, refreshPracticeStates } from '../repertoire/practiceState';
@@ -9,11 +9,6 @@ import { getCompletedSongIds, getSessionEntry, saveEntry } from './entryQueries'
 import { recordPlayTime } from './playTimeQueries';
 import { saveRunningOrder } from './sessionMutations';
 import { getSession, requireActiveSession } from './sessionQueries';
-
-export type ScoreResult =
-  | { kind: 'advanced' | 'finished' }
-  /** No later song remains, but jumps left songs unplayed. The session is still active. */
-  | { kind: 'incomplete'; incompleteCount: number };
 
 /** A score given in the song's own setlist stays in that row. Any other applies to every copy. */
 function saveOutcome(
@@ -50,22 +45,19 @@ export function recordScore(
   score: Score | null,
   hintShown: boolean,
   playedMs = 0,
-): ScoreResult {
+): CompletionResult {
   const session = requireActiveSession(db, sessionId);
   if (session.songOrder[session.currentIndex] !== songId) {
     throw new Error(`Song ${songId} is not at currentIndex ${session.currentIndex}`);
   }
   saveOutcome(db, session, songId, score, hintShown);
-  recordPlayTime(db, sessionId, playedMs);
-
-  const completedIds = getCompletedSongIds(db, sessionId);
-  const nextOrder = moveToNextSong(session, completedIds);
-  const incompleteCount = session.songOrder.filter(id => !completedIds.has(id)).length;
-  if (!nextOrder && incompleteCount > 0) {
-    return { kind: 'incomplete', incompleteCount };
+  if (playedMs > 0) {
+    recordPlayTime(db, sessionId, playedMs);
   }
-  saveRunningOrder(db, sessionId, nextOrder);
-  return { kind: nextOrder ? 'advanced' : 'finished' };
+
+  const { order, result } = advanceRunningOrder(session, getCompletedSongIds(db, sessionId));
+  saveRunningOrder(db, sessionId, result.kind === 'finished' ? null : order);
+  return result;
 }
 
 /** `songId` need not be current: the tap can land between a score's commit and the next render. */

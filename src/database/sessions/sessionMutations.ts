@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 
 import {
+  insertRequestedSong,
   jumpToIndex,
   moveToPreviousSong,
   requeueIncompleteSongs,
@@ -71,6 +72,12 @@ export function setCurrentIndex(db: SqlConnection, sessionId: string, index: num
 
 export function stepBack(db: SqlConnection, sessionId: string): void {
   saveRunningOrder(db, sessionId, moveToPreviousSong(requireActiveSession(db, sessionId)));
+}
+
+/** Plays `songId` next, without changing any setlist. */
+export function requestSong(db: SqlConnection, sessionId: string, songId: string): void {
+  const session = requireActiveSession(db, sessionId);
+  saveRunningOrder(db, sessionId, insertRequestedSong(session, requireSong(db, songId).id));
 }
 
 /** Continues with the songs that jumps left unplayed. */

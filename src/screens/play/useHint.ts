@@ -1,28 +1,24 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { useStore } from '../../contexts/LibraryContext';
 import { useAction } from '../../hooks/useAction';
-import type { Song } from '../../model/song';
-import { useSongFlag } from './useSongFlag';
+import type { PlaySession } from '../../services/playSession/playSession';
+import { useSongState } from './useSongState';
 
-interface Hint {
-  isHintVisible: boolean;
-  toggleHint(): void;
-}
-
-export function useHint(sessionId: string, song: Song): Hint {
-  const store = useStore();
+/** The hint appears before its write, so that a failed write does not withhold it. */
+export function useHint(
+  session: PlaySession,
+  stepCount: number,
+): { isHintVisible: boolean; toggleHint(): void } {
   const runAction = useAction();
-  const [isHintVisible, setIsHintVisible] = useSongFlag(song.id);
+  const [isHintVisible, setIsHintVisible] = useSongState(stepCount, false);
 
-  async function revealHint(): Promise<void> {
-    await store.recordHintShown(sessionId, song.id);
-    setIsHintVisible(true);
-    AccessibilityInfo.announceForAccessibility(song.hint);
+  function toggleHint(): void {
+    setIsHintVisible(!isHintVisible);
+    if (!isHintVisible) {
+      AccessibilityInfo.announceForAccessibility(session.getState().song.hint);
+      runAction(session.recordHintShown);
+    }
   }
 
-  return {
-    isHintVisible,
-    toggleHint: () => (isHintVisible ? setIsHintVisible(false) : runAction(revealHint)),
-  };
+  return { isHintVisible, toggleHint };
 }

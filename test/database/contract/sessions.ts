@@ -103,6 +103,16 @@ export function defineSessionTests(createSeededStore: CreateSeededStore) {
     await expect(store.setCurrentIndex(await playSession(), index)).rejects.toThrow();
   });
 
+  test('playing on after a jump back passes over completed songs', async () => {
+    const { store, songIds, playSession } = await createSeededStore();
+    const sessionId = await playSession(5);
+    await store.setCurrentIndex(sessionId, 2);
+    await store.recordScore(sessionId, songIds.c, 4, false);
+    await store.setCurrentIndex(sessionId, 1);
+    await store.recordScore(sessionId, songIds.b, 4, false);
+    expect(store.getActiveSession()?.currentIndex).toBe(3);
+  });
+
   describe('after a jump from song 2 to the last song', () => {
     async function jumpAndScore() {
       const fixture = await createSeededStore();
@@ -175,11 +185,32 @@ export function defineSessionTests(createSeededStore: CreateSeededStore) {
       expect(songOrder[currentIndex]).toBe(songIds.b);
     });
 
-    test('an added song does not join the session', async () => {
-      const { store, fridayId, playSession } = await createSeededStore();
-      await playSession();
+    test.each([
+      ['inOrder', 5],
+      ['shuffle', 5],
+      ['perform', 5],
+      ['retry', 4],
+    ] as const)('adding a song gives a %s session %i songs', async (mode, expectedCount) => {
+      const { store, fridayId, songIds } = await createSeededStore();
+      await store.startSession(fridayId, mode, [songIds.a, songIds.b, songIds.c, songIds.d]);
       await store.createSong(fridayId, createSongFields());
-      expect(store.getActiveSession()?.songOrder).toHaveLength(4);
+      expect(store.getActiveSession()?.songOrder).toHaveLength(expectedCount);
+    });
+
+    test('a session in set order follows a reordering of the songs still to play', async () => {
+      const { store, fridayId, songIds, playSession } = await createSeededStore();
+      await playSession(4);
+      await store.moveSetlistItem(fridayId, songIds.d, 0);
+      const songOrder = [songIds.a, songIds.d, songIds.b, songIds.c];
+      expect(store.getActiveSession()).toMatchObject({ songOrder, currentIndex: 1 });
+    });
+
+    test('a shuffled session ignores a reordering', async () => {
+      const { store, fridayId, songIds } = await createSeededStore();
+      const songOrder = [songIds.c, songIds.a, songIds.d, songIds.b];
+      await store.startSession(fridayId, 'shuffle', songOrder);
+      await store.moveSetlistItem(fridayId, songIds.d, 0);
+      expect(store.getActiveSession()?.songOrder).toEqual(songOrder);
     });
   });
 }

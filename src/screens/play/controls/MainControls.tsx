@@ -1,0 +1,73 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Score } from '../../../model/score';
+import { GAP, type PlayFrame } from '../layout/playFrame';
+import type { SessionActions } from '../useSessionActions';
+import { ScoreButtons } from './ScoreButtons';
+import { StepButton } from './StepButton';
+import { LockableGroup } from './TapLock';
+
+const PERFORM_NEXT_SIZE_RATIO = 1.5;
+
+interface MainControlsProps {
+  frame: PlayFrame;
+  givenScore: Score | null;
+  canStepBack: boolean;
+  actions: SessionActions;
+}
+
+/** The scores, or Perform's large Next. Without labels, the other step buttons join the tools. */
+function MainControlsBase({
+  frame,
+  givenScore,
+  canStepBack,
+  actions,
+}: MainControlsProps): ReactNode {
+  const { labelSize, hasControlLabels } = frame;
+  const backProps = {
+    direction: 'back',
+    disabled: !canStepBack,
+    onPress: actions.showPreviousSong,
+  } as const;
+  const nextProps = { direction: 'next', onPress: actions.showNextSong } as const;
+
+  if (frame.isPerform) {
+    const fontSize = Math.round(labelSize * PERFORM_NEXT_SIZE_RATIO);
+    return (
+      <LockableGroup style={[styles.row, { height: frame.mainControlHeight }]}>
+        {hasControlLabels && (
+          <StepButton {...backProps} fontSize={fontSize} isIconOnly style={styles.performBack} />
+        )}
+        <StepButton
+          {...nextProps}
+          fontSize={fontSize}
+          variant="filled"
+          style={styles.performNext}
+        />
+      </LockableGroup>
+    );
+  }
+  return (
+    <View style={styles.column}>
+      <ScoreButtons frame={frame} selectedScore={givenScore} onSelect={actions.scoreSong} />
+      {hasControlLabels && (
+        <LockableGroup style={styles.row}>
+          <StepButton {...backProps} fontSize={labelSize} variant="plain" style={styles.back} />
+          <StepButton {...nextProps} fontSize={labelSize} variant="plain" style={styles.next} />
+        </LockableGroup>
+      )}
+    </View>
+  );
+}
+
+export const MainControls = memo(MainControlsBase);
+
+const styles = StyleSheet.create({
+  column: { gap: GAP / 2 },
+  row: { flexDirection: 'row', gap: GAP },
+  back: { flex: 1, justifyContent: 'flex-start' },
+  next: { flex: 1, justifyContent: 'flex-end' },
+  performBack: { flex: 1 },
+  performNext: { flex: 3 },
+});

@@ -1,0 +1,84 @@
+import type { TFunction } from 'i18next';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import { useTheme } from 'styled-components/native';
+
+import { IconButton } from '../../../components/controls/IconButton';
+import { useTranslate } from '../../../contexts/TranslationContext';
+import { joinLabels } from '../../../locales/formatters';
+import type { SetlistColor } from '../../../model/setlist';
+import { measureTextWidth } from '../../../theme/measureText';
+import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { BodyText } from '../../../theme/typography';
+import { type PlayFrame, PROGRESS_BAR_HEIGHT } from '../layout/playFrame';
+import type { SessionActions } from '../useSessionActions';
+
+/** The outer buttons extend into the margins, so that their icons align with the content. */
+const BUTTON_OVERHANG = 12;
+
+/** Returns the width that remains beside the widest progress text of the session. */
+function getSpareWidth(t: TFunction, frame: PlayFrame, total: number): number {
+  const buttonsWidth = (frame.isPerform ? 2 : 3) * MIN_TARGET_SIZE - 2 * BUTTON_OVERHANG;
+  const widestText = t('play.progress', { current: '4'.repeat(String(total).length), total });
+  const textWidth = measureTextWidth(widestText, { fontSize: frame.labelSize, weight: 'medium' });
+  return frame.columnWidth - buttonsWidth - textWidth;
+}
+
+interface PlayTopBarProps {
+  frame: PlayFrame;
+  current: number;
+  total: number;
+  color: SetlistColor | null;
+  actions: SessionActions;
+}
+
+export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBarProps): ReactNode {
+  const t = useTranslate();
+  const theme = useTheme();
+  const spareWidth = useMemo(() => getSpareWidth(t, frame, total), [t, frame, total]);
+  const orderLabel = useMemo(() => t('play.runningOrder'), [t]);
+  const progressText = t('play.progress', { current, total });
+  const isOffCenter = !frame.isPerform && spareWidth >= MIN_TARGET_SIZE;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <IconButton icon="close" label={t('play.exit')} onPress={actions.requestExit} />
+        <BodyText
+          size={frame.labelSize}
+          weight="medium"
+          align="center"
+          numberOfLines={1}
+          style={[styles.text, isOffCenter && styles.centered]}
+        >
+          {spareWidth >= 0 ? progressText : `${current} / ${total}`}
+        </BodyText>
+        {!frame.isPerform && (
+          <IconButton icon="pencil-outline" label={t('play.editSong')} onPress={actions.editSong} />
+        )}
+        <IconButton
+          icon="playlist-music-outline"
+          label={joinLabels(progressText, orderLabel)}
+          onPress={actions.showRunningOrder}
+        />
+      </View>
+      <Bar
+        progress={current / total}
+        animated={false}
+        width={frame.columnWidth}
+        height={PROGRESS_BAR_HEIGHT}
+        borderWidth={0}
+        borderRadius={PROGRESS_BAR_HEIGHT / 2}
+        color={color ?? theme.accent}
+        unfilledColor={theme.raised}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -BUTTON_OVERHANG },
+  text: { flex: 1 },
+  centered: { marginLeft: MIN_TARGET_SIZE },
+});
