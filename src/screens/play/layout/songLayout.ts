@@ -104,5 +104,6 @@ export function computeSongLayout(
   reducePart('secondTitleLine', 'title', () => computeTitleLayout(headingFrame, heading, 0, 1));
   reducePart('factRows', 'facts', () => computeFactsLayout(frame, song, null, false));
 
-  return { ...parts, hasFactsInSecondColumn, reductions, spareHeights };
+  const headingWidth = headingFrame.columnWidth;
+  return { ...parts, hasFactsInSecondColumn, headingWidth, reductions, spareHeights };
 }
