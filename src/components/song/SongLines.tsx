@@ -11,6 +11,7 @@ import { Caption, RowTitle } from '../../theme/typography';
 
 type SongSummary = Pick<SongFields, 'title' | 'artist' | 'key' | 'bpm'>;
 
+const LINE_GAP = 8;
 const MAX_LARGE_KEY_LENGTH = 4;
 const MAX_BPM_UNIT_FONT_SCALE = 1.2;
 
@@ -18,12 +19,14 @@ interface SongLinesProps {
   song: SongSummary;
   /** Replaces the artist in the second line. */
   details?: string;
+  /** Follows the second line's text, and stays whole when that is truncated. */
+  detailsSuffix?: string;
   /** Precedes the second line's text. */
   marker?: ReactNode;
 }
 
 /** The text of a song row: title over artist on the left, key over BPM on the right. */
-export function SongLines({ song, details, marker }: SongLinesProps): ReactNode {
+export function SongLines({ song, details, detailsSuffix, marker }: SongLinesProps): ReactNode {
   const t = useTranslate();
   const hasBpmUnit = useFontScale() <= MAX_BPM_UNIT_FONT_SCALE;
   const subtitle = details ?? song.artist;
@@ -46,6 +49,9 @@ export function SongLines({ song, details, marker }: SongLinesProps): ReactNode 
       <View style={styles.line}>
         {marker}
         {subtitle !== '' && <Caption numberOfLines={1}>{subtitle}</Caption>}
+        {Boolean(detailsSuffix) && (
+          <Caption style={subtitle !== '' && styles.suffix}>{detailsSuffix}</Caption>
+        )}
         {song.bpm !== null && (
           <Caption numberOfLines={1} style={styles.trailing}>
             {hasBpmUnit ? t('song.bpmValue', { bpm: song.bpm }) : song.bpm}
@@ -73,6 +79,7 @@ export function describeScore(t: TFunction, score: Score | null): string {
 
 const styles = StyleSheet.create({
   lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: LINE_GAP },
+  suffix: { flexShrink: 0, marginLeft: -LINE_GAP },
   trailing: { flexShrink: 0, maxWidth: '45%', marginLeft: 'auto' },
 });
