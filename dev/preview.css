@@ -59,6 +59,12 @@ textarea {
   cursor: grab !important;
 }
 
+/* Lets a horizontal swipe start on text that scrolls vertically. */
+[data-testid='song-notes'],
+[data-testid='song-hint'] {
+  touch-action: pan-y;
+}
+
 aside {
   display: none;
 }
