@@ -5,26 +5,15 @@ import { useTheme } from 'styled-components/native';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { formatDuration } from '../../locales/formatDuration';
 import { joinDetails, joinLabels } from '../../locales/formatters';
-import type { SessionMode } from '../../model/session';
 import type { SessionOverview } from '../../model/sessionOverview';
 import { useStackNavigation } from '../../navigation/routes';
 import { Fill, Row } from '../../theme/layout';
 import { CORNER_RADIUS } from '../../theme/metrics';
 import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
-import { Icon, type IconName } from '../controls/Icon';
+import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { useListRowStyle } from '../layout/useListRowStyle';
-
-const MODE_ICONS: Record<SessionMode, IconName> = {
-  inOrder: 'format-list-numbered',
-  shuffle: 'shuffle-variant',
-  hard: 'fire',
-  retry: 'replay',
-  perform: 'microphone-variant',
-  needsWork: 'target',
-  today: 'calendar-check',
-  single: 'music-note',
-};
+import { MODE_ICONS } from './modeIcons';
 
 interface PastSessionRowProps {
   session: SessionOverview;
