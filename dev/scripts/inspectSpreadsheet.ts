@@ -1,4 +1,4 @@
-// Prints what the app would import from a spreadsheet. Usage: npm run -s inspect -- FILE
+// Prints what the app would import from a spreadsheet or a text file. Usage: npm run -s inspect -- FILE
 import { readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
@@ -12,52 +12,84 @@ import {
   formatRefusal,
 } from '../../src/exchange/messages';
 import { detectLayouts } from '../../src/exchange/parse/layout';
-import { createPreview, type Preview } from '../../src/exchange/parse/preview';
-import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { createPreview } from '../../src/exchange/parse/preview';
+import type { Problem } from '../../src/exchange/parse/problems';
+import { buildTextSet } from '../../src/exchange/parse/text/buildTextSet';
+import { parseTextList } from '../../src/exchange/parse/text/parseTextList';
+import { readImportFile } from '../../src/exchange/read/readImportFile';
+import type { Spreadsheet } from '../../src/exchange/table';
+import type { ExportSet } from '../../src/exchange/write/exportRows';
 import { createI18n } from '../../src/locales/createI18n';
+import { getToday } from '../../src/model/localDate';
+import { groupBySection } from '../../src/model/section';
+import { SETLIST_NAME_MAX_LENGTH } from '../../src/model/setlist';
+import { truncateText } from '../../src/model/text';
 
 const t = createI18n('en').getFixedT('en', 'spreadsheet');
 
-function readPreview(path: string): Preview {
-  if (statSync(path).size > MAX_FILE_BYTE_COUNT) {
-    throw new SpreadsheetError('fileTooLarge');
-  }
-  const spreadsheet = readSpreadsheet(basename(path), readFileSync(path));
-  return createPreview(spreadsheet, detectLayouts(spreadsheet.tables), t('fallbackSetName'));
+interface PrintedProblem {
+  row: number;
+  level: Problem['level'];
+  message: string;
 }
 
-function printPreview(preview: Preview): void {
-  const sets = preview.sets.map(({ name, songs }) => ({
+function printResult(sets: readonly ExportSet[], problems: readonly PrintedProblem[]): void {
+  const printedSets = sets.map(({ name, date, songs, sections }) => ({
     name,
-    songs: songs.map(song => song.fields),
+    ...(date && { date }),
+    songs: groupBySection(songs, sections).flatMap(group =>
+      group.songs.map(song => ({ ...song, section: group.section?.name ?? '' })),
+    ),
   }));
-  const problems = preview.problems.map(problem => ({
-    row: problem.rowNumber,
-    level: problem.level,
-    message: formatProblem(t, problem),
-  }));
+  console.log(JSON.stringify({ sets: printedSets, problems }));
+}
+
+function describeProblem(problem: Problem): PrintedProblem {
+  return { row: problem.rowNumber, level: problem.level, message: formatProblem(t, problem) };
+}
+
+function inspectList(text: string, fileBaseName: string): void {
+  const { lines, problems } = parseTextList(text, getToday());
+  const set = buildTextSet(lines);
+  if (set.songs.length === 0) {
+    return reportFailure({ title: t('emptyPreviewTitle'), detail: t('emptyPreview.noSongs') });
+  }
+  const name = truncateText(set.name || fileBaseName, SETLIST_NAME_MAX_LENGTH);
+  printResult([{ ...set, name: name || t('fallbackSetName') }], problems.map(describeProblem));
+}
+
+function inspectSpreadsheet(spreadsheet: Spreadsheet): void {
+  const layouts = detectLayouts(spreadsheet.tables);
+  const preview = createPreview(spreadsheet, layouts, t('fallbackSetName'));
+  const problems = preview.problems.map(describeProblem);
+  if (preview.songCount === 0) {
+    return reportFailure(formatEmptyPreview(t, preview), problems);
+  }
   for (const { sheetName, ignoredReason } of preview.sheets) {
     if (sheetName !== null && ignoredReason !== null && ignoredReason !== 'empty') {
       const message = formatIgnoredSheet(t, sheetName, ignoredReason);
       problems.push({ row: 1, level: 'warning', message });
     }
   }
-  console.log(JSON.stringify({ sets, problems }));
+  const sets = preview.sets.map(set => ({ ...set, songs: set.songs.map(song => song.fields) }));
+  printResult(sets, problems);
 }
 
-function reportFailure({ title, detail }: Explanation, problemMessages: string[] = []): void {
-  console.error([title, detail, ...problemMessages].join('\n'));
+function reportFailure({ title, detail }: Explanation, problems: PrintedProblem[] = []): void {
+  console.error([title, detail, ...problems.map(problem => problem.message)].join('\n'));
   process.exitCode = 1;
 }
 
 function inspectFile(path: string): void {
   try {
-    const preview = readPreview(path);
-    if (preview.songCount > 0) {
-      printPreview(preview);
+    if (statSync(path).size > MAX_FILE_BYTE_COUNT) {
+      throw new SpreadsheetError('fileTooLarge');
+    }
+    const file = readImportFile(basename(path), readFileSync(path));
+    if (file.kind === 'list') {
+      inspectList(file.text, file.name);
     } else {
-      const problemMessages = preview.problems.map(problem => formatProblem(t, problem));
-      reportFailure(formatEmptyPreview(t, preview), problemMessages);
+      inspectSpreadsheet(file.spreadsheet);
     }
   } catch (error) {
     if (error instanceof SpreadsheetError) {

@@ -2,10 +2,11 @@ import type { TFunction } from 'i18next';
 
 import { truncateText } from '../model/text';
 import type { SpreadsheetError } from './errors';
-import type { ColumnField } from './fields';
+import { type ColumnField, isExportField } from './fields';
 import { LIMIT_VALUES } from './limits';
-import type { IgnoredReason, Preview } from './parse/preview';
+import type { Preview } from './parse/preview';
 import type { Problem } from './parse/problems';
+import type { IgnoredReason } from './parse/readSheet';
 import type { ImportMode } from './plan/plan';
 
 type Translate = TFunction<'spreadsheet'>;
@@ -29,7 +30,7 @@ export function createExcerpt(text: string): string {
 }
 
 export function formatField(t: Translate, field: ColumnField): string {
-  return t(`song.fields.${field}`, { ns: 'app' });
+  return isExportField(field) ? t(`song.fields.${field}`, { ns: 'app' }) : t(`fields.${field}`);
 }
 
 /** `mode` matters for an invalid cell: an update keeps the stored value instead of emptying it. */
@@ -60,6 +61,10 @@ function formatRowProblem(t: Translate, problem: Problem, mode: ImportMode): str
         letter: problem.letter,
         text: createExcerpt(problem.text),
       });
+    case 'ambiguousDate':
+      return t('problems.ambiguousDate', { row, text: createExcerpt(problem.text) });
+    case 'hiddenRows':
+      return t('problems.hiddenRows', { row, count: problem.count });
     default:
       return t(`problems.${problem.code}`, { row });
   }

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -23,10 +23,18 @@ import { SetlistEditorScreen } from '../screens/setlistEditor/SetlistEditorScree
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SongDetailScreen } from '../screens/songDetail/SongDetailScreen';
 import { SongEditorScreen } from '../screens/songEditor/SongEditorScreen';
+import { IncomingFileProvider } from './IncomingFileProvider';
 import type { RouteParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+function renderStackLayout({
+  state,
+  children,
+}: PropsWithChildren<{ state: NavigationState }>): ReactElement {
+  return <IncomingFileProvider state={state}>{children}</IncomingFileProvider>;
+}
 
 function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
   return <DialogProvider>{children}</DialogProvider>;
@@ -62,6 +70,7 @@ export function RootNavigator(): ReactElement {
       <NavigationContainer theme={navigationTheme}>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation, statusBarStyle }}
+          layout={renderStackLayout}
           screenLayout={renderScreenLayout}
         >
           {state.status === 'open' ? (

@@ -27,6 +27,24 @@ describe('encodings', () => {
     expect(listSongs(previewFile(bytes, 'Band.csv'))).toEqual([createSong('Don’t spend €5')]);
   });
 
+  test.each([
+    [
+      'Spanish in Windows-1252',
+      'Canci\xf3n;Artista;Tono\r\nMa\xf1ana;;G\r\nSue\xf1o azul;;G\r\n',
+      'Mañana',
+    ],
+    [
+      'Polish in Windows-1250',
+      'Title\nMi\xb3o\x9c\xe6 w mie\x9ccie\nNie p\xb3acz\nPrze\xbfyj to sam',
+      'Miłość w mieście',
+    ],
+    ['Japanese in Shift_JIS', `Title${'\n\x82\xd3\x82\xe9\x82\xb3\x82\xc6'.repeat(6)}`, 'ふるさと'],
+  ])('reads %s', (_, byteText, expected) => {
+    const preview = previewFile(Buffer.from(byteText, 'latin1'), 'Band.csv');
+
+    expect(listSongs(preview)[0].title).toBe(expected);
+  });
+
   test('warns about bytes that the encoding does not allow', () => {
     const bytes = Buffer.from('\xef\xbb\xbfTitle\nCaf\xe9 Lights', 'latin1');
 

@@ -8,6 +8,7 @@ import { SpreadsheetError } from '../../src/exchange/errors';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { groupBySection } from '../../src/model/section';
 import { EMPTY_SONG_FIELDS } from '../../src/model/song';
 
 export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/spreadsheets');
@@ -18,6 +19,10 @@ export function readFixture(fileName) {
 
 export function createSong(title, fields = {}) {
   return { ...EMPTY_SONG_FIELDS, title, ...fields };
+}
+
+export function createSet(name, songs, fields = {}) {
+  return { name, date: null, sections: [], songs, ...fields };
 }
 
 /** `rowsBySheetName` maps each sheet's name to its rows of cells. */
@@ -46,7 +51,12 @@ export function previewCsv(text, fileName = 'Band.csv') {
 }
 
 export function listSets(preview) {
-  return preview.sets.map(({ name, songs }) => ({ name, songs: songs.map(song => song.fields) }));
+  return preview.sets.map(({ name, date, sections, songs }) => ({
+    name,
+    date,
+    sections,
+    songs: songs.map(song => song.fields),
+  }));
 }
 
 export function listSongs(preview) {
@@ -55,6 +65,17 @@ export function listSongs(preview) {
 
 export function listTitlesBySet(preview) {
   return listSets(preview).map(set => [set.name, set.songs.map(song => song.title)]);
+}
+
+/** Returns "A | Set 2: B C". */
+export function formatOutline({ songs, sections }) {
+  return groupBySection(songs, sections)
+    .map(group => [
+      group.section && `${group.section.name}:`,
+      ...group.songs.map(song => song.title),
+    ])
+    .map(words => words.filter(Boolean).join(' '))
+    .join(' | ');
 }
 
 export function listProblems(preview) {

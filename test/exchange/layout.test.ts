@@ -2,12 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { RESOURCE_LOADERS } from '../../src/locales/createI18n';
 import { COLUMN_NAMES } from '../../src/exchange/parse/columnNames';
-import {
-  assignColumn,
-  describeColumns,
-  detectLayouts,
-  setHasHeader,
-} from '../../src/exchange/parse/layout';
+import { assignColumn, describeColumns } from '../../src/exchange/parse/editLayout';
+import { createLayout, detectLayouts } from '../../src/exchange/parse/layout';
 import { matchHeader } from '../../src/exchange/parse/matchHeader';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
@@ -37,6 +33,11 @@ describe('matchHeader', () => {
     ['Band notes', 'notes'],
     ['Set name', 'setlist'],
     ['Set #', 'setlist'],
+    ['SongLength', 'lengthSeconds'],
+    ['duration_ms', 'lengthSeconds'],
+    ['Dauer in Minuten', 'lengthSeconds'],
+    ['Time (mm:ss)', 'lengthSeconds'],
+    ['time_signature', 'meter'],
   ])('"%s" names the %s', (text, field) => {
     expect(matchHeader(text).field).toBe(field);
   });
@@ -44,8 +45,8 @@ describe('matchHeader', () => {
   test.each([
     'Song ID',
     'Song #',
-    'SongLength',
-    'tempo_min',
+    'Date added',
+    'Start time',
     'Album title',
     'GenreName',
     'Set 1',
@@ -73,7 +74,7 @@ describe('detectLayouts', () => {
   test.each([
     ['BPM beats Tempo', 'Song,Tempo,BPM\nLow Tide,slow,60', { title: 0, bpm: 2 }],
     ['Song beats Name', 'Name,Song\nAnn,Low Tide', { title: 1 }],
-    ['durations are not BPM', 'Música,Tempo\nLow Tide,3:45', { title: 0 }],
+    ['durations are not BPM', 'Música,Tempo\nLow Tide,3:45', { title: 0, lengthSeconds: 1 }],
     ['running numbers are not titles', 'Song,Name\n1,Low Tide\n2,1979', { title: 1 }],
     ['track numbers are not titles', 'Track,Name\n1,Low Tide', { title: 1 }],
   ])('%s', (_, text, columnIndexes) => {
@@ -92,12 +93,12 @@ describe('detectLayouts', () => {
   test('does not take a song for the header', () => {
     const table = readTable('Love Song,The Band\nName,Copper Lane\nLow Tide,The Ferries');
 
-    expect(detectLayout(table)).toEqual({ headerRowNumber: null, columnIndexes: {} });
+    expect(detectLayout(table).headerRowNumber).toBeNull();
   });
 });
 
 describe('changing a layout', () => {
-  const layout = { headerRowNumber: null, columnIndexes: { title: 0, key: 1 } };
+  const layout = detectLayout(readTable('Low Tide,G'));
 
   test('assigning a field moves it and replaces the field of its new column', () => {
     expect(assignColumn(layout, 1, 'title').columnIndexes).toEqual({ title: 1 });
@@ -116,19 +117,28 @@ describe('changing a layout', () => {
     ]);
   });
 
-  test('an unrecognised first row can be made the header', () => {
-    expect(setHasHeader(readTable('\nLaulu,Laji\nLow Tide,G'), layout, true).headerRowNumber).toBe(
-      2,
-    );
+  test('a chosen header row maps the columns by its own names', () => {
+    const table = readTable('Song,Key\nLow Tide,G\nKey,Song\nA,Blue Road');
+
+    expect(createLayout(table, 3).columnIndexes).toEqual({ key: 0, title: 1 });
+  });
+
+  test('any column can be added to the notes', () => {
+    const table = readTable('Song,Year,Notes\nLow Tide,1998,Slow');
+    const layouts = [assignColumn(detectLayout(table), 1, 'noteLine')];
+
+    expect(listSongs(createPreview({ fileName: '', tables: [table] }, layouts, 'Gig'))).toEqual([
+      createSong('Low Tide', { notes: 'Slow\nYear: 1998' }),
+    ]);
   });
 });
 
-test('describeColumns gives the letter, header, first value and field of each used column', () => {
+test('describeColumns gives the letter, header, first value and role of each used column', () => {
   const gap = ','.repeat(26);
   const table = readTable(`Song${gap}Capo\nLow Tide\nBlue Road${gap}2`);
 
   expect(describeColumns(table, detectLayout(table))).toEqual([
-    { columnIndex: 0, letter: 'A', headerText: 'Song', sampleText: 'Low Tide', field: 'title' },
-    { columnIndex: 26, letter: 'AA', headerText: 'Capo', sampleText: '2', field: null },
+    { columnIndex: 0, letter: 'A', headerText: 'Song', sampleText: 'Low Tide', role: 'title' },
+    { columnIndex: 26, letter: 'AA', headerText: 'Capo', sampleText: '2', role: 'noteLine' },
   ]);
 });

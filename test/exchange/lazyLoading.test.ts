@@ -1,15 +1,14 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-const SOURCE_DIRECTORY = join(__dirname, '../../src/spreadsheet');
+const SOURCE_DIRECTORY = join(__dirname, '../../src/exchange');
 
-test('no module outside read/ and write/ loads a file format library', () => {
+test('the modules that the preview needs load no file format library', () => {
   const loadLibrary = jest.fn(() => ({}));
   for (const library of ['xlsx', 'chardet', 'fflate']) {
     jest.doMock(library, () => loadLibrary(library));
   }
 
-  for (const fileName of readdirSync(SOURCE_DIRECTORY).filter(name => name.endsWith('.ts'))) {
+  for (const fileName of ['messages', 'parse/preview', 'parse/editLayout', 'plan/plan']) {
     require(join(SOURCE_DIRECTORY, fileName));
   }
 

@@ -40,9 +40,7 @@ test.each([
 });
 
 test('an empty preview names its cause', () => {
-  expect(formatEmptyPreview(t, previewCsv('Low Tide,G')).detail).toContain(
-    'No column of song titles',
-  );
+  expect(formatEmptyPreview(t, previewCsv('1,G')).detail).toContain('No column of song titles');
 });
 
 test.each(['de', 'es', 'fr', 'pt'])('the %s messages have the English placeholders', language => {

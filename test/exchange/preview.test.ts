@@ -9,7 +9,7 @@ describe('sets', () => {
   });
 
   test('the file names the songs above the first set cell', () => {
-    expect(listTitlesBySet(previewCsv('Set,Song\n,A\nEncore,B', 'Vol. 2.CSV'))).toEqual([
+    expect(listTitlesBySet(previewCsv('Setlist,Song\n,A\nEncore,B', 'Vol. 2.CSV'))).toEqual([
       ['Vol. 2', ['A']],
       ['Encore', ['B']],
     ]);
@@ -20,13 +20,13 @@ describe('sets', () => {
   });
 
   test('a skipped row still starts its set', () => {
-    expect(listTitlesBySet(previewCsv('Set,Song,Key\nEncore,,G\n,A,G'))).toEqual([
+    expect(listTitlesBySet(previewCsv('Setlist,Song,Key\nEncore,,G\n,A,G'))).toEqual([
       ['Encore', ['A']],
     ]);
   });
 
   test('a row with only a set name is a heading when the next row continues it', () => {
-    const preview = previewCsv('Set,Song\nEncore,\n,A');
+    const preview = previewCsv('Setlist,Song\nEncore,\n,A');
 
     expect(listTitlesBySet(preview)).toEqual([['Encore', ['A']]]);
     expect(preview.problems).toEqual([]);
@@ -59,13 +59,6 @@ describe('rows', () => {
     expect(preview.problems).toEqual([]);
   });
 
-  test.each(['Set 2', '2nd SET:'])('the heading "%s" is skipped and reported', heading => {
-    const preview = previewCsv(`Song,Key\nSet Me Free 2,\n${heading},`);
-
-    expect(listSongs(preview)).toEqual([createSong('Set Me Free 2')]);
-    expect(listProblems(preview)).toEqual([[3, 'numberedSetHeading']]);
-  });
-
   test('a song may be called like its column', () => {
     expect(listSongs(previewCsv('Song,Key\nSong,'))).toEqual([createSong('Song')]);
   });
@@ -76,8 +69,8 @@ describe('rows', () => {
     ]);
   });
 
-  test('a second table beside the first gives a warning', () => {
-    expect(previewCsv('Song,Key,,Song\nA,G,,B').problems).toMatchObject([
+  test('a second column with the same header gives a warning', () => {
+    expect(previewCsv('Song,Key,,Key\nA,G,,B').problems).toMatchObject([
       { code: 'duplicateColumn', letter: 'D' },
     ]);
   });
@@ -108,14 +101,14 @@ describe('cells', () => {
 });
 
 test('the summary lists the rows and columns that are left out', () => {
-  expect(previewCsv('Spring tour,,\nSong,Capo,Year\nA,2,').sheets).toMatchObject([
-    { leadingRowCount: 1, ignoredColumns: [{ headerText: 'Capo' }] },
+  expect(previewCsv('Spring tour,,\nSong,Fee,Year\nA,2,').sheets).toMatchObject([
+    { leadingRowCount: 1, ignoredColumns: [{ headerText: 'Fee' }] },
   ]);
 });
 
 test.each([
   ['', 'empty'],
-  ['Low Tide,G\nBlue Road,A', 'noTitleColumn'],
+  ['1,G\n2,A', 'noTitleColumn'],
   ['Song,Key\n,G', 'noSongs'],
 ])('%j gives an empty preview with reason %s', (text, ignoredReason) => {
   expect(previewCsv(text)).toMatchObject({ songCount: 0, sheets: [{ ignoredReason }] });

@@ -6,6 +6,7 @@ import { setlistFieldsSchema } from '../../src/model/setlist';
 import { songFieldsSchema } from '../../src/model/song';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import importCases from '../fixtures/spreadsheets/expected.json';
+import gigCases from '../fixtures/spreadsheets/gigs/expected.json';
 import { applyEdit, createEditsArbitrary } from '../support/byteEdits';
 import { catchRefusal, listSets, previewFile, readFixture } from './helpers';
 
@@ -18,6 +19,11 @@ const exportedFile = writeSetlists(
 );
 const files = Object.keys(importCases)
   .filter(name => importCases[name].sets)
+  .concat(
+    Object.keys(gigCases)
+      .filter(name => gigCases[name].sets)
+      .map(name => `gigs/${name}`),
+  )
   .map(name => ({ name, bytes: readFixture(name) }))
   .concat(exportedFile);
 

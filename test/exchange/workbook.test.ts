@@ -114,3 +114,76 @@ test('reads a streamed zip, whose entry headers have no sizes', () => {
 
   expect(listSongs(previewFile(Buffer.concat(chunks)))).toEqual([createSong('Low Tide')]);
 });
+
+test('hidden rows are read and reported', () => {
+  const rows = [['Song'], ['A'], ['B'], ['C']];
+  const preview = previewFile(
+    createWorkbook({ First: ONE_SONG, Second: rows }, workbook => {
+      workbook.Sheets.Second['!rows'] = [{}, {}, { hidden: true }, { hidden: true }];
+    }),
+  );
+
+  expect(preview.songCount).toBe(4);
+  expect(preview.problems).toMatchObject([
+    { code: 'hiddenRows', sheetName: 'Second', rowNumber: 3, count: 2 },
+  ]);
+});
+
+const MINUTES_PER_DAY = 24 * 60;
+
+test.each([
+  ['3:40 shown as 3:40:00', 'Length', 220 / MINUTES_PER_DAY, 'h:mm:ss', { lengthSeconds: 220 }],
+  ['3:40 shown as 40:00', 'Length', 220 / MINUTES_PER_DAY, 'mm:ss', { lengthSeconds: 220 }],
+  ['3:40 shown as 3:40 AM', 'Time', 220 / MINUTES_PER_DAY, 'h:mm AM/PM', { lengthSeconds: 220 }],
+  ['0:45', 'Length', 45 / MINUTES_PER_DAY, 'h:mm', { lengthSeconds: 45 }],
+  ['0:03:40 shown as 0:03', 'Length', 220 / 60 / MINUTES_PER_DAY, 'h:mm', { lengthSeconds: 220 }],
+  ['3/4 turned into 4 March', 'Meter', 45355, 'd-mmm', { meter: '3/4' }],
+  ['3/4 turned into 3 April', 'Time', 45385, 'm/d/yy', { meter: '3/4' }],
+  ['6/8 shown as Aug-24', 'Takt', 45510, 'mmm-yy', { meter: '6/8' }],
+])('recovers a typed %s', (_, header, value, format, expected) => {
+  const bytes = createWorkbook({
+    Gig: [
+      ['Song', header],
+      ['A', { t: 'n', v: value, z: format }],
+    ],
+  });
+
+  expect(listSongs(previewFile(bytes))).toEqual([createSong('A', expected)]);
+});
+
+test.each(['dd/mm/yyyy', 'mm/dd/yyyy', 'd-mmm'])(
+  'a date cell shown as %s is read by its value',
+  z => {
+    const bytes = createWorkbook({
+      Gig: [
+        ['Song', 'Date'],
+        ['A', { t: 'n', v: 45355, z }],
+      ],
+    });
+
+    expect(previewFile(bytes).sets[0].date).toBe('2024-03-04');
+  },
+);
+
+test('a row that is merged across the table starts a section', () => {
+  const bytes = createWorkbook({ Gig: [['Song', 'Key'], ['Ballads'], ['A', 'G']] }, workbook => {
+    workbook.Sheets.Gig['!merges'] = [utils.decode_range('A2:B2')];
+  });
+
+  expect(previewFile(bytes).sets[0].sections).toEqual([{ name: 'Ballads', startPosition: 0 }]);
+});
+
+test('a list of people is left out although the songs are also under "Name"', () => {
+  const bytes = createWorkbook({
+    Gig: [
+      ['Name', 'Key'],
+      ['Low Tide', 'G'],
+    ],
+    Members: [
+      ['Name', 'Phone'],
+      ['Ann', '555'],
+    ],
+  });
+
+  expect(listTitlesBySet(previewFile(bytes))).toEqual([['Band', ['Low Tide']]]);
+});

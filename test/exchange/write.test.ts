@@ -1,12 +1,13 @@
 import { read, utils } from 'xlsx';
 
+import { MAX_ROW_COUNT } from '../../src/exchange/limits';
 import { deduplicateNames } from '../../src/exchange/names';
 import { writeSetlists, writeTemplate } from '../../src/exchange/write/writeSpreadsheet';
-import { createSong } from './helpers';
+import { catchRefusal, createSet, createSong } from './helpers';
 
 const HEADER = ['Setlist', 'Title', 'Artist', 'StartChord', 'Key', 'BPM', 'Hint', 'Notes'];
-const GIG = { name: 'Gig', songs: [createSong('=1+1', { bpm: 96 })] };
-const EMPTY_SET = { name: 'Ideas', songs: [] };
+const GIG = createSet('Gig', [createSong('=1+1', { bpm: 96 })]);
+const EMPTY_SET = createSet('Ideas', []);
 const NOW = new Date(2026, 2, 4);
 
 function readSheets(file) {
@@ -57,6 +58,44 @@ test('a repeated name takes the first free number', () => {
     'Gig (2)',
     'Gig (4)',
   ]);
+});
+
+test('long names that are truncated to the same name get different numbers', () => {
+  const names = ['a', 'b', 'a', 'b', 'a'].map(letter => ({ name: letter.padStart(60, 'x') }));
+
+  expect(deduplicateNames(names).map(set => set.name.slice(-3))).toEqual([
+    'xxa',
+    'xxb',
+    '(2)',
+    '(3)',
+    '(4)',
+  ]);
+});
+
+test.each([
+  [{ Meter: '3/4' }, createSet('Gig', [createSong('A', { meter: '3/4' })])],
+  [
+    { Section: 'Set 1', Length: '3:40', Meter: '6/8 in 2', Date: '2027-05-03' },
+    createSet('Gig', [createSong('A', { meter: '6/8 in 2', lengthSeconds: 220 })], {
+      date: '2027-05-03',
+      sections: [{ name: 'Set 1', startPosition: 0 }],
+    }),
+  ],
+])('only the filled optional columns follow the eight: %j', (expected, set) => {
+  const sheet = readSheets(writeSetlists([set], NOW)).Setlists;
+
+  expect(utils.sheet_to_json(sheet, { header: 1 }).map(row => row.slice(HEADER.length))).toEqual([
+    Object.keys(expected),
+    Object.values(expected),
+  ]);
+});
+
+test('an export is refused when a heading row takes it over the row limit', () => {
+  const set = createSet('Gig', Array(MAX_ROW_COUNT).fill(createSong('A')), {
+    sections: [{ name: 'Encore', startPosition: MAX_ROW_COUNT }],
+  });
+
+  expect(catchRefusal(() => writeSetlists([set], NOW)).code).toBe('tooManyRows');
 });
 
 test('the template has only the header', () => {

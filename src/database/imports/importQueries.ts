@@ -1,64 +1,81 @@
+import { groupBy } from '../../model/groupBy';
+import type { SectionFields } from '../../model/section';
 import { getRotationColor } from '../../model/setlist';
-import type { SetlistImport, SongUpdate } from '../../model/setlistImport';
-import { SONG_FIELDS } from '../../model/song';
+import type { SetlistImport } from '../../model/setlistImport';
+import type { SongFields } from '../../model/song';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
-import { reorderActiveSession } from '../sessions/activeSessionSync';
-import { createSetlist } from '../setlists/setlistMutations';
-import { countSetlists } from '../setlists/setlistQueries';
-import { insertSongs, updateSong } from '../songs/songMutations';
-import { listSongs } from '../songs/songQueries';
+import { listSections, replaceSections } from '../setlists/sectionQueries';
+import { createSetlist, saveSetlist } from '../setlists/setlistMutations';
+import { countSetlists, getSetlist } from '../setlists/setlistQueries';
+import { insertSongs } from '../songs/songMutations';
 import type { SqlConnection } from '../sqlDriver';
-import { requireRow, updateRow } from '../sqlHelpers';
+import { requireRow } from '../sqlHelpers';
+import { applySongUpdates } from './songUpdates';
 
-function updateSongs(
-  db: SqlConnection,
-  setlistId: string,
-  updates: readonly SongUpdate[],
-): string[] {
-  const addedFields = updates.filter(update => update.songId === null).map(({ fields }) => fields);
-  const addedSongs = insertSongs(db, setlistId, addedFields).reverse();
-  const identities = addedSongs.map(song => song.identity);
-  const remainingSongs = new Map(listSongs(db, setlistId).map(song => [song.id, song]));
-
-  const listedSongs = updates.map(({ songId, fields }) => {
-    const id = songId ?? addedSongs.pop()!.id;
-    const song = requireRow(remainingSongs.get(id), 'songs', id);
-    remainingSongs.delete(id);
-    if (SONG_FIELDS.some(name => song[name] !== fields[name])) {
-      identities.push(...updateSong(db, song, fields));
-    }
-    return song;
-  });
-
-  [...listedSongs, ...remainingSongs.values()].forEach((song, position) => {
-    if (song.position !== position) {
-      updateRow(db, 'songs', song.id, { position });
-    }
-  });
-  reorderActiveSession(db, setlistId);
-  return identities;
+/** Creates the setlist, or writes its new name and date. Returns its id. */
+function writeSetlist(db: SqlConnection, setlistImport: SetlistImport): string {
+  const { date = null } = setlistImport;
+  if (!('setlistId' in setlistImport)) {
+    const color = getRotationColor(countSetlists(db));
+    return createSetlist(db, { name: setlistImport.name, color, date });
+  }
+  const { setlistId } = setlistImport;
+  const name = setlistImport.kind === 'update' ? setlistImport.name : undefined;
+  if (name || date) {
+    const stored = requireRow(getSetlist(db, setlistId), 'setlists', setlistId);
+    saveSetlist(db, setlistId, { ...stored, name: name ?? stored.name, date: date ?? stored.date });
+  }
+  return setlistId;
 }
 
-/** Returns the identities of the songs that it wrote. */
-function applyImport(db: SqlConnection, setlistImport: SetlistImport): string[] {
-  if (setlistImport.kind === 'update') {
-    return updateSongs(db, setlistImport.setlistId, setlistImport.updates);
+/** Returns the songs' identities. */
+function appendContents(
+  db: SqlConnection,
+  setlistId: string,
+  songs: readonly SongFields[],
+  sections: readonly SectionFields[] = [],
+): string[] {
+  const rows = insertSongs(db, setlistId, songs);
+  if (rows[0] && sections.length > 0) {
+    const offset = rows[0].position;
+    replaceSections(db, setlistId, [
+      ...listSections(db, setlistId),
+      ...sections.map(({ name, startPosition }) => ({
+        name,
+        startPosition: offset + startPosition,
+      })),
+    ]);
   }
-  const setlistId =
-    setlistImport.kind === 'append'
-      ? setlistImport.setlistId
-      : createSetlist(db, {
-          name: setlistImport.name,
-          color: getRotationColor(countSetlists(db)),
-          date: null,
-        });
-  return insertSongs(db, setlistId, setlistImport.songs).map(song => song.identity);
+  return rows.map(row => row.identity);
+}
+
+/** A section that keeps its name keeps its id, to which a paused performance's times refer. */
+function updateSections(
+  db: SqlConnection,
+  setlistId: string,
+  sections: readonly SectionFields[],
+): void {
+  const storedByName = groupBy(listSections(db, setlistId).reverse(), section => section.name);
+  replaceSections(
+    db,
+    setlistId,
+    sections.map(section => ({ ...section, id: storedByName.get(section.name)?.pop()?.id })),
+  );
 }
 
 export function importSetlists(db: SqlConnection, imports: readonly SetlistImport[]): void {
+  const targets = imports.map(item => ({ ...item, setlistId: writeSetlist(db, item) }));
+  const appendedIdentities = targets
+    .filter(target => 'songs' in target)
+    .flatMap(({ setlistId, songs, sections }) => appendContents(db, setlistId, songs, sections));
+
+  const updatedTargets = targets.filter(target => 'updates' in target);
+  const updatedIdentities = applySongUpdates(db, updatedTargets);
+  for (const { setlistId, sections } of updatedTargets) {
+    if (sections) {
+      updateSections(db, setlistId, sections);
+    }
+  }
   // One refresh, because refreshing after each setlist is quadratic in a song's number of copies.
-  refreshRepertoire(
-    db,
-    imports.flatMap(setlistImport => applyImport(db, setlistImport)),
-  );
+  refreshRepertoire(db, [...appendedIdentities, ...updatedIdentities]);
 }

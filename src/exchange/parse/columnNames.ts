@@ -44,51 +44,69 @@ export const COLUMN_NAMES: readonly ColumnNames[] = [
   {
     field: 'key',
     common: 'key, song key, key signature, Tonart, tono, tonalidad, tonalité, tonalidade',
-    ambiguous: 'tom, ton, tone, tonality, clave',
+    ambiguous: 'tom, ton, tone, tonality, clave, Originaltonart',
   },
   {
     field: 'bpm',
     common: 'BPM, tempo, tempo BPM, beats per minute, beats per min, beats/min, PPM',
     ambiguous: `speed, metronome, click, Geschwindigkeit, Metronom, velocidad, metrónomo, vitesse,
-      andamento, velocidade`,
+      andamento, velocidade, tiempo, Originaltempo`,
   },
   {
     field: 'artist',
-    common: `artist, artists, song artist, band, performer,
-      Interpret, Interpretin, Künstler, Kuenstler,
+    common: `artist, artists, song artist, original artist, band, performer,
+      Interpret, Interpretin, Originalinterpret, Künstler, Kuenstler,
       artista, artistas, intérprete, banda,
       artiste, artistes`,
     ambiguous: `by, group, writer, writers, songwriter, written by, composer, composers, author,
-      authors, singer, Gruppe, Komponist, Autor, Sänger, grupo, compositor, cantante, groupe,
-      auteur, compositeur, chanteur, cantor`,
+      authors, originally by, made famous by, performed by, recorded by, cover of, Gruppe, Komponist, Autor, grupo,
+      compositor, groupe, auteur, compositeur`,
   },
   {
     field: 'title',
-    common: `title, titles, song, songs, song title, track title, track name, tune, tunes,
+    common: `title, titles, song, songs, song title, track title, track name, tune, tunes, hymn,
       Titel, Songtitel, Liedtitel, Lied, Lieder, Stück, Stueck, Musikstück,
       título, canción, canciones, título de la canción,
       titre, titres, chanson, chansons, morceau, morceaux, titre de la chanson, titre du morceau,
       música, músicas, canção, canções, título da música`,
-    ambiguous: `name, track, piece, hymn, chart, work, Werk, nombre, tema, temas, pieza, obra, nom,
+    ambiguous: `name, track, piece, chart, work, Werk, nombre, tema, temas, pieza, obra, nom,
       chant, nome, faixa, peça, hino`,
   },
   {
     field: 'setlist',
     common: `setlist, setlists, set, sets, setlist title, set title, playlist,
       Setliste, lista de canciones, bloque, bloco`,
-    ambiguous: `set number, set no, list, gig, show, concert, Set-Nr, Liste, Block, Auftritt, Konzert,
+    ambiguous: `set number, set no, list, gig, show, concert, event, venue, Set-Nr, Liste, Block, Auftritt, Konzert,
       Programm, lista, repertorio, tanda, concierto, répertoire, programme`,
   },
+  {
+    field: 'section',
+    common: 'section, Abschnitt, sección, seção, secção',
+    ambiguous: 'part, half, act, round, Teil, Runde, parte, pase, entrada, partie',
+  },
+  {
+    field: 'lengthSeconds',
+    common: `length, duration, song length, song duration, track length, track duration, song time,
+      track time, Dauer, Länge, Spieldauer, Spielzeit, Songlänge, Laufzeit, duración, durée, duração`,
+    ambiguous: `time, runtime, running time, play time, playing time, total time, timing, len, dur,
+      mins, minutes, secs, seconds, milliseconds, mm:ss, min:sec, Zeit, Minuten, Sekunden, minutos,
+      segundos, temps, longueur, secondes`,
+  },
+  {
+    field: 'meter',
+    common: `meter, metre, time signature, time sig, Takt, Taktart, compás, métrica, mesure,
+      signature rythmique, métrique, compasso, fórmula de compasso`,
+    ambiguous: 'signature, sig, TS, beat, beats per bar, Metrum, chiffrage',
+  },
+  {
+    field: 'date',
+    common: `date, gig date, show date, event date, concert date, performance date, service date,
+      Datum, fecha, data`,
+    ambiguous: 'day, when, Termin, día, jour',
+  },
+  {
+    field: 'keyMode',
+    common: 'major/minor, maj/min, key mode, Dur/Moll, Tongeschlecht',
+    ambiguous: 'mode, scale, quality, Modus, modo, escala, gamme',
+  },
 ];
-
-/** Ignored in a longer header: "ArtistName" and "Nombre del artista" both name the artist. */
-export const FILLER_WORDS = 'name, nombre, nom, nome, of, des, der, de, del, du, do, da, la, l, s';
-
-/** A longer header with one of these is about something else, as "Song ID" and "tempo_min" are. */
-export const EXCLUDING_WORDS = `id, ids, uuid, uri, url, link, isrc, code, file, number, num, no, nr,
-  n, index, order, position, count, total, length, duration, time, min, mins, minutes, sec, secs,
-  seconds, ms, year, date, album, genre, genres, style, type, rating, status, sort, change, lyrics,
-  Nummer, Anzahl, Dauer, Länge, Zeit, Minuten, Sekunden, Jahr, Datum,
-  número, código, orden, duración, minutos, seg, segundos, año, fecha, género, tipo, letra,
-  ordre, durée, secondes, année, lien, paroles,
-  ordem, duração, data`;

@@ -1,6 +1,9 @@
-import { foldText } from '../../model/text';
-import { type ColumnField, EXPORT_HEADERS } from '../fields';
-import { COLUMN_NAMES, EXCLUDING_WORDS, FILLER_WORDS } from './columnNames';
+import { type ColumnField, EXPORT_HEADERS, isExportField } from '../fields';
+import { parseUnitWord } from './cells/lengthCell';
+import { getShortText } from './cells/textCell';
+import { COLUMN_NAMES } from './columnNames';
+import { getHeaderKey, parseNameList, splitHeaderWords } from './headerKey';
+import { EXCLUDING_KEYS, FILLER_KEYS, getPreference } from './headerWords';
 
 /** How certainly a header names a field. All but `partial` match the whole header. */
 export const MATCH_RANKS = { partial: 1, ambiguous: 2, common: 3, exported: 4 } as const;
@@ -12,20 +15,6 @@ export interface HeaderMatch {
 
 const MAX_HEADER_LENGTH = 60;
 const MAX_PARTIAL_WORD_COUNT = 4;
-
-function splitHeaderWords(text: string): string[] {
-  const spacedText = text.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[#№º]/g, ' number ');
-  return foldText(spacedText).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
-
-/** Returns `text` without case, accents, spaces and punctuation. */
-export function getHeaderKey(text: string): string {
-  return splitHeaderWords(text).join('');
-}
-
-function parseNameList(names: string): string[] {
-  return names.split(',').map(getHeaderKey);
-}
 
 /** Adds the form with "name" appended, because "ARTISTNAME" cannot be split into words. */
 function listNameKeys(names: string): string[] {
@@ -41,14 +30,32 @@ function indexColumnNames(): Map<string, HeaderMatch> {
     for (const key of listNameKeys(common)) {
       matches.set(key, { field, rank: MATCH_RANKS.common });
     }
-    matches.set(getHeaderKey(EXPORT_HEADERS[field]), { field, rank: MATCH_RANKS.exported });
+    if (isExportField(field)) {
+      matches.set(getHeaderKey(EXPORT_HEADERS[field]), { field, rank: MATCH_RANKS.exported });
+    }
   }
   return matches;
 }
 
 const MATCHES_BY_KEY = indexColumnNames();
-const FILLER_KEYS = new Set(parseNameList(FILLER_WORDS));
-const EXCLUDING_KEYS = new Set(parseNameList(EXCLUDING_WORDS));
+
+/** Matches a length with its unit, as in "Duration (ms)", "Time m:ss" and "tempo_min". */
+function matchLengthWithUnit(words: readonly string[]): HeaderMatch | undefined {
+  const name = words
+    .filter(word => !parseUnitWord(word) && !/^(?:hh?|in|e[nm])$/.test(word))
+    .join('');
+  if (name === 'tempo' || name === 'tiempo') {
+    return { field: 'lengthSeconds', rank: MATCH_RANKS.ambiguous };
+  }
+  const match = MATCHES_BY_KEY.get(name);
+  return match?.field === 'lengthSeconds' ? match : undefined;
+}
+
+/** Matches "Tom original" and "Nosso tom", whose noun is too ambiguous for a partial match. */
+function matchQualifiedKey(words: readonly string[]): HeaderMatch | undefined {
+  const match = MATCHES_BY_KEY.get(words.filter(word => getPreference('key', word) === 0).join(''));
+  return match?.field === 'key' ? { field: 'key', rank: MATCH_RANKS.partial } : undefined;
+}
 
 function matchPartially(words: readonly string[]): HeaderMatch | undefined {
   if (words.length > MAX_PARTIAL_WORD_COUNT || words.some(word => EXCLUDING_KEYS.has(word))) {
@@ -67,7 +74,7 @@ function matchPartially(words: readonly string[]): HeaderMatch | undefined {
 
 /** Returns the field that a header cell with `text` names, if any. */
 export function matchHeader(text: string): HeaderMatch | undefined {
-  if (text.trim().length > MAX_HEADER_LENGTH) {
+  if (getShortText(text).length > MAX_HEADER_LENGTH) {
     return undefined;
   }
   const words = splitHeaderWords(text);
@@ -79,7 +86,9 @@ export function matchHeader(text: string): HeaderMatch | undefined {
   const match = MATCHES_BY_KEY.get(significantWords.join(''));
   return match
     ? { field: match.field, rank: Math.min(match.rank, MATCH_RANKS.common) }
-    : matchPartially(significantWords);
+    : (matchLengthWithUnit(significantWords) ??
+        matchPartially(significantWords) ??
+        matchQualifiedKey(significantWords));
 }
 
 /** True when the whole of `text` is a name in the table. Cheaper than `matchHeader`. */

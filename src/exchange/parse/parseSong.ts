@@ -1,73 +1,93 @@
-import { z } from 'zod';
-
-import {
-  SONG_FIELDS,
-  SONG_TEXT_MAX_LENGTHS,
-  type SongField,
-  type SongFields,
-  type SongInput,
-  songInputSchema,
-} from '../../model/song';
-import { normalizeText, truncateText } from '../../model/text';
+import type { LocalDate } from '../../model/localDate';
+import { SONG_FIELDS, type SongField, type SongFields } from '../../model/song';
+import { normalizeText } from '../../model/text';
+import { EXPORT_HEADERS } from '../fields';
 import type { TableRow } from '../table';
+import type { CellReader } from './cells/cellReader';
+import { combineKey } from './cells/keyCell';
+import { getShortText } from './cells/textCell';
 import type { Layout } from './layout';
-import type { ProblemDetail, ProblemReporter } from './problems';
+import { createNoteLineReader, formatNoteLine, type NoteLine } from './noteLines';
+import type { ProblemDetail } from './problems';
 
 export interface ParsedSong {
   rowNumber: number;
   fields: SongFields;
-  /** Fields with no column or an invalid cell. Empty in `fields`; an update never writes them. */
-  missingFields: SongField[];
+  /** Fields with no column or an invalid cell. An update never overwrites them. */
+  missingFields: readonly SongField[];
+  /** The lines that other columns add. `fields.notes` ends with them. */
+  noteLines: NoteLine[];
+  /** The row's own Section and Date cells. */
+  sectionName: string;
+  date: LocalDate | null;
 }
 
-// Validates a row five times faster than the uncompiled schema when there is no JIT.
-const compiledSongSchema = z.compile(songInputSchema);
-
-/** Returns null, after reporting an error, when `row` has no title. */
-export function parseSong(
-  row: TableRow,
+/** Returns a parser that appends to `warnings`, and gives null for a row with no title. */
+export function createSongParser(
+  headerRow: TableRow | undefined,
   layout: Layout,
-  reportProblem: ProblemReporter,
-): ParsedSong | null {
-  const input = {} as SongInput;
-  const missingFields: SongField[] = [];
-  const warnings: ProblemDetail[] = [];
+  { readCell, parseText, readValue }: CellReader,
+): (row: TableRow, sectionName: string, warnings: ProblemDetail[]) => ParsedSong | null {
+  const { columnIndexes, isExport } = layout;
+  const absentFields = SONG_FIELDS.filter(field => columnIndexes[field] === undefined);
+  const readNoteLines = createNoteLineReader(headerRow, layout.noteColumnIndexes);
+  const keyLabel = getShortText(headerRow?.cells[columnIndexes.key ?? -1]) || EXPORT_HEADERS.key;
 
-  for (const field of SONG_FIELDS) {
-    const columnIndex = layout.columnIndexes[field];
-    input[field] = '';
-    if (columnIndex === undefined) {
-      missingFields.push(field);
-    } else if (row.errorColumnIndexes?.includes(columnIndex)) {
-      missingFields.push(field);
-      warnings.push({ code: 'invalidCell', field, text: row.cells[columnIndex]! });
-    } else {
-      input[field] = row.cells[columnIndex] ?? '';
+  function readKey(row: TableRow, warnings: ProblemDetail[]): string {
+    const text = getShortText(
+      readCell(row, 'key', warnings) || readCell(row, 'originalKey', warnings),
+    );
+    const modeText = getShortText(readCell(row, 'keyMode', warnings));
+    const key = isExport && modeText === '' ? text : combineKey(text, modeText);
+    if (key === null) {
+      warnings.push({ code: 'invalidCell', field: 'key', text });
     }
+    return key ?? '';
   }
 
-  let result = compiledSongSchema.safeParse(input);
-  if (!result.success) {
-    const invalidFields = new Set(result.error.issues.map(issue => issue.path[0] as SongField));
-    for (const field of invalidFields) {
-      if (field === 'bpm' || field === 'meter' || field === 'lengthSeconds') {
-        missingFields.push(field);
-        warnings.push({ code: 'invalidCell', field, text: input[field].trim() });
-        input[field] = '';
-      } else {
-        const maxLength = SONG_TEXT_MAX_LENGTHS[field];
-        warnings.push({ code: 'truncated', field, maxLength });
-        input[field] = truncateText(normalizeText(input[field]), maxLength);
+  return function parseSong(row, sectionName, warnings) {
+    const titleCell = readCell(row, 'title', warnings);
+    const title = parseText(titleCell, 'title', warnings);
+    if (title === '') {
+      return null;
+    }
+    function readText(field: 'artist' | 'startChord' | 'hint' | 'notes'): string {
+      const text = readCell(row, field, warnings);
+      // In "Title, Notes", the space after each comma is no indent.
+      const isPadded = titleCell[0] === ' ' || headerRow?.cells[columnIndexes[field]!]?.[0] === ' ';
+      return parseText(isPadded ? text.trimStart() : text, field, warnings);
+    }
+
+    const fullKey = readKey(row, warnings);
+    const fields: SongFields = {
+      title,
+      artist: readText('artist'),
+      startChord: readText('startChord'),
+      key: parseText(fullKey, 'key', warnings),
+      bpm: readValue(row, 'bpm', warnings),
+      meter: readValue(row, 'meter', warnings) ?? '',
+      lengthSeconds: readValue(row, 'lengthSeconds', warnings),
+      hint: readText('hint'),
+      notes: readText('notes'),
+    };
+    const date = readValue(row, 'date', warnings);
+
+    const missingFields = [...absentFields];
+    const noteLines = readNoteLines(row);
+    for (const warning of warnings) {
+      if (warning.code === 'invalidCell') {
+        missingFields.push(...SONG_FIELDS.filter(field => field === warning.field));
+      } else if (warning.code === 'truncated' && warning.field === 'key') {
+        noteLines.unshift({ label: normalizeText(keyLabel), value: normalizeText(fullKey) });
       }
     }
-    result = compiledSongSchema.safeParse(input);
-  }
-
-  // An empty title is the only issue that the corrections above leave.
-  if (!result.success) {
-    reportProblem({ code: 'missingTitle' });
-    return null;
-  }
-  warnings.forEach(reportProblem);
-  return { rowNumber: row.rowNumber, fields: result.data, missingFields };
+    if (noteLines.length > 0) {
+      if (fields.notes === '') {
+        missingFields.push('notes');
+      }
+      const lines = [fields.notes, ...noteLines.map(formatNoteLine)].filter(Boolean);
+      fields.notes = parseText(lines.join('\n'), 'notes', warnings);
+    }
+    return { rowNumber: row.rowNumber, fields, missingFields, noteLines, sectionName, date };
+  };
 }

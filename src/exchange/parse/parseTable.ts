@@ -1,77 +1,81 @@
-import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
-import { isWithinLength, normalizeText } from '../../model/text';
-import { listIndexes, type Table, type TableRow } from '../table';
+import type { LocalDate } from '../../model/localDate';
+import { normalizeText } from '../../model/text';
+import type { Table, TableRow } from '../table';
+import { listPossibleDates } from './cells/dateCell';
+import { getShortText } from './cells/textCell';
+import { findBlockLabels, listBlockLayouts, selectBlockRows } from './columns/blocks';
+import { sampleColumns } from './columns/columnValues';
 import { type Layout, splitRows } from './layout';
-import { type ParsedSong, parseSong } from './parseSong';
-import type { ProblemDetail, ProblemReporter } from './problems';
-import {
-  createRepeatedHeaderTest,
-  hasTooManyCells,
-  isNumberedSetHeading,
-  listRowWarnings,
-} from './rowChecks';
+import { matchHeader } from './matchHeader';
+import { type ParsedRows, parseRows, type TableItem } from './parseRows';
+import type { ProblemReporter } from './problems';
+import { parseSectionMarker, type SectionMarker } from './sectionHeadings';
 
-export interface TableSong {
-  /** Not truncated yet. Empty when no set cell is filled at or above the song's row. */
-  setName: string;
-  song: ParsedSong;
+function findHeading(texts: readonly (string | undefined)[]): SectionMarker | undefined {
+  return texts
+    .flatMap(text => parseSectionMarker(text ?? '') ?? [])
+    .find(marker => marker.kind === 'heading');
 }
 
-function readSetCell(row: TableRow, { columnIndexes }: Layout): string {
-  const columnIndex = columnIndexes.setlist;
-  return columnIndex === undefined ? '' : normalizeText(row.cells[columnIndex] ?? '');
+function prependHeading(items: readonly TableItem[], heading?: SectionMarker): TableItem[] {
+  const [firstItem] = items;
+  const startsWithSong = firstItem && 'fields' in firstItem.content;
+  return heading && startsWithSong ? [{ ...firstItem, content: heading }, ...items] : [...items];
 }
 
-/** True when `row` holds only a set name, which `nextRow` continues. */
-function isSetHeading(row: TableRow, nextRow: TableRow | undefined, layout: Layout): boolean {
-  return (
-    listIndexes(row.cells).length === 1 &&
-    readSetCell(row, layout) !== '' &&
-    nextRow !== undefined &&
-    readSetCell(nextRow, layout) === ''
-  );
+function listCells(row: TableRow | undefined): (string | undefined)[] {
+  return Object.values(row?.cells ?? []);
 }
 
-/** Reads the songs of a table whose `layout` has a title column. */
+/** Reads a row such as "Date: | 3 May 2027" above the header. */
+function findLabelledDate(leadingRows: readonly TableRow[]): LocalDate | null {
+  const [, text] =
+    leadingRows
+      .map(row => sampleColumns([row], 1).flat())
+      .find(([label = '']) => matchHeader(label)?.field === 'date') ?? [];
+  const dates = listPossibleDates(getShortText(text));
+  return dates.length === 1 ? dates[0]! : null;
+}
+
+/** Reads the songs and headings of a table, or of its side-by-side blocks from left to right. */
 export function parseTable(
   table: Table,
   layout: Layout,
-  reportRowProblem: (rowNumber: number, detail: ProblemDetail) => void,
-): TableSong[] {
-  const { headerRow, bodyRows } = splitRows(table, layout);
-  const isRepeatedHeader = createRepeatedHeaderTest(headerRow, layout);
-  const rows = bodyRows.filter(row => !isRepeatedHeader(row));
-  const { setlist: setIndex = 0, title: titleIndex = 0 } = layout.columnIndexes;
-  const songs: TableSong[] = [];
-  let setName = '';
+  reportProblem: ProblemReporter,
+): ParsedRows {
+  const { leadingRows, headerRow, bodyRows } = splitRows(table, layout);
+  const blocks = listBlockLayouts(layout, headerRow);
+  const getTitleHeader = (block: Layout): string | undefined =>
+    headerRow?.cells[block.columnIndexes.title!];
 
-  rows.forEach((row, index) => {
-    const reportProblem: ProblemReporter = detail => reportRowProblem(row.rowNumber, detail);
-    const isShifted = hasTooManyCells(row, headerRow);
-    // A skipped row still starts its set, unless other text may have shifted into the set cell.
-    if (!isShifted || setIndex < titleIndex) {
-      setName = readSetCell(row, layout) || setName;
+  if (blocks.length === 1) {
+    const { items, omittedLabels } = parseRows(bodyRows, headerRow, layout, reportProblem);
+    const date = findLabelledDate(leadingRows);
+    for (const { content } of items) {
+      if ('fields' in content) {
+        content.date ??= date;
+      }
     }
-    if (isShifted) {
-      reportProblem({ code: 'tooManyCells' });
-      return;
-    }
-    if (isSetHeading(row, rows[index + 1], layout)) {
-      return;
-    }
-    if (row.cells[titleIndex] !== undefined && isNumberedSetHeading(row)) {
-      reportProblem({ code: 'numberedSetHeading' });
-      return;
-    }
-    const song = parseSong(row, layout, reportProblem);
-    if (!song) {
-      return;
-    }
-    listRowWarnings(row, headerRow, song.fields.title).forEach(reportProblem);
-    if (setName !== songs.at(-1)?.setName && !isWithinLength(setName, SETLIST_NAME_MAX_LENGTH)) {
-      reportProblem({ code: 'truncated', field: 'setlist', maxLength: SETLIST_NAME_MAX_LENGTH });
-    }
-    songs.push({ setName, song });
+    // "Set 1" can stand in the header row or above it.
+    const heading = findHeading([
+      getTitleHeader(layout),
+      listCells(headerRow)[0],
+      listCells(leadingRows.at(-1))[0],
+    ]);
+    return { items: prependHeading(items, heading), omittedLabels };
+  }
+
+  const labels = findBlockLabels(leadingRows, blocks.length);
+  const results = blocks.map((block, index) => {
+    const result = parseRows(selectBlockRows(bodyRows, block), headerRow, block, reportProblem);
+    const heading = findHeading([getTitleHeader(block), labels[index] ?? `Set ${index + 1}`]);
+    // Any other label, such as "Friday", names a setlist.
+    const label = heading ? '' : normalizeText(labels[index]!);
+    const items = result.items.map(item => ({ ...item, setName: item.setName || label }));
+    return { ...result, items: prependHeading(items, heading) };
   });
-  return songs;
+  return {
+    items: results.flatMap(result => result.items),
+    omittedLabels: results.flatMap(result => result.omittedLabels),
+  };
 }

@@ -1,42 +1,22 @@
 import { groupBy } from '../../model/groupBy';
-import type { SectionFields } from '../../model/section';
+import type { LocalDate } from '../../model/localDate';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { normalizeText, truncateText } from '../../model/text';
-import { deduplicateNames, getNameKey } from '../names';
+import { deduplicateNames, getNameKey, removeExtension } from '../names';
 import type { Spreadsheet, Table } from '../table';
-import {
-  type ColumnDescription,
-  describeColumns,
-  detectLayouts,
-  type Layout,
-  splitRows,
-} from './layout';
-import { getHeaderKey } from './matchHeader';
-import type { ParsedSong } from './parseSong';
-import { parseTable, type TableSong } from './parseTable';
-import { createProblem, type Problem, type ProblemDetail } from './problems';
+import { buildSetContents, findCommonDate, joinSections, type SetContents } from './buildSet';
+import { getShortText } from './cells/textCell';
+import { detectLayouts, type Layout } from './layout';
+import type { TableItem } from './parseRows';
+import { createProblem, type Problem } from './problems';
+import { readSheet, type SheetSummary } from './readSheet';
 
-export interface ParsedSet {
+export interface ParsedSet extends SetContents {
   /** A valid setlist name, unique within the preview. */
   name: string;
-  /** The day of the gig, as "2027-05-03". */
-  date: string | null;
-  sections: SectionFields[];
-  songs: ParsedSong[];
-}
-
-export type IgnoredReason = 'empty' | 'hidden' | 'noTitleColumn' | 'noSongs';
-
-export interface SheetSummary {
-  /** Null for a CSV file. */
-  sheetName: string | null;
-  /** Null when the sheet has songs. */
-  ignoredReason: IgnoredReason | null;
-  columns: ColumnDescription[];
-  /** The columns that have values but no field. */
-  ignoredColumns: ColumnDescription[];
-  /** The number of filled rows above the header, which are not read. */
-  leadingRowCount: number;
+  /** False when the sheet or the file gives the name. */
+  isNamedByCell: boolean;
+  date: LocalDate | null;
 }
 
 export interface Preview {
@@ -48,63 +28,21 @@ export interface Preview {
   sheets: SheetSummary[];
 }
 
-interface SheetResult {
-  summary: SheetSummary;
-  songs: TableSong[];
-  problems: Problem[];
+interface SheetItem extends TableItem {
+  sheetIndex: number;
+  isNamedByCell: boolean;
 }
 
-function getIgnoredReason(table: Table, layout: Layout): IgnoredReason {
-  if (table.rows.length === 0) {
-    return 'empty';
-  }
-  if (layout.columnIndexes.title !== undefined) {
-    return 'noSongs';
-  }
-  return table.isHidden ? 'hidden' : 'noTitleColumn';
-}
-
-function readSheet(table: Table, layout: Layout, problemSheetName: string | null): SheetResult {
-  const columns = describeColumns(table, layout);
-  const ignoredColumns = columns.filter(column => !column.field && column.sampleText !== '');
-  const problems: Problem[] = [];
-  const reportProblem = (rowNumber: number, detail: ProblemDetail): void => {
-    problems.push(createProblem(problemSheetName, rowNumber, detail));
+function createSet(items: readonly SheetItem[], layout: Layout, fallbackName: string): ParsedSet {
+  const { setName, isNamedByCell } = items[0]!;
+  const contents = buildSetContents(items);
+  const isSortable = layout.columnIndexes.section !== undefined && !layout.isExport;
+  return {
+    name: truncateText(setName, SETLIST_NAME_MAX_LENGTH) || fallbackName,
+    isNamedByCell,
+    date: findCommonDate(contents.songs),
+    ...(isSortable ? joinSections(contents) : contents),
   };
-
-  const hasTitleColumn = layout.columnIndexes.title !== undefined;
-  if (hasTitleColumn && layout.headerRowNumber !== null) {
-    const assignedKeys = columns
-      .filter(column => column.field)
-      .map(column => getHeaderKey(column.headerText));
-    for (const { letter, headerText: text } of ignoredColumns) {
-      if (text !== '' && assignedKeys.includes(getHeaderKey(text))) {
-        reportProblem(layout.headerRowNumber, { code: 'duplicateColumn', letter, text });
-      }
-    }
-  }
-  const songs = hasTitleColumn ? parseTable(table, layout, reportProblem) : [];
-  const summary: SheetSummary = {
-    sheetName: table.sheetName,
-    ignoredReason: songs.length > 0 ? null : getIgnoredReason(table, layout),
-    columns,
-    ignoredColumns,
-    leadingRowCount: splitRows(table, layout).leadingRows.length,
-  };
-  return { summary, songs, problems };
-}
-
-function groupIntoSets(songs: readonly TableSong[], fallbackSetName: string): ParsedSet[] {
-  // Grouping precedes truncation, so that long names with the same prefix stay separate sets.
-  const groups = [...groupBy(songs, ({ setName }) => getNameKey(setName)).values()];
-  return deduplicateNames(
-    groups.map(group => ({
-      name: truncateText(group[0]!.setName, SETLIST_NAME_MAX_LENGTH) || fallbackSetName,
-      date: null,
-      sections: [],
-      songs: group.map(({ song }) => song),
-    })),
-  );
 }
 
 /**
@@ -117,22 +55,43 @@ export function createPreview(
   fallbackSetName: string,
 ): Preview {
   const hasSeveralSheets = tables.filter(table => table.rows.length > 0).length > 1;
+  const sheetNames = tables.map(table => (hasSeveralSheets ? table.sheetName : null));
   const results = tables.map((table, index) =>
-    readSheet(table, layouts[index]!, hasSeveralSheets ? table.sheetName : null),
+    readSheet(table, layouts[index]!, sheetNames[index]!),
   );
 
-  const hasSeveralSongSheets = results.filter(result => result.songs.length > 0).length > 1;
-  const fileBaseName = fileName.replace(/(?:\.(?:csv|tsv|txt|xls[xm]?))+$/i, '');
-  const songs = results.flatMap(result => {
+  const hasSeveralSongSheets = results.filter(result => result.items.length > 0).length > 1;
+  const items = results.flatMap((result, sheetIndex) => {
     const sheetName = hasSeveralSongSheets ? result.summary.sheetName : null;
-    const defaultName = normalizeText(sheetName ?? fileBaseName);
-    return result.songs.map(({ setName, song }) => ({ setName: setName || defaultName, song }));
+    const defaultName = normalizeText(getShortText(sheetName ?? removeExtension(fileName)));
+    return result.items.map(({ setName, content }): SheetItem => {
+      return {
+        setName: setName || defaultName,
+        content,
+        sheetIndex,
+        isNamedByCell: setName !== '',
+      };
+    });
+  });
+
+  // Grouping precedes truncation, so that long names with the same prefix stay separate sets.
+  const sets = [...groupBy(items, item => getNameKey(item.setName)).values()].flatMap(group => {
+    const set = createSet(group, layouts[group[0]!.sheetIndex]!, fallbackSetName);
+    for (const { content, sheetIndex } of group) {
+      if ('date' in content && content.date !== null && content.date !== set.date) {
+        const detail = { code: 'conflictingDate' } as const;
+        const problem = createProblem(sheetNames[sheetIndex]!, content.rowNumber, detail);
+        results[sheetIndex]!.problems.push(problem);
+        break;
+      }
+    }
+    return set.songs.length > 0 ? [set] : [];
   });
 
   return {
-    sets: groupIntoSets(songs, fallbackSetName),
-    songCount: songs.length,
-    problems: results.flatMap(result => result.problems),
+    sets: deduplicateNames(sets),
+    songCount: sets.reduce((sum, set) => sum + set.songs.length, 0),
+    problems: results.flatMap(result => result.problems.sort((a, b) => a.rowNumber - b.rowNumber)),
     sheets: results.map(result => result.summary),
   };
 }

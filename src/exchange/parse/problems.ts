@@ -3,11 +3,13 @@ import type { ColumnField } from '../fields';
 export type ProblemDetail =
   | { code: 'missingTitle' }
   | { code: 'tooManyCells' }
-  | { code: 'numberedSetHeading' }
+  | { code: 'inferredColumns' }
+  | { code: 'hiddenRows'; count: number }
+  | { code: 'conflictingDate' }
   | { code: 'possiblySplitCell' }
   | { code: 'possibleHeader' }
   | { code: 'duplicateColumn'; letter: string; text: string }
-  | { code: 'invalidCell'; field: ColumnField; text: string }
+  | { code: 'invalidCell' | 'ambiguousDate'; field: ColumnField; text: string }
   | { code: 'undecodableText' }
   | { code: 'truncated'; field: ColumnField; maxLength: number };
 
@@ -15,17 +17,13 @@ export type Problem = ProblemDetail & {
   /** Null unless the file has several sheets with content. */
   sheetName: string | null;
   rowNumber: number;
-  /** A row with an error is skipped and has no other problem. A row with warnings is imported. */
+  /** A row with an error is skipped. A row with warnings is imported. */
   level: 'error' | 'warning';
 };
 
-export type ProblemReporter = (detail: ProblemDetail) => void;
+export type ProblemReporter = (rowNumber: number, detail: ProblemDetail) => void;
 
-const ERROR_CODES: readonly ProblemDetail['code'][] = [
-  'missingTitle',
-  'tooManyCells',
-  'numberedSetHeading',
-];
+const ERROR_CODES: readonly ProblemDetail['code'][] = ['missingTitle', 'tooManyCells'];
 
 export function createProblem(
   sheetName: string | null,

@@ -1,7 +1,9 @@
-import { listIndexes, type TableRow } from '../table';
+import type { TableRow } from '../table';
+import { listReadIndexes } from './columns/blocks';
 import { resemblesHeader } from './findHeader';
+import { getHeaderKey } from './headerKey';
 import type { Layout } from './layout';
-import { getHeaderKey, isColumnName, MATCH_RANKS, matchHeader } from './matchHeader';
+import { isColumnName } from './matchHeader';
 import type { ProblemDetail } from './problems';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -24,18 +26,17 @@ export function createRepeatedHeaderTest(
 }
 
 /** True for a CSV row that has a filled cell beyond the end of the header line. */
-export function hasTooManyCells(row: TableRow, headerRow: TableRow | undefined): boolean {
-  return row.cells.length > (headerRow?.lineCellCount ?? Infinity);
-}
-
-/** True for a row whose only text is like "Set 2" or "2. Set". */
-export function isNumberedSetHeading({ cells }: TableRow): boolean {
-  const text = cells.at(-1)!;
-  if (!/\d/.test(text) || listIndexes(cells).length > 1) {
-    return false;
-  }
-  const match = matchHeader(text.replace(/\d+(?:st|nd|rd|th)?/i, ''));
-  return match?.field === 'setlist' && match.rank >= MATCH_RANKS.common;
+export function hasTooManyCells(
+  row: TableRow,
+  headerRow: TableRow | undefined,
+  layout: Layout,
+): boolean {
+  const headerCellCount = headerRow?.lineCellCount ?? Infinity;
+  // A title line that serves as the header is narrower than the table.
+  return (
+    row.cells.length > headerCellCount &&
+    listReadIndexes(layout).every(columnIndex => columnIndex < headerCellCount)
+  );
 }
 
 function hasLeadingSpace(row: TableRow): boolean {

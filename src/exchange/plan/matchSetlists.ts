@@ -1,61 +1,98 @@
 import { groupBy } from '../../model/groupBy';
+import { getComparisonKey } from '../../model/songIdentity';
 import { deduplicateNames, getNameKey } from '../names';
 import type { ParsedSet } from '../parse/preview';
+import type { StoredLibrary, StoredSetlist } from './storedLibrary';
 
-export interface StoredSetlist {
-  id: string;
-  name: string;
-}
-
-/** The answers to `SetlistQuestion`s by `name`: a candidate's id, or null for a new setlist. */
+/** The answers to `SetlistQuestion`s by `name`: a setlist's id, or null for a new setlist. */
 export type SetlistChoices = ReadonlyMap<string, string | null>;
 
-/** A set in the file that could mean more than one stored setlist. */
+/** A set in the file whose name fits several stored setlists or, in an update, none. */
 export interface SetlistQuestion<T extends StoredSetlist> {
   name: string;
+  cause: 'ambiguous' | 'unmatched';
+  /** For 'unmatched': the setlists that have most of the set's songs. */
   candidates: T[];
-  /** A candidate's id, null for a new setlist, or undefined while unanswered. */
-  choice: string | null | undefined;
+  /** Null for a new setlist, or undefined while unanswered. */
+  choice: T | null | undefined;
 }
 
-interface SetlistMatches<T extends StoredSetlist> {
-  newSets: ParsedSet[];
-  matchedSets: { set: ParsedSet; setlist: T }[];
+export interface SetlistMatches<T extends StoredSetlist> {
+  /** In file order, without the sets whose question is unanswered. Null means a new setlist. */
+  targets: { set: ParsedSet; setlist: T | null }[];
   questions: SetlistQuestion<T>[];
+  /** The setlists that the file does not name, any of which can answer an 'unmatched' question. */
+  unnamedSetlists: T[];
 }
+
+const MAX_CANDIDATE_COUNT = 3;
+/** Keeps the search linear when thousands of setlists have the same song. */
+const MAX_SETLISTS_PER_TITLE = 30;
 
 /** Indexes setlists by name, and also by the "Name (2)" under which a repeated name is exported. */
-function indexCandidates<T extends StoredSetlist>(setlists: readonly T[]): Map<string, T[]> {
-  const candidatesByKey = groupBy(setlists, setlist => getNameKey(setlist.name));
+function indexByName<T extends StoredSetlist>(setlists: readonly T[]): Map<string, T[]> {
+  const setlistsByKey = groupBy(setlists, setlist => getNameKey(setlist.name));
   deduplicateNames(setlists).forEach((exported, index) => {
-    const candidates = candidatesByKey.get(getNameKey(setlists[index]!.name))!;
-    candidatesByKey.set(getNameKey(exported.name), candidates);
+    const namesakes = setlistsByKey.get(getNameKey(setlists[index]!.name))!;
+    setlistsByKey.set(getNameKey(exported.name), namesakes);
   });
-  return candidatesByKey;
+  return setlistsByKey;
 }
 
-/** A set whose question is unanswered is in neither `newSets` nor `matchedSets`. */
+function createSimilarSetlistFinder<T extends StoredSetlist>({
+  setlists,
+  listSongs,
+}: StoredLibrary<T>): (set: ParsedSet) => T[] {
+  const entries = setlists.flatMap(setlist =>
+    listSongs(setlist.id).map(song => ({ setlist, title: getComparisonKey(song.title) })),
+  );
+  const entriesByTitle = groupBy(entries, entry => entry.title);
+  return ({ songs }) => {
+    const hits = songs.flatMap(
+      ({ fields }) =>
+        entriesByTitle.get(getComparisonKey(fields.title))?.slice(-MAX_SETLISTS_PER_TITLE) ?? [],
+    );
+    return [...groupBy(hits, hit => hit.setlist.id).values()]
+      .filter(group => group.length >= songs.length / 2)
+      .sort((a, b) => b.length - a.length)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(group => group[0]!.setlist);
+  };
+}
+
 export function matchSetlists<T extends StoredSetlist>(
   sets: readonly ParsedSet[],
-  setlists: readonly T[],
+  library: StoredLibrary<T>,
   choices: SetlistChoices,
+  asksWhenUnmatched: boolean,
 ): SetlistMatches<T> {
-  const candidatesByKey = indexCandidates(setlists);
-  const matches: SetlistMatches<T> = { newSets: [], matchedSets: [], questions: [] };
-  for (const set of sets) {
-    const candidates = candidatesByKey.get(getNameKey(set.name)) ?? [];
-    const isAmbiguous = candidates.length > 1;
-    const setlistId = isAmbiguous ? choices.get(set.name) : (candidates[0]?.id ?? null);
-    const setlist = candidates.find(candidate => candidate.id === setlistId);
-    if (setlist) {
-      matches.matchedSets.push({ set, setlist });
-    } else if (setlistId === null) {
-      matches.newSets.push(set);
+  const setlistsByName = indexByName(library.setlists);
+  const setlistsById = new Map(library.setlists.map(setlist => [setlist.id, setlist]));
+  const namesakesBySet = sets.map(set => setlistsByName.get(getNameKey(set.name)) ?? []);
+  const namedSetlists = new Set([...new Set(namesakesBySet)].flat());
+  const unnamedSetlists = library.setlists.filter(setlist => !namedSetlists.has(setlist));
+  const matches: SetlistMatches<T> = { targets: [], questions: [], unnamedSetlists };
+  let findSimilarSetlists: ((set: ParsedSet) => T[]) | undefined;
+
+  sets.forEach((set, index) => {
+    const { name } = set;
+    const namesakes = namesakesBySet[index]!;
+    const chosenId = choices.get(name);
+    let choice = chosenId === null ? null : setlistsById.get(chosenId ?? '');
+    if (namesakes.length > 1) {
+      matches.questions.push({ name, cause: 'ambiguous', candidates: namesakes, choice });
+    } else if (namesakes.length === 0 && asksWhenUnmatched) {
+      findSimilarSetlists ??= createSimilarSetlistFinder({ ...library, setlists: unnamedSetlists });
+      const candidates = findSimilarSetlists(set);
+      // A set that resembles no setlist needs no answer.
+      choice ??= candidates.length === 0 ? null : choice;
+      matches.questions.push({ name, cause: 'unmatched', candidates, choice });
+    } else {
+      choice = namesakes[0] ?? null;
     }
-    if (isAmbiguous) {
-      const choice = setlistId === null ? null : setlist?.id;
-      matches.questions.push({ name: set.name, candidates, choice });
+    if (choice !== undefined) {
+      matches.targets.push({ set, setlist: choice });
     }
-  }
+  });
   return matches;
 }

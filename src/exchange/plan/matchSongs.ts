@@ -1,44 +1,91 @@
 import { groupBy } from '../../model/groupBy';
-import type { SongFields } from '../../model/song';
-import { foldText } from '../../model/text';
-import { getNameKey } from '../names';
+import { isEmptyValue, SONG_FIELDS, type SongFields } from '../../model/song';
+import { getComparisonKey, getSongIdentity } from '../../model/songIdentity';
 import type { ParsedSong } from '../parse/parseSong';
+import type { StoredSong } from './storedLibrary';
 
-export type StoredSong = SongFields & { id: string };
-
-interface MatchPass {
-  needsArtist: boolean;
-  getKey(song: SongFields): string;
+/** One setlist's rows in the file and in the library. */
+export interface SongLists {
+  songs: readonly ParsedSong[];
+  storedSongs: readonly StoredSong[];
 }
 
-// From the strictest to the loosest. Stored text has no NUL, which makes it a safe separator.
-const MATCH_PASSES: readonly MatchPass[] = [
-  { needsArtist: true, getKey: song => `${song.title}\0${song.artist}` },
-  { needsArtist: true, getKey: song => getNameKey(`${song.title}\0${song.artist}`) },
-  { needsArtist: false, getKey: song => getNameKey(song.title) },
-  { needsArtist: false, getKey: song => foldText(song.title).replaceAll('’', "'") },
-];
+/** Beyond this many pairs of rows with one title, only identical rows and then the order count. */
+const MAX_COMPARED_PAIR_COUNT = 400;
 
-/** Pairs parsed and stored songs one to one by title. The artist, then the order, breaks ties. */
-export function matchSongs(
-  parsedSongs: readonly ParsedSong[],
-  storedSongs: readonly StoredSong[],
-): Map<ParsedSong, StoredSong> {
+function getTitleKey(song: SongFields): string {
+  return getComparisonKey(song.title);
+}
+
+function getContentKey(song: SongFields): string {
+  return JSON.stringify(SONG_FIELDS.map(field => song[field]));
+}
+
+/** An equal value counts for more than an equally empty field. */
+function scoreSimilarity({ fields, missingFields }: ParsedSong, storedSong: StoredSong): number {
+  return SONG_FIELDS.filter(
+    field => fields[field] === storedSong[field] && !missingFields.includes(field),
+  ).reduce((score, field) => score + (isEmptyValue(fields[field]) ? 1 : 2), 0);
+}
+
+/** Lists the possible pairs among rows with one title, the most similar first. */
+function rankPairs(lists: SongLists): (readonly [ParsedSong, StoredSong | undefined])[] {
+  const { songs, storedSongs } = lists;
+  const pairCount = songs.length * storedSongs.length;
+  if (pairCount <= 1) {
+    return [[songs[0]!, storedSongs[0]]];
+  }
+  if (pairCount > MAX_COMPARED_PAIR_COUNT) {
+    const storedByContent = groupBy([...storedSongs].reverse(), getContentKey);
+    const twins = songs.map(song => storedByContent.get(getContentKey(song.fields))?.pop());
+    const takenSongs = new Set(twins);
+    const otherSongs = storedSongs.filter(song => !takenSongs.has(song)).reverse();
+    return songs.map((song, index) => [song, twins[index] ?? otherSongs.pop()]);
+  }
+  return songs
+    .flatMap(song =>
+      storedSongs.map(stored => ({ song, stored, score: scoreSimilarity(song, stored) })),
+    )
+    .sort((a, b) => b.score - a.score)
+    .map(({ song, stored }) => [song, stored]);
+}
+
+/**
+ * Pairs rows and stored songs one to one: first the same song in the same setlist, then a song that
+ * another of `setlists` no longer lists, then the same title with another artist.
+ */
+export function matchSongs(setlists: readonly SongLists[]): Map<ParsedSong, StoredSong> {
   const matches = new Map<ParsedSong, StoredSong>();
-  const unmatchedSongs = new Set(storedSongs);
-  for (const { needsArtist, getKey } of MATCH_PASSES) {
-    // Reversed, so that `pop` takes the earliest song in constant time.
-    const candidatesByKey = groupBy([...unmatchedSongs].reverse(), getKey);
-    for (const parsedSong of parsedSongs) {
-      if (matches.has(parsedSong) || (needsArtist && parsedSong.missingFields.includes('artist'))) {
-        continue;
-      }
-      const storedSong = candidatesByKey.get(getKey(parsedSong.fields))?.pop();
-      if (storedSong) {
-        matches.set(parsedSong, storedSong);
-        unmatchedSongs.delete(storedSong);
+  const matchedSongs = new Set<StoredSong>();
+
+  function matchByKey(lists: SongLists, getKey: (song: SongFields) => string): void {
+    const songs = lists.songs.filter(song => !matches.has(song));
+    const storedByKey = groupBy(
+      lists.storedSongs.filter(song => !matchedSongs.has(song)),
+      getKey,
+    );
+    for (const [key, group] of groupBy(songs, song => getKey(song.fields))) {
+      const storedSongs = storedByKey.get(key) ?? [];
+      for (const [song, storedSong] of rankPairs({ songs: group, storedSongs })) {
+        if (storedSong && !matches.has(song) && !matchedSongs.has(storedSong)) {
+          matches.set(song, storedSong);
+          matchedSongs.add(storedSong);
+        }
       }
     }
   }
+
+  const songs = setlists.flatMap(lists => lists.songs);
+  const storedSongs = setlists.flatMap(lists => lists.storedSongs);
+  for (const lists of setlists) {
+    const songsWithArtistCell = lists.songs.filter(song => !song.missingFields.includes('artist'));
+    matchByKey({ ...lists, songs: songsWithArtistCell }, getSongIdentity);
+  }
+  matchByKey(
+    { songs: songs.filter(song => song.fields.artist !== ''), storedSongs },
+    getSongIdentity,
+  );
+  setlists.forEach(lists => matchByKey(lists, getTitleKey));
+  matchByKey({ songs: songs.filter(song => song.fields.artist === ''), storedSongs }, getTitleKey);
   return matches;
 }

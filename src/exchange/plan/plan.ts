@@ -1,29 +1,19 @@
-import { groupBy } from '../../model/groupBy';
 import type { SetlistImport } from '../../model/setlistImport';
-import type { SongFields } from '../../model/song';
 import { getNameKey } from '../names';
-import type { ParsedSong } from '../parse/parseSong';
+import { findCommonDate } from '../parse/buildSet';
 import type { ParsedSet } from '../parse/preview';
-import {
-  matchSetlists,
-  type SetlistChoices,
-  type SetlistQuestion,
-  type StoredSetlist,
-} from './matchSetlists';
-import { matchSongs, type StoredSong } from './matchSongs';
-import { type ChangedSong, planUpdate } from './planUpdate';
+import { type ImportTarget, listImportTargets } from './importTargets';
+import { matchSetlists, type SetlistChoices, type SetlistQuestion } from './matchSetlists';
+import { matchSongs } from './matchSongs';
+import { planUpdate, type UpdateOptions } from './planUpdate';
+import type { StoredLibrary, StoredSetlist } from './storedLibrary';
+import type { UpdateSummary } from './updateSummary';
 
 export type ImportMode = 'create' | 'merge' | 'update';
 
-export interface ImportRequest<T extends StoredSetlist> {
-  sets: readonly ParsedSet[];
+export interface ImportOptions extends UpdateOptions {
   mode: ImportMode;
-  /** All stored setlists, in library order. */
-  setlists: readonly T[];
-  /** Returns a setlist's songs in set order. Called once for each setlist that the file matches. */
-  listSongs(setlistId: string): readonly StoredSong[];
   choices: SetlistChoices;
-  clearEmptyCells: boolean;
 }
 
 export interface ImportPlan<T extends StoredSetlist> {
@@ -31,86 +21,76 @@ export interface ImportPlan<T extends StoredSetlist> {
   imports: SetlistImport[];
   questions: SetlistQuestion<T>[];
   isComplete: boolean;
+  /** The stored setlists that the file does not name. */
+  unnamedSetlists: T[];
   /** The stored setlist that each set goes to, by the set's name. */
   targetSetlists: Map<string, T>;
   /** Create: the sets whose name a stored setlist already has. */
   duplicateSetNames: string[];
-  /** Songs that the import adds, in any mode. */
-  newSongCount: number;
   /** Merge: the added songs whose title is already in their setlist. */
   duplicateSongCount: number;
-  /** Update: the stored songs that change. */
-  changedSongs: (ChangedSong & { setlistName: string })[];
-  /** Update: the stored songs that match a row and do not change. */
-  unchangedSongCount: number;
-  /** Update: the stored songs that match no row. */
-  omittedSongCount: number;
-  /** Update: the rows that match no song in their stored setlist. */
-  addedSongs: { title: string; setlistName: string }[];
-  /** Update: the stored values under an empty cell. Independent of `clearEmptyCells`. */
-  clearableValueCount: number;
-  /** Update: the setlists whose stored songs change order. */
-  reorderedSetlists: T[];
+  /** Null in the other modes. */
+  update: UpdateSummary | null;
 }
 
-function listFields(songs: readonly ParsedSong[]): SongFields[] {
-  return songs.map(song => song.fields);
-}
+export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
+  mode: 'create',
+  choices: new Map(),
+  clearEmptyCells: false,
+  renamedSongIds: new Set(),
+};
 
-function listDuplicateNames(
-  sets: readonly ParsedSet[],
-  setlists: readonly StoredSetlist[],
-): string[] {
+function listDuplicateNames(sets: readonly ParsedSet[], { setlists }: StoredLibrary): string[] {
   const storedKeys = new Set(setlists.map(setlist => getNameKey(setlist.name)));
   return sets.map(set => set.name).filter(name => storedKeys.has(getNameKey(name)));
 }
 
-export function planImport<T extends StoredSetlist>(request: ImportRequest<T>): ImportPlan<T> {
-  const { sets, mode, choices, clearEmptyCells } = request;
-  const setlists = mode === 'create' ? [] : request.setlists;
-  const { newSets, matchedSets, questions } = matchSetlists(sets, setlists, choices);
-  const plan: ImportPlan<T> = {
-    imports: newSets.map(({ name, songs }) => ({ kind: 'create', name, songs: listFields(songs) })),
-    questions,
-    isComplete: questions.every(question => question.choice !== undefined),
-    targetSetlists: new Map(matchedSets.map(({ set, setlist }) => [set.name, setlist])),
-    duplicateSetNames: mode === 'create' ? listDuplicateNames(sets, request.setlists) : [],
-    newSongCount: newSets.reduce((sum, set) => sum + set.songs.length, 0),
-    duplicateSongCount: 0,
-    changedSongs: [],
-    unchangedSongCount: 0,
-    omittedSongCount: 0,
-    addedSongs: [],
-    clearableValueCount: 0,
-    reorderedSetlists: [],
-  };
-
-  // The user may choose one setlist for several sets; it gets a single write with all their songs.
-  for (const [setlistId, group] of groupBy(matchedSets, match => match.setlist.id)) {
-    const { setlist } = group[0]!;
-    const songs = group.flatMap(match => match.set.songs);
-    const storedSongs = request.listSongs(setlistId);
-    if (mode === 'merge') {
-      plan.imports.push({ kind: 'append', setlistId, songs: listFields(songs) });
-      plan.newSongCount += songs.length;
-      plan.duplicateSongCount += matchSongs(songs, storedSongs).size;
-      continue;
-    }
-    const update = planUpdate(songs, storedSongs, clearEmptyCells);
-    plan.imports.push({ kind: 'update', setlistId, updates: update.updates });
-    plan.newSongCount += songs.length - update.matchedSongCount;
-    plan.unchangedSongCount += update.matchedSongCount - update.changedSongs.length;
-    plan.clearableValueCount += update.clearableValueCount;
-    for (const changedSong of update.changedSongs) {
-      plan.changedSongs.push({ ...changedSong, setlistName: setlist.name });
-    }
-    plan.omittedSongCount += storedSongs.length - update.matchedSongCount;
-    for (const { fields } of update.updates.filter(({ songId }) => songId === null)) {
-      plan.addedSongs.push({ title: fields.title, setlistName: setlist.name });
-    }
-    if (update.isReordered) {
-      plan.reorderedSetlists.push(setlist);
-    }
+/** A merge keeps a stored date, and continues the last section when the file starts with it. */
+function planAddition({
+  name,
+  setlist,
+  sections,
+  storedSections,
+  ...target
+}: ImportTarget): SetlistImport {
+  const songs = target.songs.map(song => song.fields);
+  const date = findCommonDate(target.songs);
+  if (!setlist) {
+    return { kind: 'create', name, date, sections, songs };
   }
-  return plan;
+  const isContinued =
+    sections[0]?.startPosition === 0 &&
+    getNameKey(sections[0].name) === getNameKey(storedSections.at(-1)?.name ?? '');
+  return {
+    kind: 'append',
+    setlistId: setlist.id,
+    date: setlist.date ? null : date,
+    sections: sections.slice(Number(isContinued)),
+    songs,
+  };
+}
+
+export function planImport<T extends StoredSetlist>(
+  sets: readonly ParsedSet[],
+  library: StoredLibrary<T>,
+  options: ImportOptions,
+): ImportPlan<T> {
+  const { mode, choices } = options;
+  const setlists = mode === 'create' ? [] : library.setlists;
+  const matches = matchSetlists(sets, { ...library, setlists }, choices, mode === 'update');
+  const targets = listImportTargets(matches, library);
+  const mergedTargets = mode === 'merge' ? targets.filter(target => target.setlist) : [];
+  return {
+    ...(mode === 'update'
+      ? planUpdate(targets, options)
+      : { imports: targets.map(planAddition), update: null }),
+    questions: matches.questions,
+    isComplete: matches.questions.every(question => question.choice !== undefined),
+    unnamedSetlists: matches.unnamedSetlists,
+    targetSetlists: new Map(
+      matches.targets.flatMap(({ set, setlist }) => (setlist ? [[set.name, setlist]] : [])),
+    ),
+    duplicateSetNames: mode === 'create' ? listDuplicateNames(sets, library) : [],
+    duplicateSongCount: mergedTargets.reduce((sum, target) => sum + matchSongs([target]).size, 0),
+  };
 }

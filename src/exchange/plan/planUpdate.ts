@@ -1,79 +1,103 @@
-import type { SongUpdate } from '../../model/setlistImport';
-import { SONG_FIELDS, type SongField, type SongFields } from '../../model/song';
+import type { SectionFields } from '../../model/section';
+import type { SetlistImport, SongUpdate } from '../../model/setlistImport';
+import { pickSongFields } from '../../model/song';
+import { findCommonDate } from '../parse/buildSet';
 import type { ParsedSong } from '../parse/parseSong';
-import { matchSongs, type StoredSong } from './matchSongs';
+import { arrangeSections } from './arrangeSections';
+import type { ImportTarget } from './importTargets';
+import { pairSongs, type SongPairing } from './pairSongs';
+import { compareSong } from './songChanges';
+import { createUpdateSummary, listSetlistChanges, type UpdateSummary } from './updateSummary';
 
-export interface FieldChange {
-  field: SongField;
-  oldValue: SongFields[SongField];
-  newValue: SongFields[SongField];
+export interface UpdateOptions {
+  clearEmptyCells: boolean;
+  /** The stored songs whose offered rename the user accepted. */
+  renamedSongIds: ReadonlySet<string>;
 }
 
-export interface ChangedSong {
-  songId: string;
-  title: string;
-  changes: FieldChange[];
-}
+function planSetlist(
+  target: ImportTarget,
+  pairing: SongPairing,
+  { clearEmptyCells }: UpdateOptions,
+  summary: UpdateSummary,
+): SetlistImport {
+  const { name, setlist } = target;
 
-export interface UpdatePlan {
-  updates: SongUpdate[];
-  changedSongs: ChangedSong[];
-  matchedSongCount: number;
-  clearableValueCount: number;
-  isReordered: boolean;
-}
-
-function listDifferences(parsedSong: ParsedSong, storedSong: StoredSong): FieldChange[] {
-  return SONG_FIELDS.filter(
-    field =>
-      parsedSong.fields[field] !== storedSong[field] && !parsedSong.missingFields.includes(field),
-  ).map(field => ({ field, oldValue: storedSong[field], newValue: parsedSong.fields[field] }));
-}
-
-function hasNewValue({ newValue }: FieldChange): boolean {
-  return newValue !== '' && newValue !== null;
-}
-
-function applyChanges(storedSong: StoredSong, changes: readonly FieldChange[]): SongFields {
-  return Object.fromEntries([
-    ...SONG_FIELDS.map(field => [field, storedSong[field]]),
-    ...changes.map(change => [change.field, change.newValue]),
-  ]);
-}
-
-/** Plans the update of one setlist. `storedSongs` is in set order. */
-export function planUpdate(
-  parsedSongs: readonly ParsedSong[],
-  storedSongs: readonly StoredSong[],
-  clearEmptyCells: boolean,
-): UpdatePlan {
-  const matches = matchSongs(parsedSongs, storedSongs);
-  const changedSongs: ChangedSong[] = [];
-  const updates: SongUpdate[] = [];
-  let clearableValueCount = 0;
-
-  for (const parsedSong of parsedSongs) {
-    const storedSong = matches.get(parsedSong);
+  function planSong(song: ParsedSong): SongUpdate {
+    const storedSong = pairing.getStoredSong(song);
     if (!storedSong) {
-      updates.push({ songId: null, fields: parsedSong.fields });
-      continue;
+      summary.addedSongs.push({ title: song.fields.title, setlistName: name });
+      return { songId: null, fields: song.fields };
     }
-    const differences = listDifferences(parsedSong, storedSong);
-    const replacements = differences.filter(hasNewValue);
-    const changes = clearEmptyCells ? differences : replacements;
-    clearableValueCount += differences.length - replacements.length;
-    updates.push({ songId: storedSong.id, fields: applyChanges(storedSong, changes) });
-    if (changes.length > 0) {
-      changedSongs.push({ songId: storedSong.id, title: storedSong.title, changes });
+    const source = pairing.getSource(song)!;
+    const { fields, changes, clearableValueCount } = compareSong(song, storedSong, clearEmptyCells);
+    const move = { field: 'setlist', oldValue: source.name, newValue: name } as const;
+    const allChanges = source === target ? changes : [move, ...changes];
+    summary.clearableValueCount += clearableValueCount;
+    if (allChanges.length > 0) {
+      summary.changedSongs.push({
+        title: storedSong.title,
+        setlistName: name,
+        changes: allChanges,
+      });
+    } else {
+      summary.unchangedSongCount += 1;
     }
+    return { songId: storedSong.id, fields };
   }
 
-  const matchedIds = updates.flatMap(update => update.songId ?? []);
-  return {
-    updates,
-    changedSongs,
-    matchedSongCount: matches.size,
-    clearableValueCount,
-    isReordered: matchedIds.some((songId, index) => songId !== storedSongs[index]!.id),
-  };
+  const updates: SongUpdate[] = [];
+  const sections: SectionFields[] = [];
+  for (const group of arrangeSections(target, pairing)) {
+    if (group.section) {
+      sections.push({ name: group.section.name, startPosition: updates.length });
+    }
+    for (const song of group.songs) {
+      updates.push(
+        'id' in song ? { songId: song.id, fields: pickSongFields(song) } : planSong(song),
+      );
+    }
+  }
+  // A moved row still has the Date cell of its old setlist, and an unedited row has the old date.
+  const date = findCommonDate(
+    target.songs.filter(song => song.date !== (pairing.getSource(song) ?? target).setlist?.date),
+  );
+  if (!setlist) {
+    return { kind: 'createFromUpdates', name, date, sections, updates };
+  }
+
+  for (const { title } of target.storedSongs.filter(song => !pairing.getDestination(song))) {
+    summary.omittedSongs.push({ title, setlistName: name });
+  }
+  const keptIds = target.storedSongs
+    .filter(song => (pairing.getDestination(song) ?? target) === target)
+    .map(song => song.id);
+  const keptIdSet = new Set<string | null>(keptIds);
+  const keptUpdates = updates.filter(update => keptIdSet.has(update.songId));
+  if (keptUpdates.some((update, index) => update.songId !== keptIds[index])) {
+    summary.reorderedSetlistCount += 1;
+  }
+  const changes = listSetlistChanges(
+    { ...setlist, sections: target.storedSections, songCount: target.storedSongs.length },
+    {
+      name,
+      date: date ?? setlist.date,
+      sections,
+      songCount: updates.length + keptIds.length - keptUpdates.length,
+    },
+  );
+  if (changes.length > 0) {
+    summary.changedSetlists.push({ title: setlist.name, changes });
+  }
+  const newName = name === setlist.name ? undefined : name;
+  return { kind: 'update', setlistId: setlist.id, name: newName, date, sections, updates };
+}
+
+export function planUpdate(
+  targets: readonly ImportTarget[],
+  options: UpdateOptions,
+): { imports: SetlistImport[]; update: UpdateSummary } {
+  const pairing = pairSongs(targets, options.renamedSongIds);
+  const update = createUpdateSummary(pairing.renameOffers);
+  return { imports: targets.map(target => planSetlist(target, pairing, options, update)), update };
 }

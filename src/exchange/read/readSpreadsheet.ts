@@ -7,8 +7,12 @@ import { readWorkbook } from './readWorkbook';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
+export function isZipFile(bytes: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
 function readTables(fileName: string, bytes: Uint8Array): Table[] {
-  if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+  if (isZipFile(bytes)) {
     return readWorkbook(bytes);
   }
   const table = readCsvText(decodePlainText(bytes));

@@ -2,17 +2,12 @@ import { unzipSync, zipSync } from 'fflate';
 import { type CellObject, utils, type WorkSheet, write } from 'xlsx';
 
 import { formatLocalDate } from '../../model/localDate';
-import type { SongFields } from '../../model/song';
-import { COLUMN_FIELDS, type ColumnField, EXPORT_HEADERS } from '../fields';
-import { MAX_FILE_BYTE_COUNT } from '../limits';
-import { deduplicateNames } from '../names';
+import { SpreadsheetError } from '../errors';
+import { BASE_FIELDS, EXPORT_HEADERS, type ExportField, OPTIONAL_FIELDS } from '../fields';
+import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT } from '../limits';
+import { type ExportRow, type ExportSet, listExportRows } from './exportRows';
 
 // This module evaluates SheetJS, so the app loads it with `import()`.
-
-export interface ExportSet {
-  name: string;
-  songs: readonly SongFields[];
-}
 
 export interface WorkbookFile {
   name: string;
@@ -25,7 +20,7 @@ const TEMPLATE_FILE_NAME = 'setlists-template.xlsx';
 const TEXT_FORMAT = '@';
 
 /** In characters. */
-const COLUMN_WIDTHS: Record<ColumnField, number> = {
+const COLUMN_WIDTHS: Record<ExportField, number> = {
   setlist: 22,
   title: 34,
   artist: 26,
@@ -36,48 +31,55 @@ const COLUMN_WIDTHS: Record<ColumnField, number> = {
   notes: 60,
   lengthSeconds: 9,
   meter: 9,
+  section: 14,
+  date: 12,
 };
 
-function createTextCell(text: string): CellObject {
-  if (text === '') {
-    return { t: 'z', z: TEXT_FORMAT };
+function createCell(value: ExportRow[ExportField], field?: ExportField): CellObject {
+  if (typeof value === 'number') {
+    return { t: 'n', v: value };
+  }
+  if (!value) {
+    return field === 'bpm' ? { t: 'z' } : { t: 'z', z: TEXT_FORMAT };
   }
   // Readers decode "_x000D_" to a character, and SheetJS does not escape its underscore.
-  return { t: 's', v: text.replace(/_(?=x[\da-f]{4})/gi, '_x005F_'), z: TEXT_FORMAT };
+  return { t: 's', v: value.replace(/_(?=x[\da-f]{4})/gi, '_x005F_'), z: TEXT_FORMAT };
 }
 
-function createSongRow(setName: string, song: SongFields): CellObject[] {
-  return COLUMN_FIELDS.map(field => {
-    if (field === 'bpm') {
-      return song.bpm === null ? { t: 'z' } : { t: 'n', v: song.bpm };
-    }
-    return createTextCell(field === 'setlist' ? setName : String(song[field] ?? ''));
-  });
-}
-
-function writeWorkbook(songRows: readonly CellObject[][]): Uint8Array {
-  const headerRow = COLUMN_FIELDS.map(field => createTextCell(EXPORT_HEADERS[field]));
+function writeWorkbook(rows: readonly ExportRow[]): Uint8Array {
+  if (rows.length > MAX_ROW_COUNT) {
+    throw new SpreadsheetError('tooManyRows');
+  }
+  const fields = [...BASE_FIELDS, ...OPTIONAL_FIELDS.filter(field => rows.some(row => row[field]))];
   const sheet: WorkSheet = {
-    '!data': [headerRow, ...songRows],
-    '!ref': utils.encode_range({ r: 0, c: 0 }, { r: songRows.length, c: headerRow.length - 1 }),
-    '!cols': COLUMN_FIELDS.map(field => ({ wch: COLUMN_WIDTHS[field] })),
+    '!data': [
+      fields.map(field => createCell(EXPORT_HEADERS[field])),
+      ...rows.map(row => fields.map(field => createCell(row[field], field))),
+    ],
+    '!ref': utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: fields.length - 1 }),
+    '!cols': fields.map(field => ({ wch: COLUMN_WIDTHS[field] })),
   };
-  const bytes: Uint8Array = write(utils.book_new(sheet, SHEET_NAME), {
+  const uncompressedBytes: Uint8Array = write(utils.book_new(sheet, SHEET_NAME), {
     type: 'buffer',
     bookType: 'xlsx',
     // Without shared strings, SheetJS reads a literal "&amp;" back as "&".
     bookSST: true,
   });
-  // Compression doubles the time, so only a file that would be too large to import gets it.
+  if (uncompressedBytes.length > MAX_UNPACKED_BYTE_COUNT) {
+    throw new SpreadsheetError('unpackedTooLarge');
+  }
   // SheetJS's own `compression` writes a damaged file when non-Latin text does not compress.
-  return bytes.length > MAX_FILE_BYTE_COUNT ? zipSync(unzipSync(bytes), { level: 1 }) : bytes;
+  const bytes = zipSync(unzipSync(uncompressedBytes), { level: 1 });
+  if (bytes.length > MAX_FILE_BYTE_COUNT) {
+    throw new SpreadsheetError('fileTooLarge');
+  }
+  return bytes;
 }
 
-/** `sets` is in library order, which decides the numbers of sets that share a name. */
+/** Throws SpreadsheetError for a file that would exceed a limit of the import. */
 export function writeSetlists(sets: readonly ExportSet[], now: Date): WorkbookFile {
-  const filledSets = deduplicateNames(sets.filter(set => set.songs.length > 0));
-  const songRows = filledSets.flatMap(set => set.songs.map(song => createSongRow(set.name, song)));
-  return { name: `setlists-${formatLocalDate(now)}.xlsx`, bytes: writeWorkbook(songRows) };
+  const name = `setlists-${formatLocalDate(now)}.xlsx`;
+  return { name, bytes: writeWorkbook(listExportRows(sets)) };
 }
 
 export function writeTemplate(): WorkbookFile {

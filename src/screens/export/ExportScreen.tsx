@@ -1,104 +1,82 @@
-import { type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
-import { PrimaryButton } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Header } from '../../components/layout/Header';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
-import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SetlistBadge } from '../../components/setlist/SetlistBadge';
-import { useStore } from '../../contexts/LibraryContext';
-import { useServices } from '../../contexts/ServicesContext';
-import { useTranslate } from '../../contexts/TranslationContext';
-import { useAction } from '../../hooks/useAction';
-import { useBusyState } from '../../hooks/useBusyState';
-import { sumSongCounts } from '../../model/setlist';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { joinDetails } from '../../locales/formatters';
+import { type SetlistOverview, sumSongCounts } from '../../model/setlist';
 import type { RouteProps } from '../../navigation/routes';
-import { useLiveQuery } from '../../queries/useLiveQuery';
-import { Column } from '../../theme/layout';
+import { useSetlists } from '../../queries/useSetlists';
+import { Row } from '../../theme/layout';
+import { PAGE_PADDING } from '../../theme/metrics';
 import { Caption } from '../../theme/typography';
+import { ExportFooter } from './ExportFooter';
 
 export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   const { setlistId: initialId } = route.params;
   const t = useTranslate();
-  const store = useStore();
-  const { fileExchange } = useServices();
-  const runAction = useAction();
-  const { isBusy, runWhileBusy } = useBusyState();
+  const theme = useTheme();
+  const { formatDay } = useFormatters();
   // The preselected setlist comes first, so that it is in view.
-  const setlists = useLiveQuery(
-    library =>
-      library
-        .listSetlists()
-        .sort((a, b) => Number(b.id === initialId) - Number(a.id === initialId)),
-    [initialId],
+  const setlists = [...useSetlists()].sort(
+    (a, b) => Number(b.id === initialId) - Number(a.id === initialId),
   );
   // Null selects all setlists.
   const [selectedId, setSelectedId] = useState(initialId ?? null);
   const selection = setlists.filter(setlist => selectedId === null || setlist.id === selectedId);
-  const emptySetlists = selection.filter(setlist => setlist.songCount === 0);
 
-  async function exportSelection(): Promise<void> {
-    const { writeSetlists } = await import('../../exchange/write/writeSpreadsheet');
-    const sets = selection.map(({ id, name }) => ({ name, songs: store.listSongs(id) }));
-    await fileExchange.shareFile('spreadsheet', writeSetlists(sets, new Date()));
+  function renderChoice(setlist?: SetlistOverview): ReactElement {
+    const id = setlist?.id ?? null;
+    const backgroundColor = id === selectedId ? theme.accentTint : theme.page;
+    return (
+      <View style={[styles.row, { backgroundColor, borderBottomColor: theme.line }]}>
+        <ChoiceRow
+          role="radio"
+          label={setlist?.name ?? t('export.all')}
+          description={joinDetails(
+            t('common.songCount', { count: setlist?.songCount ?? sumSongCounts(setlists) }),
+            setlist?.date && formatDay(setlist.date, 'date'),
+          )}
+          trailing={setlist && <SetlistBadge setlist={setlist} size={36} />}
+          isChecked={id === selectedId}
+          onPress={() => setSelectedId(id)}
+        />
+      </View>
+    );
   }
 
-  const footer = (
-    <>
-      {emptySetlists.length > 0 && (
-        <Notice
-          level="warning"
-          message={t('export.emptyLeftOut', {
-            count: emptySetlists.length,
-            name: emptySetlists[0]?.name,
-          })}
-        />
-      )}
-      <PrimaryButton
-        icon="export-variant"
-        label={t('export.confirm')}
-        disabled={sumSongCounts(selection) === 0}
-        isBusy={isBusy}
-        onPress={() => runAction(() => runWhileBusy(exportSelection), t('errors.shareFailed'))}
-      />
-    </>
-  );
-
   return (
-    <Screen header={<Header title={t('export.title')} />} footer={footer}>
+    <Screen
+      header={<Header title={t('export.title')} />}
+      footer={<ExportFooter key={selectedId} selection={selection} onSelect={setSelectedId} />}
+    >
       <FlatList
         {...LIST_BATCHING}
         role="radiogroup"
         aria-label={t('setlists.title')}
         data={setlists}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <Column>
-            <Caption>{t('export.intro')}</Caption>
-            <ChoiceRow
-              role="radio"
-              label={t('export.all')}
-              description={t('common.songCount', { count: sumSongCounts(setlists) })}
-              isChecked={selectedId === null}
-              onPress={() => setSelectedId(null)}
-            />
-          </Column>
+          <>
+            <Row gap={12} style={styles.intro}>
+              <Icon name="file-table-outline" size={28} color="accent" />
+              <Caption>{t('export.intro')}</Caption>
+            </Row>
+            {renderChoice()}
+          </>
         }
-        renderItem={({ item }) => (
-          <ChoiceRow
-            role="radio"
-            label={item.name}
-            description={t('common.songCount', { count: item.songCount })}
-            trailing={<SetlistBadge setlist={item} size={30} />}
-            isChecked={item.id === selectedId}
-            onPress={() => setSelectedId(item.id)}
-          />
-        )}
+        renderItem={({ item }) => renderChoice(item)}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: 16 } });
+const styles = StyleSheet.create({
+  intro: { padding: PAGE_PADDING },
+  row: { paddingVertical: 2, paddingHorizontal: PAGE_PADDING, borderBottomWidth: 1 },
+});

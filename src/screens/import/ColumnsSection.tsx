@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { Section } from '../../components/layout/Section';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { Layout } from '../../exchange/parse/layout';
-import type { SheetSummary } from '../../exchange/parse/preview';
+import type { SheetSummary } from '../../exchange/parse/readSheet';
 import type { Table } from '../../exchange/table';
 import { PagedItems } from './PagedItems';
 import { SheetColumns } from './SheetColumns';
 
-interface ColumnsSectionProps {
-  /** `tables`, `layouts` and `sheets` have one element per sheet, in the same order. */
-  tables: readonly Table[];
+export interface LayoutsProps {
+  /** `layouts` and `sheets` have one element per table, in the same order. */
   layouts: readonly Layout[];
   sheets: readonly SheetSummary[];
   onChangeLayouts(layouts: Layout[]): void;
@@ -21,7 +20,7 @@ export function ColumnsSection({
   layouts,
   sheets,
   onChangeLayouts,
-}: ColumnsSectionProps): ReactNode {
+}: LayoutsProps & { tables: readonly Table[] }): ReactNode {
   const t = useTranslate();
   const filledSheets = [...sheets.entries()].filter(([, sheet]) => sheet.ignoredReason !== 'empty');
   if (filledSheets.length === 0) {

@@ -2,98 +2,82 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useSnapshotGuard } from '../../components/backup/useSnapshotGuard';
-import { Button, PrimaryButton } from '../../components/controls/Button';
+import { Button } from '../../components/controls/Button';
 import { Header } from '../../components/layout/Header';
+import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
-import { useStore } from '../../contexts/LibraryContext';
-import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { formatEmptyPreview } from '../../exchange/messages';
 import { detectLayouts } from '../../exchange/parse/layout';
 import { createPreview } from '../../exchange/parse/preview';
 import type { Spreadsheet } from '../../exchange/table';
-import { useAction } from '../../hooks/useAction';
-import { useBusyState } from '../../hooks/useBusyState';
 import { joinDetails, joinLabels } from '../../locales/formatters';
-import { useStackNavigation } from '../../navigation/routes';
 import { Column, PaddedColumn } from '../../theme/layout';
 import { BodyText, Heading } from '../../theme/typography';
 import { ColumnsSection } from './ColumnsSection';
+import { ConfirmButton } from './ConfirmButton';
 import { ModeSection } from './ModeSection';
 import { ParsedSetList } from './ParsedSetList';
 import { PlanWarning } from './PlanWarning';
-import { ProblemsSection } from './ProblemsSection';
+import { describeProblemCounts, ProblemsSection } from './ProblemsSection';
+import { RoundingChoice } from './RoundingChoice';
 import { UpdateSection } from './UpdateSection';
 import { useImportPlan } from './useImportPlan';
 
 interface ImportPreviewProps {
   spreadsheet: Spreadsheet;
-  onDiscard(): void;
+  /** `onOpen` opens the file that another app sent when it `isWaiting`, and otherwise the picker. */
+  otherFile: { isWaiting: boolean; isBusy: boolean; onOpen(): void };
 }
 
-export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ spreadsheet, otherFile }: ImportPreviewProps): ReactNode {
   const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
-  const navigation = useStackNavigation();
-  const store = useStore();
-  const setToast = useSetToast();
-  const runAction = useAction();
-  const runWithSnapshot = useSnapshotGuard('import');
-  const { isBusy, runWhileBusy } = useBusyState();
   const [layouts, setLayouts] = useState(() => detectLayouts(spreadsheet.tables));
   const preview = useMemo(
     () => createPreview(spreadsheet, layouts, tSpreadsheet('fallbackSetName')),
     [spreadsheet, layouts, tSpreadsheet],
   );
-  const planState = useImportPlan(preview.sets);
+  const { sets, songCount, sheets, problems } = preview;
+  const planState = useImportPlan(sets);
   const { plan, options } = planState;
-  const isUpdate = options.mode === 'update';
-  const count = preview.songCount;
-  const emptyNotice = count === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
-
-  async function importSongs(): Promise<void> {
-    const writeImports = (): Promise<void> => store.importSetlists(plan.imports);
-    await (isUpdate ? runWithSnapshot(writeImports) : writeImports());
-    navigation.popTo('Tabs', { screen: 'Setlists' });
-    setToast({
-      level: 'success',
-      message: isUpdate ? t('import.updated') : t('import.imported', { count }),
-    });
-  }
+  const emptyNotice = songCount === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
+  const layoutProps = { sheets, layouts, onChangeLayouts: setLayouts };
 
   const totals = joinLabels(
-    t('import.setCount', { count: preview.sets.length }),
-    t('common.songCount', { count }),
+    t('import.setCount', { count: sets.length }),
+    t('common.songCount', { count: songCount }),
   );
-
+  const subtitle = joinDetails(
+    songCount > 0 && totals,
+    describeProblemCounts(t, problems),
+    spreadsheet.fileName,
+  );
+  const otherFileButton = (
+    <Button
+      variant={emptyNotice ? 'filled' : 'neutral'}
+      icon="folder-open-outline"
+      label={t(otherFile.isWaiting ? 'import.openWaitingFile' : 'import.chooseAnotherFile')}
+      isBusy={otherFile.isBusy}
+      onPress={otherFile.onOpen}
+    />
+  );
   const footer = emptyNotice ? (
-    <Button variant="accent" label={t('import.chooseAnotherFile')} onPress={onDiscard} />
+    otherFileButton
   ) : (
     <>
+      {otherFile.isWaiting && <Notice level="info" message={t('import.fileWaiting')} />}
+      {otherFile.isWaiting && otherFileButton}
       <PlanWarning {...planState} />
-      <PrimaryButton
-        label={t('import.confirm', { count })}
-        disabled={!plan.isComplete}
-        isBusy={isBusy}
-        onPress={() => runAction(() => runWhileBusy(importSongs))}
-      />
+      <ConfirmButton plan={plan} songCount={songCount} />
     </>
   );
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t('import.title')}
-          subtitle={joinDetails(spreadsheet.fileName, count > 0 && totals)}
-        />
-      }
-      footer={footer}
-    >
+    <Screen header={<Header title={t('import.title')} subtitle={subtitle} />} footer={footer}>
       <ScrollView>
         <ParsedSetList
-          sets={preview.sets}
+          sets={sets}
           setlistCount={planState.setlistCount}
           targetSetlists={plan.targetSetlists}
         />
@@ -104,15 +88,12 @@ export function ImportPreview({ spreadsheet, onDiscard }: ImportPreviewProps): R
               <BodyText color="muted">{emptyNotice.detail}</BodyText>
             </Column>
           )}
-          <ColumnsSection
-            tables={spreadsheet.tables}
-            layouts={layouts}
-            sheets={preview.sheets}
-            onChangeLayouts={setLayouts}
-          />
-          <ProblemsSection problems={preview.problems} mode={options.mode} />
-          {count > 0 && <ModeSection {...planState} />}
-          {count > 0 && isUpdate && <UpdateSection {...planState} />}
+          <ColumnsSection tables={spreadsheet.tables} {...layoutProps} />
+          <RoundingChoice {...layoutProps} />
+          <ProblemsSection problems={problems} mode={options.mode} />
+          {!emptyNotice && <ModeSection {...planState} />}
+          {!emptyNotice && <UpdateSection {...planState} />}
+          {!emptyNotice && !otherFile.isWaiting && otherFileButton}
         </PaddedColumn>
       </ScrollView>
     </Screen>

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
 
-import { Icon } from '../../components/controls/Icon';
-import { TouchableRow } from '../../components/controls/Touchable';
-import { useDialogs } from '../../components/dialogs/useDialogs';
-import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { COLUMN_FIELDS, type ColumnField } from '../../exchange/fields';
+import { COLUMN_FIELDS } from '../../exchange/fields';
 import { createExcerpt, formatField } from '../../exchange/messages';
+import { getShortText } from '../../exchange/parse/cells/textCell';
 import {
   assignColumn,
   type ColumnDescription,
-  type Layout,
-  setHasHeader,
-} from '../../exchange/parse/layout';
-import type { SheetSummary } from '../../exchange/parse/preview';
+  type ColumnRole,
+} from '../../exchange/parse/editLayout';
+import { MAX_SEARCHED_ROW_COUNT } from '../../exchange/parse/findHeader';
+import { createLayout, type Layout } from '../../exchange/parse/layout';
+import type { SheetSummary } from '../../exchange/parse/readSheet';
 import type { Table } from '../../exchange/table';
 import { joinDetails, joinLabels } from '../../locales/formatters';
-import { Fill } from '../../theme/layout';
-import { BodyText, Caption } from '../../theme/typography';
+import { MenuRow } from './MenuRow';
 import { PagedItems } from './PagedItems';
 
 export interface LayoutEditorProps {
@@ -30,6 +26,8 @@ export interface LayoutEditorProps {
   onChangeLayout(layout: Layout): void;
 }
 
+const EXCERPT_CELL_COUNT = 8;
+
 export function LayoutEditor({
   table,
   layout,
@@ -38,68 +36,53 @@ export function LayoutEditor({
 }: LayoutEditorProps): ReactNode {
   const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
-  const { showMenu } = useDialogs();
-  const hasHeader = layout.headerRowNumber !== null;
 
-  function getFieldLabel(field: ColumnField | null): string {
-    return field ? formatField(tSpreadsheet, field) : t('import.leaveOut');
-  }
+  const headerItems = table.rows.slice(0, MAX_SEARCHED_ROW_COUNT).map(({ rowNumber, cells }) => ({
+    value: rowNumber,
+    label: t('import.rowName', { row: rowNumber }),
+    description: createExcerpt(
+      joinLabels(...Object.values(cells).slice(0, EXCERPT_CELL_COUNT).map(getShortText)),
+    ),
+  }));
+  const roleItems: { value: ColumnRole; label: string }[] = [
+    { value: null, label: t('import.leaveOut') },
+    { value: 'noteLine', label: t('import.addToNotes') },
+    ...COLUMN_FIELDS.map(field => ({ value: field, label: formatField(tSpreadsheet, field) })),
+  ];
 
-  function getColumnTitle({ letter, headerText }: ColumnDescription): string {
-    return headerText
-      ? joinDetails(letter, createExcerpt(headerText))
-      : t('import.columnName', { letter });
-  }
-
-  async function chooseField(column: ColumnDescription): Promise<void> {
-    const chosenLayout = await showMenu({
-      title: getColumnTitle(column),
-      items: [...COLUMN_FIELDS, null].map(field => ({
-        value: assignColumn(layout, column.columnIndex, field),
-        label: getFieldLabel(field),
-        isCurrent: field === column.field,
-      })),
-    });
-    if (chosenLayout) {
-      onChangeLayout(chosenLayout);
-    }
-  }
-
-  function renderColumn(column: ColumnDescription): ReactNode {
-    const title = getColumnTitle(column);
-    const sample = createExcerpt(column.sampleText);
-    const fieldLabel = getFieldLabel(column.field);
+  function renderColumn({
+    columnIndex,
+    letter,
+    headerText,
+    sampleText,
+    role,
+  }: ColumnDescription): ReactNode {
     return (
-      <ColumnRow
-        aria-label={joinLabels(title, sample, fieldLabel)}
-        onPress={() => chooseField(column)}
-      >
-        <Fill>
-          <BodyText numberOfLines={1}>{title}</BodyText>
-          <Caption numberOfLines={1}>{sample}</Caption>
-        </Fill>
-        <Caption weight="semiBold" color={column.field ? 'accent' : 'muted'}>
-          {fieldLabel}
-        </Caption>
-        <Icon name="chevron-down" />
-      </ColumnRow>
+      <MenuRow
+        title={
+          headerText
+            ? joinDetails(letter, createExcerpt(headerText))
+            : t('import.columnName', { letter })
+        }
+        description={createExcerpt(sampleText)}
+        value={role}
+        items={roleItems}
+        onChange={newRole => onChangeLayout(assignColumn(layout, columnIndex, newRole))}
+      />
     );
   }
 
   return (
     <View>
-      <ChoiceRow
-        role="checkbox"
-        label={t('import.hasHeader')}
-        isChecked={hasHeader}
-        onPress={() => onChangeLayout(setHasHeader(table, layout, !hasHeader))}
+      <MenuRow
+        title={t('import.headerRow')}
+        value={layout.headerRowNumber}
+        items={[{ value: null, label: t('import.noHeader') }, ...headerItems]}
+        onChange={rowNumber =>
+          onChangeLayout({ ...createLayout(table, rowNumber), roundsBpm: layout.roundsBpm })
+        }
       />
       <PagedItems items={sheet.columns} initialCount={20} renderItem={renderColumn} />
     </View>
   );
 }
-
-const ColumnRow = styled(TouchableRow)`
-  gap: 4px;
-  padding: 8px 0;
-`;

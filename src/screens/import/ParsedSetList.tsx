@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
 
 import { Disclosure } from '../../components/controls/Disclosure';
 import { SetlistBadge } from '../../components/setlist/SetlistBadge';
-import { SongLines } from '../../components/song/SongLines';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { ParsedSet } from '../../exchange/parse/preview';
-import { getRotationColor, type SetlistColor, type SetlistItem } from '../../model/setlist';
-import { Row } from '../../theme/layout';
+import { getRotationColor, type SetlistItem } from '../../model/setlist';
 import { PagedItems } from './PagedItems';
+import { ParsedSongList } from './ParsedSongList';
 
 interface ParsedSetListProps {
   sets: readonly ParsedSet[];
@@ -23,39 +21,24 @@ export function ParsedSetList({
   targetSetlists,
 }: ParsedSetListProps): ReactNode {
   const t = useTranslate();
-  const newSetNames = sets.map(set => set.name).filter(name => !targetSetlists.has(name));
+  const newSets = sets.filter(set => !targetSetlists.has(set.name));
+  const newColors = new Map(
+    newSets.map((set, index) => [set, getRotationColor(setlistCount + index)]),
+  );
 
-  function getColor(name: string): SetlistColor {
+  function renderSet(set: ParsedSet): ReactNode {
+    const color = newColors.get(set) ?? targetSetlists.get(set.name)!.color;
     return (
-      targetSetlists.get(name)?.color ?? getRotationColor(setlistCount + newSetNames.indexOf(name))
+      <Disclosure
+        leading={<SetlistBadge setlist={{ name: set.name, color }} size={30} />}
+        title={set.name}
+        detail={t('common.songCount', { count: set.songs.length })}
+        isInitiallyExpanded={set === sets[0]}
+      >
+        <ParsedSongList set={set} color={color} />
+      </Disclosure>
     );
   }
 
-  return (
-    <PagedItems
-      items={sets}
-      initialCount={8}
-      renderItem={({ name, songs }) => (
-        <Disclosure
-          leading={<SetlistBadge setlist={{ name, color: getColor(name) }} size={30} />}
-          title={name}
-          detail={t('common.songCount', { count: songs.length })}
-        >
-          <PagedItems
-            items={songs}
-            initialCount={20}
-            renderItem={song => (
-              <IndentedRow accessible>
-                <SongLines song={song.fields} />
-              </IndentedRow>
-            )}
-          />
-        </Disclosure>
-      )}
-    />
-  );
+  return <PagedItems items={sets} initialCount={5} renderItem={renderSet} />;
 }
-
-const IndentedRow = styled(Row)`
-  padding: 0 16px 12px 58px;
-`;

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,22 +16,24 @@ interface ProblemsSectionProps {
   mode: ImportMode;
 }
 
+export function describeProblemCounts(t: TFunction, problems: readonly Problem[]): string {
+  const errorCount = problems.filter(problem => problem.level === 'error').length;
+  const warningCount = problems.length - errorCount;
+  return joinLabels(
+    errorCount > 0 && t('import.skippedCount', { count: errorCount }),
+    warningCount > 0 && t('import.warningCount', { count: warningCount }),
+  );
+}
+
 export function ProblemsSection({ problems, mode }: ProblemsSectionProps): ReactNode {
   const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
   if (problems.length === 0) {
     return null;
   }
-  const errorCount = problems.filter(problem => problem.level === 'error').length;
-  const warningCount = problems.length - errorCount;
 
   return (
-    <Section
-      title={joinLabels(
-        errorCount > 0 && t('import.skippedCount', { count: errorCount }),
-        warningCount > 0 && t('import.warningCount', { count: warningCount }),
-      )}
-    >
+    <Section title={describeProblemCounts(t, problems)}>
       <PagedItems
         items={problems}
         initialCount={5}

@@ -1,110 +1,83 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
 
-import { Icon } from '../../components/controls/Icon';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Notice } from '../../components/layout/Notice';
 import { Section } from '../../components/layout/Section';
 import { StatPanel } from '../../components/layout/StatPanel';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { FieldChange } from '../../exchange/plan/planUpdate';
+import type { RenameOffer } from '../../exchange/plan/updateSummary';
 import { joinDetails } from '../../locales/formatters';
-import { Column, OutlinedBox, Row, WrappingRow } from '../../theme/layout';
-import { BodyText, Caption, FieldLabel } from '../../theme/typography';
+import { Card } from '../../theme/layout';
+import { BodyText, Caption } from '../../theme/typography';
+import { ChangeCard } from './ChangeCard';
 import { PagedItems } from './PagedItems';
 import type { ImportPlanState } from './useImportPlan';
 
-function ChangeLine({ change }: { change: FieldChange }): ReactNode {
-  const t = useTranslate();
-  const field = t(`song.fields.${change.field}`);
-  const oldValue = change.oldValue || t('import.emptyValue');
-  const newValue = change.newValue || t('import.emptyValue');
-
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('import.changeSpoken', { field, oldValue, newValue })}
-    >
-      <FieldLabel>{field}</FieldLabel>
-      <WrappingRow gap={4}>
-        <Caption>{oldValue}</Caption>
-        <NewValueRow gap={4}>
-          <Icon name="arrow-right" size={20} color="accent" />
-          <Caption weight="medium" color="ink">
-            {newValue}
-          </Caption>
-        </NewValueRow>
-      </WrappingRow>
-    </View>
-  );
-}
-
-interface SongChangesProps {
-  title: string;
-  setlistName: string;
-  /** Absent for a new song. */
-  changes?: FieldChange[];
-}
-
-function SongChanges({ title, setlistName, changes }: SongChangesProps): ReactNode {
-  const t = useTranslate();
-  return (
-    <OutlinedBox $color="line">
-      <Column>
-        <View>
-          <BodyText weight="medium">{title}</BodyText>
-          <Caption numberOfLines={1}>
-            {joinDetails(!changes && t('songEditor.newTitle'), setlistName)}
-          </Caption>
-        </View>
-        {changes?.map(change => (
-          <ChangeLine key={change.field} change={change} />
-        ))}
-      </Column>
-    </OutlinedBox>
-  );
-}
-
 export function UpdateSection({ options, plan, updateOptions }: ImportPlanState): ReactNode {
   const t = useTranslate();
-  const reorderedCount = plan.reorderedSetlists.length;
+  if (!plan.update || plan.imports.length === 0) {
+    return null;
+  }
+  const { changedSetlists, changedSongs, addedSongs, omittedSongs, renameOffers } = plan.update;
+  const { unchangedSongCount, clearableValueCount, reorderedSetlistCount } = plan.update;
+
+  function toggleRename(songId: string): void {
+    const renamedSongIds = new Set(options.renamedSongIds);
+    if (!renamedSongIds.delete(songId)) {
+      renamedSongIds.add(songId);
+    }
+    updateOptions({ renamedSongIds });
+  }
+
+  function renderRenameOffer({ songId, oldTitle, title, setlistName }: RenameOffer): ReactNode {
+    return (
+      <ChoiceRow
+        role="checkbox"
+        label={t('import.rename', { oldTitle, title })}
+        description={joinDetails(t('import.renameDescription'), setlistName)}
+        isChecked={options.renamedSongIds.has(songId)}
+        onPress={() => toggleRename(songId)}
+      />
+    );
+  }
 
   return (
     <Section title={t('import.changesTitle')}>
       <StatPanel
         stats={[
-          { label: t('import.changed'), count: plan.changedSongs.length },
-          { label: t('import.new'), count: plan.newSongCount },
-          { label: t('import.unchanged'), count: plan.unchangedSongCount },
+          { label: t('import.changed'), count: changedSongs.length },
+          { label: t('import.new'), count: addedSongs.length },
+          { label: t('import.unchanged'), count: unchangedSongCount },
         ]}
       />
-      {plan.clearableValueCount > 0 && (
+      <PagedItems items={renameOffers} initialCount={10} renderItem={renderRenameOffer} />
+      {clearableValueCount > 0 && (
         <ChoiceRow
           role="checkbox"
           label={t('import.clearEmptyCells')}
-          description={t('import.clearableCount', { count: plan.clearableValueCount })}
+          description={t('import.affectedValueCount', { count: clearableValueCount })}
           isChecked={options.clearEmptyCells}
           onPress={() => updateOptions({ clearEmptyCells: !options.clearEmptyCells })}
         />
       )}
-      {reorderedCount > 0 && (
-        <Notice level="info" message={t('import.reordered', { count: reorderedCount })} />
+      {reorderedSetlistCount > 0 && (
+        <Notice level="info" message={t('import.reordered', { count: reorderedSetlistCount })} />
       )}
-      {plan.omittedSongCount > 0 && (
-        <Notice level="info" message={t('import.omitted', { count: plan.omittedSongCount })} />
+      {omittedSongs.length > 0 && (
+        <Card gap={4}>
+          <BodyText weight="medium">{t('import.omitted', { count: omittedSongs.length })}</BodyText>
+          <PagedItems
+            items={omittedSongs}
+            initialCount={5}
+            renderItem={song => <Caption>{joinDetails(song.title, song.setlistName)}</Caption>}
+          />
+        </Card>
       )}
       <PagedItems
-        items={[...plan.changedSongs, ...plan.addedSongs]}
+        items={[...changedSetlists, ...changedSongs, ...addedSongs]}
         initialCount={10}
-        renderItem={song => <SongChanges {...song} />}
+        renderItem={item => <ChangeCard {...item} />}
       />
     </Section>
   );
 }
-
-const NewValueRow = styled(Row)`
-  align-items: flex-start;
-  max-width: 100%;
-`;

@@ -2,19 +2,20 @@ import { createTextFile } from '../support/fixtures';
 import { defineAudit } from '../support/defineAudit';
 
 defineAudit('import', async ({ app, spec, t, auditState }) => {
-  const [{ title }] = spec.songs;
+  const [{ title }, { title: renamedTitle }] = spec.songs;
   const rows = [
     'Gigs',
-    'Set,Song,Tempo,Notes,Fee',
-    `${spec.name},${title},99,,1`,
-    'Sunday,A,fast,,',
-    ',,,B,',
+    'Gig,Set,Song,Tempo,Length,Fee for the whole evening',
+    `${spec.name},1,"${title}",99,3.45,1`,
+    `,2,"${renamedTitle.slice(0, -1)}",96.5,,`,
+    'Open air,,A,fast,,',
+    ',,,80,,',
   ];
   await app.tapButtons(t('import.title'));
   await app.pickFile(t('import.chooseFile'), createTextFile(`${spec.name}.csv`, ...rows));
-  await app.tapButtons(/^W/);
+  await app.getControl(t('import.change')).waitFor();
   await auditState('import-preview');
-  await app.tapButtons(t('import.change'), /^B · Song/);
+  await app.tapButtons(t('import.change'), /^C · Song/);
   await auditState('import-field-menu');
   await app.tapButtons(t('common.close'));
   await auditState('import-columns');

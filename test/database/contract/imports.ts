@@ -43,7 +43,7 @@ export function defineImportTests(createSeededStore: CreateSeededStore) {
     test('keeps the id, score and history of an updated song', async () => {
       const { store, songIds } = await importUpdate();
       expect(store.getSong(songIds.c)).toMatchObject({ bpm: 90, lastScore: 3 });
-      expect(store.listRecentEntries(songIds.c, 5)).toHaveLength(1);
+      expect(store.getRepertoireSong(store.getSong(songIds.c).identity).practiceScore).toBe(3);
     });
   });
 }

@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+
+import { PrimaryButton } from '../../components/controls/Button';
+import { Notice } from '../../components/layout/Notice';
+import { useServices } from '../../contexts/ServicesContext';
+import { useTranslate } from '../../contexts/TranslationContext';
+import { SpreadsheetError } from '../../exchange/errors';
+import { MAX_ROW_COUNT } from '../../exchange/limits';
+import type { ExportSet } from '../../exchange/write/exportRows';
+import { useAction } from '../../hooks/useAction';
+import { useBusyState } from '../../hooks/useBusyState';
+import { type SetlistOverview, sumSongCounts } from '../../model/setlist';
+import { useExportSetReader } from '../../queries/useExportSetReader';
+import type { NamedFile } from '../../services/files';
+
+interface ExportFooterProps {
+  selection: readonly SetlistOverview[];
+  onSelect(setlistId: string): void;
+}
+
+/** Resolves to null when the file would be too large to import. */
+async function createExportFile(sets: readonly ExportSet[]): Promise<NamedFile | null> {
+  // The dynamic import keeps SheetJS out of start-up.
+  const { writeSetlists } = await import('../../exchange/write/writeSpreadsheet');
+  try {
+    return writeSetlists(sets, new Date());
+  } catch (error) {
+    if (error instanceof SpreadsheetError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Needs a new `key` for each selection. */
+export function ExportFooter({ selection, onSelect }: ExportFooterProps): ReactNode {
+  const t = useTranslate();
+  const { fileExchange } = useServices();
+  const readExportSet = useExportSetReader();
+  const runAction = useAction();
+  const { isBusy, runWhileBusy } = useBusyState();
+  const [isTooLarge, setIsTooLarge] = useState(sumSongCounts(selection) > MAX_ROW_COUNT);
+  const filledSetlists = selection.filter(setlist => setlist.songCount > 0);
+  const emptySetlists = selection.filter(setlist => setlist.songCount === 0);
+
+  async function exportSelection(): Promise<void> {
+    const file = await createExportFile(filledSetlists.map(readExportSet));
+    if (file) {
+      await fileExchange.shareFile('spreadsheet', file);
+    } else {
+      setIsTooLarge(true);
+    }
+  }
+
+  if (isTooLarge && filledSetlists.length > 1) {
+    return (
+      <>
+        <Notice level="warning" message={t('export.libraryTooLarge')} />
+        <PrimaryButton
+          label={t('export.oneAtATime')}
+          onPress={() => onSelect(filledSetlists[0]!.id)}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {isTooLarge && <Notice level="warning" message={t('export.setlistTooLarge')} />}
+      {emptySetlists[0] && (
+        <Notice
+          level="warning"
+          message={t('export.emptyLeftOut', {
+            count: emptySetlists.length,
+            name: emptySetlists[0].name,
+          })}
+        />
+      )}
+      <PrimaryButton
+        icon="export-variant"
+        label={t('export.confirm')}
+        disabled={isTooLarge || filledSetlists.length === 0}
+        isBusy={isBusy}
+        onPress={() => runAction(() => runWhileBusy(exportSelection), t('errors.shareFailed'))}
+      />
+    </>
+  );
+}

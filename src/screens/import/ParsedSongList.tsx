@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from '../../components/controls/Icon';
+import { SectionHeading } from '../../components/setlist/SectionHeading';
+import { SongLines } from '../../components/song/SongLines';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { createExcerpt } from '../../exchange/messages';
+import type { ParsedSet } from '../../exchange/parse/preview';
+import { joinDetails } from '../../locales/formatters';
+import { groupBySection } from '../../model/section';
+import type { SetlistColor } from '../../model/setlist';
+import type { SongFields } from '../../model/song';
+import { formatLength } from '../../model/songLength';
+import { ListRow } from '../../theme/layout';
+import { Caption } from '../../theme/typography';
+import { PagedItems } from './PagedItems';
+
+function formatDetails({ artist, lengthSeconds, meter, notes }: SongFields): string {
+  const length = lengthSeconds !== null && formatLength(lengthSeconds);
+  return joinDetails(artist, length, meter, createExcerpt(notes.trim().replaceAll('\n', ' · ')));
+}
+
+export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistColor }): ReactNode {
+  const t = useTranslate();
+  const { formatDay } = useFormatters();
+  const items = groupBySection(set.songs, set.sections).flatMap(({ section, songs }) => [
+    ...(section ? [{ name: section.name, count: songs.length }] : []),
+    ...songs,
+  ]);
+
+  return (
+    <>
+      {set.date !== null && (
+        <ListRow>
+          <Icon name="calendar-blank-outline" color="muted" />
+          <Caption>{formatDay(set.date, 'fullDate')}</Caption>
+        </ListRow>
+      )}
+      <PagedItems
+        items={items}
+        initialCount={4}
+        renderItem={item =>
+          'fields' in item ? (
+            <ListRow accessible>
+              <SongLines song={item.fields} details={formatDetails(item.fields)} />
+            </ListRow>
+          ) : (
+            <SectionHeading
+              name={item.name}
+              details={t('common.songCount', { count: item.count })}
+              color={color}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { useLibraryRestore } from '../../components/backup/useLibraryRestore';
+import { SpreadsheetError } from '../../exchange/errors';
+import { type Explanation, formatRefusal } from '../../exchange/messages';
+import type { ImportFile } from '../../exchange/read/readImportFile';
+import type { Spreadsheet } from '../../exchange/table';
+import { useAction } from '../../hooks/useAction';
+import { useBusyState } from '../../hooks/useBusyState';
+import { isBackupFile } from '../../model/backup';
+import { useStackNavigation } from '../../navigation/routes';
+import { FileTooLargeError, type NamedFile } from '../../services/files';
+
+/** Resolves to null when the user cancels. */
+type FileSource = () => Promise<NamedFile | null>;
+
+type ReadResult =
+  | ImportFile
+  | { kind: 'backup'; bytes: Uint8Array }
+  | { kind: 'refused'; error: SpreadsheetError }
+  | { kind: 'cancelled' };
+
+interface FileOpener {
+  /** `id` differs for each opened file. */
+  openedFile: { id: number; spreadsheet: Spreadsheet } | null;
+  refusal: Explanation | null;
+  isBusy: boolean;
+  openFile(getFile: FileSource): void;
+}
+
+async function readFile(getFile: FileSource): Promise<ReadResult> {
+  try {
+    const file = await getFile();
+    if (!file) {
+      return { kind: 'cancelled' };
+    }
+    if (isBackupFile(file.bytes)) {
+      return { kind: 'backup', bytes: file.bytes };
+    }
+    // The dynamic import keeps SheetJS out of start-up.
+    const { readImportFile } = await import('../../exchange/read/readImportFile');
+    return readImportFile(file.name, file.bytes);
+  } catch (cause) {
+    const code = cause instanceof FileTooLargeError ? 'fileTooLarge' : 'unreadable';
+    const error = cause instanceof SpreadsheetError ? cause : new SpreadsheetError(code, { cause });
+    return { kind: 'refused', error };
+  }
+}
+
+/** Opens a spreadsheet in the preview, a text file in "Paste a list", and a backup in Restore. */
+export function useFileOpener(): FileOpener {
+  const { t } = useTranslation('spreadsheet');
+  const navigation = useStackNavigation();
+  const runAction = useAction();
+  const { restoreBytes } = useLibraryRestore();
+  const { isBusy, runWhileBusy } = useBusyState();
+  const [openedFile, setOpenedFile] = useState<FileOpener['openedFile']>(null);
+  const [refusal, setRefusal] = useState<Explanation | null>(null);
+
+  async function showResult(result: ReadResult): Promise<void> {
+    if (result.kind === 'spreadsheet') {
+      setOpenedFile(previous => ({ id: (previous?.id ?? 0) + 1, spreadsheet: result.spreadsheet }));
+    } else if (result.kind === 'list') {
+      navigation.navigate('PasteList', { text: result.text, name: result.name });
+    } else if (result.kind === 'refused') {
+      const explanation = formatRefusal(t, result.error);
+      setOpenedFile(null);
+      setRefusal(explanation);
+      AccessibilityInfo.announceForAccessibility(explanation.title);
+    } else if (result.kind === 'backup' && (await restoreBytes(result.bytes))) {
+      navigation.popTo('Tabs', { screen: 'Setlists' });
+    }
+  }
+
+  return {
+    openedFile,
+    refusal,
+    isBusy,
+    openFile: getFile => runAction(() => runWhileBusy(() => readFile(getFile).then(showResult))),
+  };
+}
