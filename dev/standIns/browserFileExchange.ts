@@ -46,6 +46,7 @@ export const browserFileExchange: FileExchange = {
 
   async shareFile(_kind, file) {
     downloadFile(file);
+    return 'closed';
   },
 
   async shareText(subject, text) {

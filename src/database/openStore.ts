@@ -5,6 +5,9 @@ import type { SqlConnection, SqlDriver } from './sqlDriver';
 import { runTransaction } from './sqlHelpers';
 import { DatabaseReadError, type Operation, type Store } from './store';
 
+/** With SQLite's default of 2 MB, a large restore writes the same index pages many times. */
+const MAX_PAGE_CACHE_KIB = 32_000;
+
 type Method = (...args: never[]) => unknown;
 
 function bindOperations(
@@ -58,6 +61,7 @@ export async function openStore(
 ): Promise<Store> {
   const db = await driver.openConnection();
   try {
+    db.execute(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KIB}`);
     await migrateDatabase(db, onMigrationProgress);
     return createStore(db);
   } catch (error) {

@@ -1,13 +1,18 @@
 import type { Library } from '../model/library';
+import type { ProgressListener } from '../model/taskProgress';
 import { openStore } from './openStore';
 import type { SqlDriver } from './sqlDriver';
 import type { Store } from './store';
 
 /** Opens a new database that holds `library`. The existing file stays until that is complete. */
-export async function recreateStore(driver: SqlDriver, library: Library): Promise<Store> {
+export async function recreateStore(
+  driver: SqlDriver,
+  library: Library,
+  onProgress?: ProgressListener,
+): Promise<Store> {
   await driver.replaceDatabase(async connection => {
     const newStore = await openStore({ ...driver, openConnection: async () => connection });
-    await newStore.replaceLibrary(library);
+    await newStore.replaceLibrary(library, onProgress);
   });
   return openStore(driver);
 }

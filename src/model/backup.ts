@@ -6,11 +6,14 @@ import type { Preferences } from './settings';
 export const BACKUP_FORMAT = 'setmark-backup';
 export const BACKUP_VERSION = 2;
 
-// Measured: restoring a file at both limits over a library of the same size stays within 512 MB.
+// Measured: restoring a file at its limit over a library at BACKUP_LIMITS stays within 512 MB.
+
+/** The limit of any file. Only version 1 reaches it, which takes ten times the bytes per entry. */
 export const MAX_BACKUP_MEGABYTES = 40;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
-/** Over all tables. An entry takes about 25 bytes in a file, so its size does not bound memory. */
-export const MAX_BACKUP_ROW_COUNT = 300_000;
+
+/** The limits of the current version. Its entries are so compact that size does not bound memory. */
+export const BACKUP_LIMITS = { megabytes: 25, rowCount: 250_000 };
 
 const HEADER_BYTE_COUNT = 256;
 const FORMAT_PATTERN = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
@@ -35,7 +38,7 @@ export class BackupError extends Error {
 }
 
 export function checkBackupSize({ byteCount = 0, rowCount = 0 }): void {
-  if (byteCount > MAX_BACKUP_BYTES || rowCount > MAX_BACKUP_ROW_COUNT) {
+  if (byteCount > BACKUP_LIMITS.megabytes * 1_000_000 || rowCount > BACKUP_LIMITS.rowCount) {
     throw new BackupError('tooLarge', { byteCount, rowCount });
   }
 }

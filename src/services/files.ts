@@ -2,6 +2,9 @@
 export type PickedFileKind = 'spreadsheet' | 'backup';
 export type SharedFileKind = 'spreadsheet' | 'backup' | 'pdf';
 
+/** Android does not report a cancellation reliably, so its result is always 'closed'. */
+export type ShareResult = 'closed' | 'cancelled';
+
 export interface NamedFile {
   /** Includes the extension. Empty when a document provider reports no name. */
   name: string;
@@ -27,9 +30,8 @@ export interface FileExchange {
    * file, when its size exceeds `maxByteCount`.
    */
   pickFile(kind: PickedFileKind, maxByteCount: number): Promise<NamedFile | null>;
-  /** Resolves whether the user shares or cancels: Android does not report which happened. */
-  shareFile(kind: SharedFileKind, file: NamedFile): Promise<void>;
-  /** Shares `text` as a message. Mail apps use `subject`. Resolves as `shareFile` does. */
+  shareFile(kind: SharedFileKind, file: NamedFile): Promise<ShareResult>;
+  /** Shares `text` as a message. Mail apps use `subject`. Also resolves on cancellation. */
   shareText(subject: string, text: string): Promise<void>;
 }
 

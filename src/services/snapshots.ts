@@ -1,10 +1,7 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-
+import { encodeBase64Chunks } from './encodeBase64Chunks';
 import type { FileDirectory } from './files';
 
 export const MAX_SNAPSHOT_COUNT = 5;
-
-const CHUNK_BYTE_COUNT = 1_000_000;
 
 // The sequence number orders the files, because the device clock can move backwards.
 const FILE_NAME_PATTERN = /^snapshot-(\d+)-(\d+)-(import|restore)\.json$/;
@@ -17,13 +14,6 @@ export interface Snapshot {
   sequenceNumber: number;
   createdAtMs: number;
   cause: SnapshotCause;
-}
-
-/** Encoding a large file at once would hold a second, larger copy of it. */
-function* encodeBase64Chunks(bytes: Uint8Array): Generator<string> {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
-    yield toBase64(bytes.subarray(start, start + CHUNK_BYTE_COUNT));
-  }
 }
 
 /** Returns the snapshots, newest first. */

@@ -3,7 +3,11 @@ import { act, renderHook } from '@testing-library/react-native';
 import { buildLibrary } from '../../dev/library/buildLibrary';
 import { LibraryProvider, useLibrary } from '../../src/contexts/LibraryContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
+import { readVersion1Fixture } from '../database/version1Files';
 import { createTestSqlDriver } from '../support/testSqlDriver';
+
+// With the clock stopped, a migration never pauses to show its progress.
+jest.useFakeTimers();
 
 async function renderLibrary(sqlDriver) {
   const services = { sqlDriver };
@@ -19,14 +23,21 @@ async function renderLibrary(sqlDriver) {
 }
 
 test('a failed migration gives the status upgradeFailed', async () => {
-  const driver = await createTestSqlDriver();
+  const driver = await createTestSqlDriver(readVersion1Fixture('library.sqlite'));
   driver.failCommits();
 
   expect((await renderLibrary(driver)).current.state.status).toBe('upgradeFailed');
 });
 
-test('a failed retry gives the status of the new failure', async () => {
+test('a new database that cannot be written gives the status unreadable', async () => {
   const driver = await createTestSqlDriver();
+  driver.failCommits();
+
+  expect((await renderLibrary(driver)).current.state.status).toBe('unreadable');
+});
+
+test('a failed retry gives the status of the new failure', async () => {
+  const driver = await createTestSqlDriver(readVersion1Fixture('library.sqlite'));
   driver.failCommits();
   const library = await renderLibrary(driver);
 

@@ -25,8 +25,8 @@ test('a failure at any statement leaves every byte of version 1, and a retry suc
   const driver = await createDriver();
 
   let failedStatement = '';
-  // Statement 0 reads the version.
-  for (let failingIndex = 1; failedStatement !== 'COMMIT'; failingIndex += 1) {
+  // The first two statements set the cache size and read the version.
+  for (let failingIndex = 2; failedStatement !== 'COMMIT'; failingIndex += 1) {
     const statements: string[] = [];
     driver.failStatements(sql => statements.push(sql) > failingIndex);
     await expect(openStore(driver)).rejects.toThrow(MigrationError);

@@ -1,6 +1,8 @@
 import { fakeFileSystem } from './nativeFakes/fileSystem';
 import { fakeShare } from './nativeFakes/share';
 
+import { Platform } from 'react-native';
+
 import { shareFile, shareText } from '../../src/services/phone/shareFile';
 
 const EXPORT_DIRECTORY_PATH = `${fakeFileSystem.constants.CachesDirectoryPath}/exports`;
@@ -32,10 +34,14 @@ test('shares the new bytes when a name is exported twice', async () => {
   expect([...fakeShare.sharedFiles[1].bytes]).toEqual([1]);
 });
 
-test('resolves when the user cancels', async () => {
+test('does not report a completed share as cancelled', async () => {
+  expect(await shareFile('spreadsheet', FILE)).toBe('closed');
+});
+
+test('reports a cancellation only on iOS, where it is reliable', async () => {
   fakeShare.isCanceled = true;
 
-  await expect(shareFile('spreadsheet', FILE)).resolves.toBeUndefined();
+  expect(await shareFile('spreadsheet', FILE)).toBe(Platform.OS === 'ios' ? 'cancelled' : 'closed');
 });
 
 test('rejects when the share sheet fails', async () => {

@@ -43,6 +43,13 @@ test('a failed share does not count as a backup', async () => {
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
+test('a cancelled share does not count as a backup', async () => {
+  const { services } = await openSettings();
+  services.fileExchange.shareFile.mockResolvedValue('cancelled');
+  await pressButtons('Back up everything');
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
 test('a backup that would not restore is not shared, and Settings says why', async () => {
   const { services } = await openSettings({ specs: [INVALID_GIG] });
   await pressButtons('Back up everything');

@@ -5,7 +5,7 @@ import { createBackupBytes } from '../../src/services/createBackupBytes';
 import { corruptTable, readVersion1Fixture } from '../database/version1Files';
 import { launchApp, renderApp } from '../support/renderApp';
 import { FRIDAY_GIG } from '../support/sampleSetlists';
-import { getControl, pressButtons } from '../support/screenActions';
+import { getControl, pressButtons, settleScreen } from '../support/screenActions';
 import { createTestStore } from '../support/storeFixtures';
 import { createTestServices } from '../support/testServices';
 import { createTestSqlDriver } from '../support/testSqlDriver';
@@ -79,6 +79,22 @@ test('restoring over a damaged database keeps the damaged file', async () => {
   await pressButtons('Restore', 'Restore');
   expect(getControl(/^Friday Gig, 3 songs/)).toBeOnTheScreen();
   expect(services.sqlDriver.archivedDatabases).toHaveLength(1);
+});
+
+test('a slow upgrade shows its progress, and then the library', async () => {
+  const services = await createServices(readVersion1Fixture('shared-songs.sqlite'));
+  // Each statement takes a second, and none fails.
+  services.sqlDriver.failStatements(() => jest.setSystemTime(Date.now() + 1000));
+  const requestFrame = jest.spyOn(global, 'requestAnimationFrame').mockReturnValueOnce(0);
+  await launchApp(services);
+  expect(getControl('Updating your library', 'progressbar')).toBeOnTheScreen();
+
+  const [resumeUpgrade] = requestFrame.mock.calls[0];
+  requestFrame.mockRestore();
+  resumeUpgrade();
+  await settleScreen();
+
+  expect(getControl(/^Pub night, 4 songs/)).toBeOnTheScreen();
 });
 
 async function launchWithFailingUpgrade() {

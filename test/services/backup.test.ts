@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { buildLibrary } from '../../dev/library/buildLibrary';
 import { createDemoLibrary } from '../../dev/library/demoLibrary';
-import { MAX_BACKUP_BYTES, MAX_BACKUP_ROW_COUNT } from '../../src/model/backup';
+import { BACKUP_LIMITS } from '../../src/model/backup';
 import { parseBackup } from '../../src/model/backupFormat/parseBackup';
 import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import { normalizeMultilineText, normalizeText } from '../../src/model/text';
@@ -28,6 +28,8 @@ const setlistSpec = fc.record({
   songs: fc.array(song, { minLength: 1, maxLength: 6 }),
   sessionCount: fc.nat(4),
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a backup holds any text unchanged', async () => {
   const [store, target] = [await createTestStore(), await createTestStore()];
@@ -66,8 +68,8 @@ test('a session of 30 songs takes under 1,500 bytes', async () => {
 });
 
 test.each([
-  ['countLibraryRows', MAX_BACKUP_ROW_COUNT],
-  ['countLongTextBytes', MAX_BACKUP_BYTES],
+  ['countLibraryRows', BACKUP_LIMITS.rowCount],
+  ['countLongTextBytes', BACKUP_LIMITS.megabytes * 1_000_000],
 ])('no backup is created, and nothing is loaded, when %s exceeds %i', async (method, limit) => {
   const store = await createTestStore();
   jest.spyOn(store, method).mockReturnValue(limit + 1);
@@ -75,6 +77,13 @@ test.each([
 
   await expect(createBackupBytes(store, DEFAULT_SETTINGS)).rejects.toThrow('"tooLarge"');
   expect(store.readLibraryWithoutEntries).not.toHaveBeenCalled();
+});
+
+test('no backup is created when only the finished file exceeds the size limit', async () => {
+  const store = await createTestStore([FRIDAY_GIG]);
+  jest.replaceProperty(BACKUP_LIMITS, 'megabytes', 0.001);
+
+  await expect(createBackupBytes(store, DEFAULT_SETTINGS)).rejects.toThrow('"tooLarge"');
 });
 
 test('no backup is created of rows that a restore would refuse', async () => {

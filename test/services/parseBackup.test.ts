@@ -1,4 +1,4 @@
-import { isBackupFile, MAX_BACKUP_BYTES, MAX_BACKUP_ROW_COUNT } from '../../src/model/backup';
+import { isBackupFile, MAX_BACKUP_BYTES, BACKUP_LIMITS } from '../../src/model/backup';
 import { parseBackup } from '../../src/model/backupFormat/parseBackup';
 import { DEFAULT_SETTINGS } from '../../src/model/settings';
 import { createBackupBytes } from '../../src/services/createBackupBytes';
@@ -60,7 +60,7 @@ test('a file over the size limit is too large', async () => {
 
 test('a file over the row limit is too large', async () => {
   const json = JSON.parse(backupText);
-  json.library.sessionEntries[0] = Array(MAX_BACKUP_ROW_COUNT).fill([]);
+  json.library.sessionEntries[0] = Array(BACKUP_LIMITS.rowCount).fill([]);
   await expect(parseText(JSON.stringify(json))).rejects.toThrow('"tooLarge"');
 });
 

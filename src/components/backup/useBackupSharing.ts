@@ -17,7 +17,7 @@ interface BackupSharing {
   shareBackup(): void;
 }
 
-/** Calls `onShared` with the backup's time once the share sheet has closed. */
+/** Calls `onShared` with the backup's time unless sharing failed or was cancelled. */
 export function useBackupSharing(onShared: (createdAt: string) => void): BackupSharing {
   const t = useTranslate();
   const { fileExchange } = useServices();
@@ -31,8 +31,10 @@ export function useBackupSharing(onShared: (createdAt: string) => void): BackupS
     const bytes = await runWithProgress(t('backup.progress.create'), createBackup);
     const createdAt = new Date().toISOString();
     setBackupError(null);
-    await fileExchange.shareFile('backup', { name: `setmark-backup-${getToday()}.json`, bytes });
-    onShared(createdAt);
+    const name = `setmark-backup-${getToday()}.json`;
+    if ((await fileExchange.shareFile('backup', { name, bytes })) !== 'cancelled') {
+      onShared(createdAt);
+    }
   }
 
   function catchBackupError(error: unknown): void {

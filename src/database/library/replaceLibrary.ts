@@ -1,14 +1,26 @@
-import { countRows, type Library, LIBRARY_TABLES } from '../../model/library';
-import { createProgressCounter, ignoreProgress, splitIntoBatches } from '../../model/taskProgress';
+import { countRows, type Library } from '../../model/library';
+import {
+  createProgressCounter,
+  ignoreProgress,
+  type ProgressListener,
+  scaleProgress,
+  splitIntoBatches,
+} from '../../model/taskProgress';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { encodeEntry } from '../sessions/entryQueries';
 import { encodeSession } from '../sessions/sessionQueries';
 import type { SqlConnection } from '../sqlDriver';
-import { type ColumnValues, insertRows } from '../sqlHelpers';
+import { type ColumnValues, IN_JSON_ARRAY, insertRows } from '../sqlHelpers';
 
-function deleteAllRows(db: SqlConnection): void {
-  // Children first: a cascading delete would hold every deleted page in its statement journal.
-  for (const table of [...LIBRARY_TABLES, 'repertoire'].reverse()) {
+async function deleteAllRows(db: SqlConnection, onProgress: ProgressListener): Promise<void> {
+  // Entries are most of the rows, so they cascade from one batch of sessions at a time.
+  const sessionIds = db.execute<{ id: string }>('SELECT id FROM sessions').map(row => row.id);
+  const addProgress = createProgressCounter(sessionIds.length, onProgress);
+  for (const batch of splitIntoBatches(sessionIds)) {
+    db.execute(`DELETE FROM sessions WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(batch)]);
+    await addProgress(batch.length);
+  }
+  for (const table of ['songs', 'sections', 'setlists', 'excludedSongs', 'repertoire']) {
     db.execute(`DELETE FROM ${table}`);
   }
 }
@@ -27,7 +39,10 @@ export async function replaceLibrary(
   onProgress = ignoreProgress,
 ): Promise<void> {
   const identities = [...new Set(library.songs.map(song => song.identity))];
-  const addProgress = createProgressCounter(countRows(library) + identities.length, onProgress);
+  const addProgress = createProgressCounter(
+    countRows(library) + identities.length,
+    scaleProgress(onProgress, 0.15, 1),
+  );
 
   async function insertTable<Table extends keyof Library>(
     table: Table,
@@ -39,7 +54,7 @@ export async function replaceLibrary(
     }
   }
 
-  deleteAllRows(db);
+  await deleteAllRows(db, scaleProgress(onProgress, 0, 0.15));
   await insertTable('setlists', setlist => setlist);
   await insertTable('sections', section => section);
   await insertTable('songs', song => song);

@@ -52,7 +52,7 @@ async function applyMigrations(
 
 /**
  * Upgrades the schema in one transaction, and leaves foreign keys enforced. Rejects with
- * MigrationError only if a retry can succeed, and so not for a corrupt file.
+ * MigrationError only for an intact library, and so not for a new or a corrupt file.
  */
 export async function migrateDatabase(
   db: SqlConnection,
@@ -70,7 +70,7 @@ export async function migrateDatabase(
       db.execute('PRAGMA foreign_keys = OFF');
       await runTransaction(db, () => applyMigrations(db, version, onProgress));
     } catch (error) {
-      throw isCorruptionError(error)
+      throw version === 0 || isCorruptionError(error)
         ? error
         : new MigrationError(`Migration from schema version ${version} failed`, { cause: error });
     }

@@ -6,6 +6,7 @@ import type { Song } from '../song';
 import { mapWithProgress, type ProgressListener } from '../taskProgress';
 import { decodeEntries, type EncodedEntry, encodeEntries } from './entryCodec';
 import { createSongResolver, type SongReference } from './songResolver';
+import type { UnvalidatedTables } from './validateLibrary';
 
 /**
  * A table is a row of column names, followed by rows of values. The exception is `sessionEntries`,
@@ -74,7 +75,7 @@ export async function encodeLibrary(
 export async function decodeLibrary(
   encoded: EncodedLibrary,
   onProgress: ProgressListener,
-): Promise<Record<keyof Library, unknown[]>> {
+): Promise<UnvalidatedTables> {
   const songs = decodeTable<Song>(encoded.songs);
   const songResolver = createSongResolver(songs);
   const sessions = decodeTable<EncodedSession>(encoded.sessions).map(session => ({

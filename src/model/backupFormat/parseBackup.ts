@@ -8,10 +8,9 @@ import {
   BackupError,
   checkBackupSize,
   isBackupFile,
+  MAX_BACKUP_BYTES,
 } from '../backup';
 import { timestampSchema } from '../commonSchemas';
-import { type Library, libraryTablesSchema } from '../library';
-import { findIntegrityViolations } from '../libraryIntegrity';
 import { ignoreProgress, type ProgressListener, scaleProgress } from '../taskProgress';
 import { version1LibrarySchema } from '../version1/librarySchema';
 import { upgradeVersion1Library } from '../version1/upgradeLibrary';
@@ -19,6 +18,7 @@ import { computeChecksum } from './computeChecksum';
 import { countEncodedRows, decodeLibrary, encodedLibrarySchema } from './libraryCodec';
 import { parseBackupSettings } from './parseBackupSettings';
 import { parseTables } from './parseTables';
+import { type UnvalidatedTables, validateLibrary } from './validateLibrary';
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().positive() });
 
@@ -31,13 +31,18 @@ const fileSchema = headerSchema.extend({
 });
 
 type BackupFile = z.infer<typeof fileSchema>;
-type UnvalidatedTables = Record<keyof Library, unknown[]>;
 
 function parseFile(bytes: Uint8Array): BackupFile {
-  checkBackupSize({ byteCount: bytes.length });
+  if (bytes.length > MAX_BACKUP_BYTES) {
+    throw new BackupError('tooLarge');
+  }
   const json: unknown = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-  if (headerSchema.parse(json).version > BACKUP_VERSION) {
+  const { version } = headerSchema.parse(json);
+  if (version > BACKUP_VERSION) {
     throw new BackupError('newer');
+  }
+  if (version > 1) {
+    checkBackupSize({ byteCount: bytes.length });
   }
   return fileSchema.parse(json);
 }
@@ -65,22 +70,13 @@ async function readVersion2Tables(
   return decodeLibrary(library, scaleProgress(onProgress, 0.4, 1));
 }
 
-async function parseLibrary(file: BackupFile, onProgress: ProgressListener): Promise<Library> {
-  const readTables = file.version === 1 ? readVersion1Tables : readVersion2Tables;
-  const tables = await readTables(file, scaleProgress(onProgress, 0, 0.6));
-  const library = await parseTables(libraryTablesSchema, tables, scaleProgress(onProgress, 0.6, 1));
-  const violations = findIntegrityViolations(library);
-  if (violations.length > 0) {
-    throw new Error(`The library violates these invariants: ${violations.join('; ')}`);
-  }
-  return library;
-}
-
 /** Reads a backup of any released version, and validates all of it. Rejects with BackupError. */
 export async function parseBackup(bytes: Uint8Array, onProgress = ignoreProgress): Promise<Backup> {
   try {
     const file = parseFile(bytes);
-    const library = await parseLibrary(file, onProgress);
+    const readTables = file.version === 1 ? readVersion1Tables : readVersion2Tables;
+    const tables = await readTables(file, scaleProgress(onProgress, 0, 0.6));
+    const library = await validateLibrary(tables, scaleProgress(onProgress, 0.6, 1));
     return { createdAt: file.createdAt, ...parseBackupSettings(file.settings), library };
   } catch (error) {
     throw error instanceof BackupError

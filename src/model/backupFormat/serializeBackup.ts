@@ -1,24 +1,29 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
-import { BACKUP_FORMAT, BACKUP_VERSION } from '../backup';
+import { BACKUP_FORMAT, BACKUP_VERSION, checkBackupSize } from '../backup';
 import { type Preferences, preferencesSchema } from '../settings';
 import { ignoreProgress, scaleProgress } from '../taskProgress';
 import { computeChecksum } from './computeChecksum';
-import { encodeLibrary, type LibrarySource } from './libraryCodec';
+import { decodeLibrary, encodeLibrary, type LibrarySource } from './libraryCodec';
+import { validateLibrary } from './validateLibrary';
 
-/** Does not check that the result can be restored; `createBackupBytes` does. */
+/** Rejects with BackupError if `parseBackup` would refuse the rows or the file's size. */
 export async function serializeBackup(
   source: LibrarySource,
   settings: Preferences,
   onProgress = ignoreProgress,
 ): Promise<Uint8Array> {
-  const content = {
-    createdAt: new Date().toISOString(),
-    settings: preferencesSchema.parse(settings),
-    library: await encodeLibrary(source, scaleProgress(onProgress, 0, 0.8)),
-  };
-  const checksum = await computeChecksum(content, scaleProgress(onProgress, 0.8, 1));
-  return utf8fromString(
-    JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, checksum, ...content }),
+  const library = await encodeLibrary(source, scaleProgress(onProgress, 0, 0.5));
+  await validateLibrary(
+    await decodeLibrary(library, scaleProgress(onProgress, 0.5, 0.7)),
+    scaleProgress(onProgress, 0.7, 0.9),
   );
+
+  const createdAt = new Date().toISOString();
+  const content = { createdAt, settings: preferencesSchema.parse(settings), library };
+  const checksum = await computeChecksum(content, scaleProgress(onProgress, 0.9, 1));
+  const file = { format: BACKUP_FORMAT, version: BACKUP_VERSION, checksum, ...content };
+  const bytes = utf8fromString(JSON.stringify(file));
+  checkBackupSize({ byteCount: bytes.length });
+  return bytes;
 }

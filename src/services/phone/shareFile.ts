@@ -1,8 +1,9 @@
 import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
-import { toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-import type { NamedFile, SharedFileKind } from '../files';
+import { encodeBase64Chunks } from '../encodeBase64Chunks';
+import type { NamedFile, SharedFileKind, ShareResult } from '../files';
 import { MIME_TYPES } from './mimeTypes';
 import { createPhoneFileDirectory } from './phoneFileDirectory';
 
@@ -22,14 +23,15 @@ async function deleteExpiredExports(): Promise<void> {
   }
 }
 
-export async function shareFile(kind: SharedFileKind, file: NamedFile): Promise<void> {
+export async function shareFile(kind: SharedFileKind, file: NamedFile): Promise<ShareResult> {
   await deleteExpiredExports();
-  await exportDirectory.writeFile(file.name, [toBase64(file.bytes)]);
-  await Share.open({
+  await exportDirectory.writeFile(file.name, encodeBase64Chunks(file.bytes));
+  const { success } = await Share.open({
     url: `file://${encodeURI(EXPORT_DIRECTORY_PATH)}/${encodeURIComponent(file.name)}`,
     type: MIME_TYPES[kind],
     failOnCancel: false,
   });
+  return Platform.OS === 'ios' && !success ? 'cancelled' : 'closed';
 }
 
 export async function shareText(subject: string, text: string): Promise<void> {
