@@ -2,15 +2,11 @@ import { useStore } from '../contexts/LibraryContext';
 import { applyUsualValues, type TextSet } from '../exchange/parse/text/buildTextSet';
 import type { KnownSong } from '../exchange/parse/text/repertoireMatcher';
 import { groupBy } from '../model/groupBy';
-import { getRotationColor, type SetlistColor } from '../model/setlist';
+import { getRotationColor } from '../model/setlist';
 import type { SongFields } from '../model/song';
 import { getSongIdentity } from '../model/songIdentity';
 import { getUsualValues } from '../model/usualValues';
 import { useLiveQuery } from './useLiveQuery';
-
-export function useNextSetlistColor(): SetlistColor {
-  return useLiveQuery(store => getRotationColor(store.countSetlists()), []);
-}
 
 /** Returns a function, so that a large repertoire is not read while the screen opens. */
 export function useKnownSongsReader(): () => KnownSong[] {
@@ -24,10 +20,10 @@ export function useUsualValues(identity: string | null): SongFields | null {
 }
 
 /** The function resolves to the new setlist's id. Known songs take their usual values and score. */
-export function usePastedSetlistCreator(): (set: TextSet, color: SetlistColor) => Promise<string> {
+export function usePastedSetlistCreator(): (set: TextSet) => Promise<string> {
   const store = useStore();
 
-  return function createPastedSetlist({ name, date, songs, sections }, color) {
+  return function createPastedSetlist({ name, date, songs, sections }) {
     const identities = songs.map(getSongIdentity);
     const groups = groupBy(store.listCopies([...new Set(identities)]), copy => copy.identity);
     const usualValues = new Map(
@@ -37,6 +33,7 @@ export function usePastedSetlistCreator(): (set: TextSet, color: SetlistColor) =
       const values = usualValues.get(identities[index]!);
       return values ? applyUsualValues(song, values) : song;
     });
+    const color = getRotationColor(store.countSetlists());
     return store.createSetlistWithSongs({ name, date, color }, completedSongs, sections);
   };
 }

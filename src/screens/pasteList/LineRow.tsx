@@ -6,7 +6,7 @@ import { Icon } from '../../components/controls/Icon';
 import { Touchable } from '../../components/controls/Touchable';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
-import type { SetlistColor } from '../../model/setlist';
+import { SETLIST_COLORS } from '../../model/setlist';
 import { Fill } from '../../theme/layout';
 import { MIN_TARGET_SIZE, PAGE_PADDING } from '../../theme/metrics';
 import { getSetlistTint } from '../../theme/palettes';
@@ -22,17 +22,16 @@ interface LineRowProps {
 
 interface HeadingRowProps extends LineRowProps {
   songCount: number;
-  color: SetlistColor;
 }
 
-export function HeadingRow({ line, songCount, color, onPress }: HeadingRowProps): ReactNode {
+export function HeadingRow({ line, songCount, onPress }: HeadingRowProps): ReactNode {
   const details = useTranslate()('common.songCount', { count: songCount });
 
   return (
     <Touchable
       aria-label={joinLabels(line.text, details)}
       onPress={() => onPress(line)}
-      style={[styles.row, { backgroundColor: getSetlistTint(color) }]}
+      style={[styles.row, { backgroundColor: getSetlistTint(SETLIST_COLORS.blue) }]}
     >
       <BodyText weight="semiBold" numberOfLines={1} style={styles.heading}>
         {line.text}

@@ -7,18 +7,23 @@ import type { SpreadsheetError } from '../../exchange/errors';
 import { LIMIT_VALUES } from '../../exchange/limits';
 import { createExcerpt, formatProblem } from '../../exchange/messages';
 import type { TextList } from '../../exchange/parse/text/textList';
+import { joinDetails } from '../../locales/formatters';
+import { Caption } from '../../theme/typography';
+import type { ReviewedLine } from './lineChoices';
 
 interface ListNoticesProps {
   list: TextList;
+  lines: readonly ReviewedLine[];
   refusal: SpreadsheetError | null;
 }
 
 const MAX_PROBLEM_COUNT = 5;
 const MAX_COLUMN_COUNT = 20;
 
-/** Says why the text was refused, and what was not read from its tables. */
+/** Says why the text was refused, what was not read, and what awaits an answer. */
 export function ListNotices({
   list: { problems, ignoredColumns },
+  lines,
   refusal,
 }: ListNoticesProps): ReactNode {
   const t = useTranslate();
@@ -38,5 +43,20 @@ export function ListNotices({
     problems.length > MAX_PROBLEM_COUNT &&
       t('paste.moreProblems', { hiddenCount: problems.length - MAX_PROBLEM_COUNT }),
   ].filter(Boolean);
-  return warnings.length > 0 && <Notice level="warning" message={warnings.join('\n')} />;
+  const questionCount = lines.filter(line => line.hasOpenQuestion).length;
+  const omittedCount = lines.filter(line => line.role === 'omitted').length;
+  const summary = joinDetails(
+    questionCount > 0 && t('paste.questionCount', { count: questionCount }),
+    omittedCount > 0 && t('paste.omittedCount', { count: omittedCount }),
+  );
+  return (
+    <>
+      {warnings.length > 0 && <Notice level="warning" message={warnings.join('\n')} />}
+      {summary !== '' && (
+        <Caption weight="medium" color={questionCount > 0 ? 'hint' : 'muted'}>
+          {summary}
+        </Caption>
+      )}
+    </>
+  );
 }

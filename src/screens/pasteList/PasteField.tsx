@@ -14,7 +14,7 @@ interface PasteFieldProps {
 /** A native text input lays out all of its text, which takes seconds for a large file. */
 const MAX_EDITABLE_LENGTH = 30_000;
 const EXCERPT_LENGTH = 500;
-const HEIGHT = 144;
+const HEIGHT = 132;
 const LANDSCAPE_HEIGHT = 72;
 
 function countLines(text: string): number {

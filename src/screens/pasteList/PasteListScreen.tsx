@@ -11,7 +11,6 @@ import { useToday } from '../../hooks/useToday';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { normalizeText, truncateText } from '../../model/text';
 import type { RouteProps } from '../../navigation/routes';
-import { useNextSetlistColor } from '../../queries/usePastedSetlist';
 import { PaddedColumn } from '../../theme/layout';
 import {
   applyChoices,
@@ -40,7 +39,6 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
   const t = useTranslate();
   const { formatDay } = useFormatters();
   const today = useToday();
-  const color = useNextSetlistColor();
   const showLineMenu = useLineMenu();
   const initialText = params?.text ?? '';
   const [text, setText] = useState(initialText);
@@ -67,7 +65,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
   }
 
   const form = (
-    <PaddedColumn gap={12}>
+    <PaddedColumn gap={hasText ? 8 : 16}>
       <PasteField text={text} onChangeText={setText} />
       {!hasText && <PasteIntro />}
       {lines.length > 0 && (
@@ -85,7 +83,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
           onPress={() => setIsSwapped(!isSwapped)}
         />
       )}
-      <ListNotices list={list} refusal={refusal} />
+      <ListNotices list={list} lines={lines} refusal={refusal} />
     </PaddedColumn>
   );
 
@@ -97,7 +95,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
       disabled={set.songs.length === 0}
       isLocked={isPending}
       isBusy={isImporting || (isPending && text.length > MAX_IMMEDIATE_LENGTH)}
-      onPress={() => importSet({ ...set, name: toSetlistName(typedName) || defaultName }, color)}
+      onPress={() => importSet({ ...set, name: toSetlistName(typedName) || defaultName })}
     />
   );
 
@@ -112,12 +110,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
         ListHeaderComponent={form}
         renderItem={({ item }) =>
           item.role === 'heading' ? (
-            <HeadingRow
-              line={item}
-              songCount={songCounts.get(item.id)!}
-              color={color}
-              onPress={correctLine}
-            />
+            <HeadingRow line={item} songCount={songCounts.get(item.id)!} onPress={correctLine} />
           ) : (
             <LineRow line={item} onPress={correctLine} />
           )

@@ -35,13 +35,13 @@ export function buildReviewedSet(lines: readonly ReviewedLine[]): TextSet {
 /** Returns the number of songs below each heading and break, by the line's id. */
 export function countSectionSongs(lines: readonly ReviewedLine[]): Map<string, number> {
   const counts = new Map<string, number>();
-  let sectionId: string | null = null;
+  let sectionId = '';
   for (const { id, role } of lines) {
-    if (role === 'heading' || (role === 'break' && counts.get(sectionId ?? '') !== 0)) {
+    if (role === 'heading' || (role === 'break' && counts.get(sectionId) !== 0)) {
       sectionId = id;
       counts.set(id, 0);
-    } else if (role === 'song' && sectionId !== null) {
-      counts.set(sectionId, counts.get(sectionId)! + 1);
+    } else if (role === 'song') {
+      counts.set(sectionId, (counts.get(sectionId) ?? 0) + 1);
     }
   }
   return counts;

@@ -5,13 +5,12 @@ import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { TextSet } from '../../exchange/parse/text/buildTextSet';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
-import type { SetlistColor } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 import { usePastedSetlistCreator } from '../../queries/usePastedSetlist';
 
 interface PastedSetImport {
   isImporting: boolean;
-  importSet(set: TextSet, color: SetlistColor): Promise<void>;
+  importSet(set: TextSet): Promise<void>;
 }
 
 /** Guards unsaved text, and replaces the import screens with the new setlist's page once it is saved. */
@@ -37,9 +36,7 @@ export function useImportPastedSet(isDirty: boolean): PastedSetImport {
 
   return {
     isImporting: isBusy || setlistId !== null,
-    importSet: (set, color) =>
-      runAction(() =>
-        runWhileBusy(async () => setSetlistId(await createPastedSetlist(set, color))),
-      ),
+    importSet: set =>
+      runAction(() => runWhileBusy(async () => setSetlistId(await createPastedSetlist(set)))),
   };
 }

@@ -53,6 +53,14 @@ test.each([
   expect([knownSong, candidates.map(song => song.title)]).toEqual([null, titles]);
 });
 
+test('a table row with a known title and another artist is a question', () => {
+  const [line] = parseTextList('Title\tArtist\nBlue Road\tFen', TODAY).lines;
+  expect(matchLine(line, matcher)).toMatchObject({
+    knownSong: null,
+    candidates: [{ artist: 'Copper Lane' }],
+  });
+});
+
 test("a line's values win over the usual values, and its new notes are appended", () => {
   const usualValues = { ...EMPTY_SONG_FIELDS, title: 'A', key: 'G', bpm: 96, notes: 'Capo 2' };
   const song = { ...EMPTY_SONG_FIELDS, title: 'A', key: 'D', notes: 'capo 2\nSegue' };

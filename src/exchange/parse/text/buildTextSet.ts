@@ -20,12 +20,14 @@ function pickFilledValues(song: SongFields): SongValues {
 }
 
 function appendNote(song: SongFields, text: string): SongFields {
-  const values = addValues(pickFilledValues(song), parseValues(text) ?? { notes: text }, text);
   return {
     ...song,
-    ...values,
-    notes: truncateText(values.notes ?? '', SONG_TEXT_MAX_LENGTHS.notes),
+    ...addValues(pickFilledValues(song), parseValues(text) ?? { notes: text }, text),
   };
+}
+
+function truncateNotes(song: SongFields): SongFields {
+  return { ...song, notes: truncateText(song.notes, SONG_TEXT_MAX_LENGTHS.notes) };
 }
 
 /** The line's values win. Its notes follow the usual notes, which are never replaced. */
@@ -35,11 +37,7 @@ export function applyUsualValues(song: SongFields, usualValues: SongFields): Son
     .split('\n')
     .filter(note => !usualNotes.includes(note.toLowerCase()));
   const notes = [usualValues.notes, ...addedNotes].filter(Boolean).join('\n');
-  return {
-    ...usualValues,
-    ...pickFilledValues(song),
-    notes: truncateText(notes, SONG_TEXT_MAX_LENGTHS.notes),
-  };
+  return truncateNotes({ ...usualValues, ...pickFilledValues(song), notes });
 }
 
 export function buildTextSet(lines: readonly ListLine[]): TextSet {
@@ -59,6 +57,6 @@ export function buildTextSet(lines: readonly ListLine[]): TextSet {
     name: lines.find(line => line.role === 'name')?.text ?? '',
     date: lines.find(line => line.role === 'date')?.date ?? null,
     sections: buildSections(markers, songs.length),
-    songs,
+    songs: songs.map(truncateNotes),
   };
 }

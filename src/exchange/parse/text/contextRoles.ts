@@ -1,49 +1,16 @@
+import { SONG_TEXT_MAX_LENGTHS } from '../../../model/song';
 import { mapInSteps, type Steps } from '../../steps';
 import { stripDecoration } from '../sectionHeadings';
 import { isRemarksHeading } from './evidentRoles';
+import { hasHeadingMarks, type ListShape } from './listShape';
 import { PLAIN_STYLE } from './listStyle';
 import { parseSongLine } from './parseSongLine';
 import { countWords, hasSentenceEnding } from './prose';
 import type { SourceLine } from './sourceLine';
 import type { LineRole } from './textList';
 
-/** What most lines of a list have in common. A line that differs is probably no song. */
-export interface ListShape {
-  isMarked: boolean;
-  isEmphasized: boolean;
-  /** Several paragraphs start with a line in capitals, and most other lines are not in capitals. */
-  hasUpperCaseHeadings: boolean;
-}
-
 const MAX_HEADING_WORD_COUNT = 5;
 const MIN_NESTING_INDENT = 2;
-
-function isUpperCase({ text }: SourceLine): boolean {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
-}
-
-export function detectListShape(lines: readonly SourceLine[]): ListShape {
-  const items = lines.filter(
-    line => line.role === 'song' || (!line.role && !line.headingLevel && !line.text.endsWith(':')),
-  );
-  const upperCaseItems = items.filter(isUpperCase);
-  return {
-    isMarked: items.filter(line => line.marker).length >= items.length * 0.4,
-    isEmphasized: items.filter(line => line.isEmphasized).length > items.length / 2,
-    hasUpperCaseHeadings:
-      upperCaseItems.length < items.length / 2 &&
-      upperCaseItems.filter(line => line.startsParagraph).length > 1,
-  };
-}
-
-export function hasHeadingMarks(line: SourceLine, shape: ListShape): boolean {
-  return (
-    line.headingLevel > 0 ||
-    line.text.endsWith(':') ||
-    (!line.marker && line.isEmphasized && !shape.isEmphasized) ||
-    (!line.marker && line.startsParagraph && shape.hasUpperCaseHeadings && isUpperCase(line))
-  );
-}
 
 export function hasSongValues({ text }: SourceLine): boolean {
   const { key, bpm } = parseSongLine(text, PLAIN_STYLE);
@@ -55,7 +22,8 @@ function isNested(line: SourceLine | undefined, parent: SourceLine): boolean {
 }
 
 /** Decides for a line with no marker in a list whose songs have numbers or bullets. */
-function getUnmarkedRole(line: SourceLine, previous?: SourceLine, next?: SourceLine): LineRole {
+function getUnmarkedRole(lines: readonly SourceLine[], index: number): LineRole {
+  const [previous, line, next] = [lines[index - 1], lines[index]!, lines[index + 1]];
   if (hasSongValues(line)) {
     return 'song';
   }
@@ -69,7 +37,11 @@ function getUnmarkedRole(line: SourceLine, previous?: SourceLine, next?: SourceL
   if (startsList) {
     return countWords(line.text) <= MAX_HEADING_WORD_COUNT ? 'heading' : 'omitted';
   }
-  return line.startsParagraph || previous?.role === 'omitted' ? 'omitted' : 'song';
+  const continuesList = !line.startsParagraph && previous?.role !== 'omitted';
+  const startsBareList = [next, lines[index + 2]].every(
+    other => other?.role === null && !other.marker && !other.startsParagraph,
+  );
+  return continuesList || startsBareList ? 'song' : 'omitted';
 }
 
 function getContextRole(lines: readonly SourceLine[], index: number, shape: ListShape): LineRole {
@@ -84,13 +56,14 @@ function getContextRole(lines: readonly SourceLine[], index: number, shape: List
   if (hasHeadingMarks(line, shape) || hasNestedSongs) {
     return !line.text.endsWith(':') && !next?.marker && hasSongValues(line) ? 'song' : 'heading';
   }
-  return shape.isMarked && !line.marker ? getUnmarkedRole(line, lines[index - 1], next) : 'song';
+  return shape.isMarked && !line.marker ? getUnmarkedRole(lines, index) : 'song';
 }
 
 /** Decides every role that is still null, from the lines around it. */
 export function* assignContextRoles(lines: readonly SourceLine[], shape: ListShape): Steps<void> {
   let songAbove: SourceLine | null = null;
   let isInRemarks = false;
+  let notesLength = 0;
   yield* mapInSteps(lines, (line, index) => {
     const isUndecided = line.role === null;
     if (songAbove && isNested(line, songAbove) && (isUndecided || line.role === 'omitted')) {
@@ -105,7 +78,9 @@ export function* assignContextRoles(lines: readonly SourceLine[], shape: ListSha
     if (isUndecided && (line.role === 'heading' || line.isEmphasized)) {
       line.text = stripDecoration(line.text) || line.text;
     }
-    if ((isInRemarks && line.marker !== 'tableRow') || (line.role === 'note' && !songAbove)) {
+    notesLength = line.text.length + 1 + (line.role === 'song' ? 0 : notesLength);
+    const canHoldNote = songAbove && notesLength <= SONG_TEXT_MAX_LENGTHS.notes;
+    if ((isInRemarks && line.marker !== 'tableRow') || (line.role === 'note' && !canHoldNote)) {
       line.role = 'omitted';
     }
     songAbove = line.role === 'song' ? line : songAbove;

@@ -14,8 +14,10 @@ export const PLAIN_STYLE: ListStyle = { hasBareValues: false, artistPattern: nul
 export const SEPARATOR_PATTERN =
   /(?: -{1,3}(?![->]) ?|-{1,3} | [–·•~] |(?<!\d)–|[—|\t]|(?<!\.)\.{4,})(?![^()[\]]{0,60}[)\]])/;
 
-const ARTIST_PATTERNS = [
-  /^(.+) (?:by|von|par|por) (?!(?:me|you|your|my|mir|dir|moi|toi|ti|m[ií]m?|você)(?: |$))(.+)$/i,
+const BYLINE_PATTERN =
+  /^(.+) (?:by|von|par|por) (?!(?:me|you|your|my|mir|dir|moi|toi|ti|m[ií]m?|você)(?: |$))(.+)$/i;
+/** Titles contain these marks too, so they need more evidence than a byline. */
+const PUNCTUATED_ARTIST_PATTERNS = [
   /^([^/]+) \/ (.+)$/,
   /^([^;]+); ?(.+)$/,
   /^(.+), ?([^,]+)$/,
@@ -23,6 +25,7 @@ const ARTIST_PATTERNS = [
   /^(.*\S) {2,}(\S.*)$/,
   /^([^-]+)-([^-]+)$/,
 ];
+const MIN_PUNCTUATED_SHARE = 0.75;
 const SAMPLE_SIZE = 60;
 const MIN_EVIDENCE_COUNT = 2;
 
@@ -44,11 +47,15 @@ export function detectListStyle(songTexts: readonly string[]): ListStyle {
   const titles = lines
     .flatMap(segments => (segments.length === 1 ? segments : []))
     .map(title => (hasBareValues ? stripBareValues(title) : title));
-  // Counting distinct artists rules out "(Live)" and the band's two singers.
-  const artistPattern = ARTIST_PATTERNS.find((pattern, index) => {
+  if (isMajority(titles.filter(title => BYLINE_PATTERN.test(title)).length)) {
+    return { hasBareValues, artistPattern: BYLINE_PATTERN };
+  }
+  const artistPattern = PUNCTUATED_ARTIST_PATTERNS.find(pattern => {
     const artists = titles.flatMap(title => pattern.exec(title)?.[2] ?? []);
     return (
-      isMajority(artists.length) && (index === 0 || new Set(artists).size > artists.length / 2)
+      artists.length >= Math.max(MIN_EVIDENCE_COUNT, lines.length * MIN_PUNCTUATED_SHARE) &&
+      // Rules out "(Live)" and the band's two singers.
+      new Set(artists).size > artists.length / 2
     );
   });
   return { hasBareValues, artistPattern: artistPattern ?? null };

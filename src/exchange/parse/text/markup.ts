@@ -24,7 +24,7 @@ const TAG_PATTERN =
   /<\/?(?:br|b|i|u|em|strong) ?\/?>|<[^<>]{0,30}(?:edited|editó|bearbeitet|modifié|editada)[^<>]{0,20}>/gi;
 const EMPHASIS_PATTERN =
   /(?<![\p{L}\d*_~`\\])[*_~`]{1,4}([^\s*_~`][^*_~`]*)[*_~`]{1,4}(?![\p{L}\d])/gu;
-const ESCAPE_PATTERN = /\\([#*_.()[\]|!&-])/g;
+const ESCAPE_PATTERN = /\\([#*_.()[\]|!&-]|$)/g;
 
 /** Replaces no-break and other special spaces, and removes invisible formatting characters. */
 export function normalizeSpaces(line: string): string {
@@ -51,5 +51,6 @@ export function stripMarkup(text: string): string {
     .replace(TAG_PATTERN, ' ')
     .replace(EMPHASIS_PATTERN, '$1')
     .replace(ESCAPE_PATTERN, '$1')
+    .replaceAll('&amp;', '&')
     .trim();
 }

@@ -28,10 +28,12 @@ function findSameSong(song: SongFields, matcher: RepertoireMatcher): KnownSong |
 
 export function matchLine(line: ListLine, matcher: RepertoireMatcher): MatchedLine {
   // The repertoire can show that "Love - Hate" is one title, or that the artist comes first.
+  const { title, artist } = line.song;
+  const isSplit = line.text !== title && line.text !== artist;
   const readings = [
     line.song,
-    { ...EMPTY_SONG_FIELDS, title: line.text },
-    swapTitleAndArtist(line.song),
+    ...(isSplit ? [{ ...EMPTY_SONG_FIELDS, title: line.text }] : []),
+    ...(artist === '' ? [] : [swapTitleAndArtist(line.song)]),
   ];
   for (const song of readings) {
     const knownSong = findSameSong(song, matcher);
@@ -39,7 +41,6 @@ export function matchLine(line: ListLine, matcher: RepertoireMatcher): MatchedLi
       return { ...line, song, knownSong, candidates: [knownSong] };
     }
   }
-  const { title } = line.song;
   const sameTitleSongs = matcher.findByTitle(title);
   const candidates = sameTitleSongs.length > 0 ? sameTitleSongs : matcher.findBySimilarTitle(title);
   return { ...line, knownSong: null, candidates: candidates.slice(0, MAX_CANDIDATE_COUNT) };

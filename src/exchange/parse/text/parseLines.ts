@@ -1,10 +1,12 @@
 import type { LocalDate } from '../../../model/localDate';
 import { EMPTY_SONG_FIELDS, SONG_TEXT_MAX_LENGTHS, type SongFields } from '../../../model/song';
 import { truncateText } from '../../../model/text';
+import { enforceRowLimit } from '../../read/sizeLimits';
 import { mapInSteps, type Steps } from '../../steps';
 import { stripBareNumbers } from './bareNumbers';
-import { assignContextRoles, detectListShape } from './contextRoles';
+import { assignContextRoles } from './contextRoles';
 import { applyUnderlines, assignEvidentRole, omitReplies } from './evidentRoles';
+import { detectListShape } from './listShape';
 import { detectListStyle, type ListStyle } from './listStyle';
 import { parseSongLine } from './parseSongLine';
 import { readPreamble } from './preamble';
@@ -35,19 +37,46 @@ export function* readSourceLines(rawLines: readonly string[]): Steps<SourceLine[
   );
 }
 
+/** A selection usually starts at the first letter, so the first line loses its indent. */
+function restoreFirstIndent([first, ...others]: readonly SourceLine[]): void {
+  if (
+    first &&
+    others.length > 0 &&
+    others.every(line => line.indent > 0 && line.marker === first.marker)
+  ) {
+    first.indent = others[0]!.indent;
+  }
+}
+
+/** Several songs on one line count toward the row limit one by one. */
+function* splitLines(
+  lines: readonly SourceLine[],
+  splitLine: (line: SourceLine, index: number, lines: readonly SourceLine[]) => SourceLine[],
+): Steps<SourceLine[]> {
+  let lineCount = 0;
+  const groups = yield* mapInSteps(lines, (line, index) => {
+    const parts = splitLine(line, index, lines);
+    lineCount += parts.length;
+    enforceRowLimit([lineCount]);
+    return parts;
+  });
+  return groups.flat();
+}
+
 /** Gives each line its role and reads its song. */
 export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<ListLine[]> {
   let lines = applyUnderlines(sourceLines);
   stripBareNumbers(lines);
-  lines = (yield* mapInSteps(lines, splitInlineHeading)).flat();
+  restoreFirstIndent(lines);
+  lines = yield* splitLines(lines, splitInlineHeading);
   yield* mapInSteps(lines, assignEvidentRole);
   omitReplies(lines);
-  lines = lines.flatMap(splitLoneEnumeration);
+  lines = yield* splitLines(lines, splitLoneEnumeration);
 
   const shape = detectListShape(lines);
   lines = readPreamble(lines, shape, today);
   yield* assignContextRoles(lines, shape);
-  lines = (yield* mapInSteps(lines, splitSegues)).flat();
+  lines = yield* splitLines(lines, splitSegues);
 
   const songLines = lines.filter(line => line.role === 'song' && line.marker !== 'tableRow');
   const style = detectListStyle(songLines.map(line => line.text));

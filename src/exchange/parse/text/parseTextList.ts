@@ -15,7 +15,8 @@ function splitIntoLines(text: string): string[] {
   }
   const normalizedText = text.replaceAll('\0', '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
   enforceRowLimit([normalizedText.match(/\S[^\n]*/g)?.length ?? 0]);
-  return normalizedText.split('\n');
+  // Blank lines do not count toward the limit, so there can be millions.
+  return normalizedText.replace(/\n\s{100,}/g, '\n\n').split('\n');
 }
 
 /** Like `parseTextList`, for a caller that pauses between steps. */

@@ -1,22 +1,17 @@
 import type { LocalDate } from '../../../model/localDate';
-import { SETLIST_NAME_MAX_LENGTH } from '../../../model/setlist';
-import { isWithinLength } from '../../../model/text';
-import { stripDecoration } from '../sectionHeadings';
-import { hasHeadingMarks, hasSongValues, type ListShape } from './contextRoles';
+import { isEncoreHeading } from '../sectionHeadings';
+import { hasSongValues } from './contextRoles';
 import { findDate } from './findDate';
+import { hasHeadingMarks, type ListShape } from './listShape';
 import { isMessageHeader } from './markup';
 import { hasSentenceEnding } from './prose';
+import { GENERIC_NAME_PATTERN, LIST_WORD_PATTERN, readName } from './setlistName';
 import type { SourceLine } from './sourceLine';
 
-const LIST_WORD = '(?:set ?-?list[ea]?|r[eé]pert[oó](?:ire|rio)|running order|playlist)';
-const LIST_WORD_PATTERN = new RegExp(`\\b${LIST_WORD}\\b`, 'i');
-const NAME_LABEL_PATTERN = new RegExp(`^(?:${LIST_WORD}|title|gig|name)(?: ?:| [-–—]) `, 'i');
-const GENERIC_NAME_PATTERN = new RegExp(
-  `^(?:${LIST_WORD}|songs?(?: list)?|title|titel|titre|t[ií]tulo|lieder|canci[oó]n(?:es)?|temas|morceaux|m[uú]sicas?)$`,
-  'i',
-);
 const FIRST_SET_PATTERN =
-  /^\D*1(?!\d)|\b(?:one|first|i|a|uno|primer[oa]?|eins|erste[rs]?|un|premi[eè]re?|um|primeir[oa])\b/i;
+  /^(?:[a-z]+[ #-]{0,2})?(?:1(?!\d)|\b(?:one|first|i|a|uno|primer[oa]?|eins|erste[rs]?|un|premi[eè]re?|um|primeir[oa])\b)/i;
+/** More lines than a name, a place, a date and a heading take are songs. */
+const MAX_UNDECIDED_LINE_COUNT = 5;
 const MAX_PREAMBLE_LENGTH = 20;
 
 function isDateLine(lines: readonly SourceLine[], index: number, today: LocalDate): boolean {
@@ -35,9 +30,15 @@ function measurePreamble(lines: readonly SourceLine[], shape: ListShape, today: 
       (!line.role && line.marker && (lines[index + 1] ?? line).marker === line.marker),
   );
   const first = lines[listStart];
+  const startsFirstSet =
+    first?.role === 'heading' && FIRST_SET_PATTERN.test(first.text) && !isEncoreHeading(first.text);
+  const undecidedLines = head
+    .slice(0, listStart)
+    .filter(line => !line.role && !hasSentenceEnding(line.text));
   if (
     first &&
-    (shape.isMarked || (first.role === 'heading' && FIRST_SET_PATTERN.test(first.text)))
+    (shape.isMarked || startsFirstSet) &&
+    undecidedLines.length <= MAX_UNDECIDED_LINE_COUNT
   ) {
     return listStart;
   }
@@ -77,13 +78,6 @@ function isFirstHeading(line: SourceLine, body: readonly SourceLine[], shape: Li
         ? index > 0
         : Boolean(!other.marker && body[index + 1]?.marker)),
   );
-}
-
-function readName(line: SourceLine): string | null {
-  const name = stripDecoration(line.text.replace(NAME_LABEL_PATTERN, ''));
-  const isSentence = line.headingLevel === 0 && !line.isEmphasized && hasSentenceEnding(line.text);
-  const isUsable = !isSentence && !GENERIC_NAME_PATTERN.test(name) && name !== '';
-  return isUsable && isWithinLength(name, SETLIST_NAME_MAX_LENGTH) ? name : null;
 }
 
 /** Finds the setlist's name and date above the list. A name that has a date yields two lines. */

@@ -33,6 +33,8 @@ export interface SourceLine {
 /** Holds the longest line of shared text, and bounds the time that any pattern can take. */
 const MAX_LINE_LENGTH = 640;
 
+/** "== Opening ==" and "--- Opening". */
+const FRAME_PATTERN = /^([-–—=*~#]|\p{So})[^]*\1\uFE0F?$|^(?:---|===)/u;
 const MAIL_QUOTE_PATTERN = /^(?:> ?){1,5}/;
 /** "Ana: " before the first item of a list. */
 const SENDER_PATTERN = /^(?!set)\p{L}{2,20}(?: \p{L}{1,20})?: (?=1[.)] |[-•] |set 1\b)/iu;
@@ -89,7 +91,7 @@ export function readSourceLine(rawLine: string): SourceLine | null {
     return null;
   }
   const plainText = stripMarkup(markedText).replace(SENDER_PATTERN, '');
-  const isFramed = /^([-–—=*~#]|\p{So})[^]*\1\uFE0F?$/u.test(plainText);
+  const isFramed = FRAME_PATTERN.test(plainText);
   const item = isFramed ? { text: plainText } : splitListMarker(plainText);
   const isStruckOut = /^[^\p{L}~]{0,12}~{1,2}[^\s~][^~]*~(?!\d)/u.test(markedText);
   return createSourceLine(item.text, {

@@ -1,0 +1,36 @@
+import type { SourceLine } from './sourceLine';
+
+/** What most lines of a list have in common. A line that differs is probably no song. */
+export interface ListShape {
+  isMarked: boolean;
+  isEmphasized: boolean;
+  /** Several paragraphs start with a line in capitals, and most other lines are not in capitals. */
+  hasUpperCaseHeadings: boolean;
+}
+
+function isUpperCase({ text }: SourceLine): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+export function detectListShape(lines: readonly SourceLine[]): ListShape {
+  const items = lines.filter(
+    line => line.role === 'song' || (!line.role && !line.headingLevel && !line.text.endsWith(':')),
+  );
+  const upperCaseItems = items.filter(isUpperCase);
+  return {
+    isMarked: items.filter(line => line.marker).length >= items.length * 0.4,
+    isEmphasized: items.filter(line => line.isEmphasized).length > items.length / 2,
+    hasUpperCaseHeadings:
+      upperCaseItems.length < items.length / 2 &&
+      upperCaseItems.filter(line => line.startsParagraph).length > 1,
+  };
+}
+
+export function hasHeadingMarks(line: SourceLine, shape: ListShape): boolean {
+  return (
+    line.headingLevel > 0 ||
+    line.text.endsWith(':') ||
+    (!line.marker && line.isEmphasized && !shape.isEmphasized) ||
+    (!line.marker && line.startsParagraph && shape.hasUpperCaseHeadings && isUpperCase(line))
+  );
+}
