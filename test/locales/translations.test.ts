@@ -41,7 +41,7 @@ function findMessages(language: Language, pattern: RegExp): MessageEntry[] {
 }
 
 function listPlaceholders(text: string): string[] {
-  return (text.match(/{{.*?}}/g) ?? []).sort();
+  return (text.match(/{{.*?}}|\$t\(.*?\)/g) ?? []).sort();
 }
 
 function getPlaceholdersByKey(language: Language): Record<string, string[]> {
@@ -56,6 +56,15 @@ describe('messages', () => {
 
   test.each(TRANSLATED_LANGUAGES)('%s has the English placeholders for each key', language => {
     expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
+  });
+
+  test('every nested key exists', () => {
+    const i18n = createI18n('en');
+    const nestedKeys = findMessages('en', /\$t/).flatMap(([, text]) =>
+      text.match(/(?<=\$t\().*?(?=\))/g),
+    );
+    expect(nestedKeys).not.toEqual([]);
+    expect(nestedKeys.filter(key => !i18n.exists(key))).toEqual([]);
   });
 
   test.each(LANGUAGES)('%s has no empty string', language => {

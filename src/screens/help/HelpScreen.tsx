@@ -7,6 +7,7 @@ import { Disclosure } from '../../components/controls/Disclosure';
 import { Icon } from '../../components/controls/Icon';
 import { SheetIllustration } from '../../components/illustrations/SheetIllustration';
 import { DeferredContent } from '../../components/layout/DeferredContent';
+import { FontScaleLimit } from '../../components/layout/FontScaleLimit';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useTranslate } from '../../contexts/TranslationContext';
@@ -18,23 +19,36 @@ import {
   BackupIllustration,
   HardModeIllustration,
   MetronomeIllustration,
+  PedalIllustration,
+  PerformIllustration,
   PlayIllustration,
   ProgressIllustration,
   ScoreLegend,
-  SearchIllustration,
 } from './illustrations';
+import {
+  MessageIllustration,
+  SectionIllustration,
+  SongsIllustration,
+  TodayIllustration,
+} from './listIllustrations';
 
 const TOPICS = [
   { name: 'play', icon: 'play-circle-outline', Illustration: PlayIllustration },
   { name: 'scoring', icon: 'numeric-5-circle-outline', Illustration: ScoreLegend },
   { name: 'hardMode', icon: 'fire', Illustration: HardModeIllustration },
-  { name: 'spreadsheets', icon: 'file-table-outline', Illustration: SheetIllustration },
-  { name: 'stage', icon: 'metronome', Illustration: MetronomeIllustration },
+  { name: 'metronome', icon: 'metronome', Illustration: MetronomeIllustration },
+  { name: 'today', icon: 'calendar-check', Illustration: TodayIllustration },
   { name: 'progress', icon: 'chart-line', Illustration: ProgressIllustration },
-  { name: 'search', icon: 'magnify', Illustration: SearchIllustration },
+  { name: 'songs', icon: 'music-note', Illustration: SongsIllustration },
+  { name: 'gigs', icon: 'calendar-star', Illustration: SectionIllustration },
+  { name: 'perform', icon: 'microphone-variant', Illustration: PerformIllustration },
+  { name: 'pedals', icon: 'gesture-swipe-horizontal', Illustration: PedalIllustration },
+  { name: 'lists', icon: 'share-variant-outline', Illustration: MessageIllustration },
+  { name: 'spreadsheets', icon: 'file-table-outline', Illustration: SheetIllustration },
   { name: 'backup', icon: 'archive-arrow-up-outline', Illustration: BackupIllustration },
 ] as const;
 
+const MAX_ILLUSTRATION_FONT_SCALE = 1.2;
 const TEXT_VALUES = { ...LIMIT_VALUES, minBpm: MIN_BPM, maxBpm: MAX_BPM };
 
 export function HelpScreen(): ReactNode {
@@ -53,7 +67,9 @@ export function HelpScreen(): ReactNode {
               isInitiallyExpanded={index === 0}
             >
               <TopicBody gap={12}>
-                <Illustration />
+                <FontScaleLimit maxFontScale={MAX_ILLUSTRATION_FONT_SCALE}>
+                  <Illustration />
+                </FontScaleLimit>
                 {tHelp(`${name}.body`, TEXT_VALUES)
                   .split('\n')
                   .map(paragraph => (

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 
 import { Icon } from '../../components/controls/Icon';
-import { ChoiceIcon } from '../../components/forms/ChoiceRow';
-import { ListIllustration } from '../../components/illustrations/ListIllustration';
 import { StatPanelFrame } from '../../components/layout/StatPanel';
 import { Readiness } from '../../components/setlist/Readiness';
 import { Swatch } from '../../components/setlist/Swatch';
@@ -15,14 +13,9 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { SCORES_DESCENDING } from '../../model/score';
 import { SETLIST_COLORS } from '../../model/setlist';
-import { Column, Fill, Row } from '../../theme/layout';
+import { Card, Column, Fill, Row } from '../../theme/layout';
 import { BodyText, Caption, RowTitle } from '../../theme/typography';
-
-const CONTRASTING_SONGS = [
-  { key: 'G', bpm: 72 },
-  { key: 'F#m', bpm: 168 },
-  { key: 'Bb', bpm: 84 },
-];
+import { SAMPLE_SONGS } from './sampleSongs';
 
 export function PlayIllustration(): ReactNode {
   return <SongFacts song={{ startChord: 'Am7', key: 'Em', bpm: 124 }} isCompact={false} />;
@@ -60,7 +53,7 @@ export function HardModeIllustration(): ReactNode {
   const t = useTranslate();
   return (
     <Panel>
-      {CONTRASTING_SONGS.map(({ key, bpm }, index) => (
+      {SAMPLE_SONGS.map(({ key, bpm }, index) => (
         <Fragment key={key}>
           {index > 0 && <Icon name="arrow-right" size={20} color="accent" />}
           <View>
@@ -77,13 +70,15 @@ export function HardModeIllustration(): ReactNode {
 
 export function MetronomeIllustration(): ReactNode {
   return (
-    <Panel>
-      <Icon name="metronome" size={44} color="accent" />
-      <Icon name="circle" size={28} color="accent" />
-      <Icon name="circle-outline" size={18} color="muted" />
-      <Icon name="circle-outline" size={18} color="muted" />
-      <Icon name="circle-outline" size={18} color="muted" />
-    </Panel>
+    <Card>
+      <Row>
+        <Icon name="metronome" size={40} color="accent" />
+        <Beat $isCurrent />
+        <Beat />
+        <Beat />
+        <Beat />
+      </Row>
+    </Card>
   );
 }
 
@@ -91,14 +86,32 @@ export function ProgressIllustration(): ReactNode {
   return <Readiness scoreCounts={{ 1: 0, 2: 1, 3: 1, 4: 2, 5: 3 }} songCount={8} />;
 }
 
-export function SearchIllustration(): ReactNode {
+export function PerformIllustration(): ReactNode {
+  const t = useTranslate();
+  return (
+    <Card>
+      <Row>
+        <Fill>
+          <Caption>{t('sectionEditor.defaultName', { number: 1 })}</Caption>
+        </Fill>
+        <Caption>
+          {t('perform.timeLeft', { duration: t('duration.minutes', { minutes: 12 }) })}
+        </Caption>
+      </Row>
+      <RowTitle size={36} weight="semiBold" align="center">
+        {SAMPLE_SONGS[0].title}
+      </RowTitle>
+    </Card>
+  );
+}
+
+export function PedalIllustration(): ReactNode {
   return (
     <Panel>
-      <ListIllustration>
-        <ChoiceIcon role="checkbox" isChecked />
-        <ChoiceIcon role="checkbox" isChecked={false} />
-        <ChoiceIcon role="checkbox" isChecked />
-      </ListIllustration>
+      <Icon name="gesture-swipe-horizontal" size={44} color="muted" />
+      <Icon name="arrow-left-bold-box" size={56} color="accent" />
+      <Icon name="arrow-right-bold-box" size={56} color="accent" />
+      <Icon name="shoe-print" size={44} color="muted" />
     </Panel>
   );
 }
@@ -119,4 +132,11 @@ const Panel = styled(StatPanelFrame)`
   align-items: center;
   justify-content: center;
   padding: 12px 4px;
+`;
+
+const Beat = styled.View<{ $isCurrent?: boolean }>`
+  flex: 1;
+  height: 20px;
+  border-radius: 6px;
+  background-color: ${({ theme, $isCurrent }) => ($isCurrent ? theme.accent : theme.raised)};
 `;
