@@ -12,6 +12,7 @@ import { AppState } from 'react-native';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { createI18n } from '../locales/createI18n';
 import { createFormatters, type Formatters } from '../locales/formatters';
+import { memoizeTranslate } from '../locales/memoizeTranslate';
 import { resolveLocale } from '../locales/resolveLocale';
 import { useServices } from './ServicesContext';
 import { useSettings } from './SettingsContext';
@@ -33,7 +34,7 @@ export function TranslationProvider({ children }: PropsWithChildren): ReactNode 
   const { language, localeTag } = resolveLocale(settings.language, deviceTags.split(','));
   const i18n = useMemo(() => createI18n(language, localeTag), [language, localeTag]);
   const value = useMemo(
-    () => ({ t: i18n.t, formatters: createFormatters(localeTag, timeZone) }),
+    () => ({ t: memoizeTranslate(i18n.t), formatters: createFormatters(localeTag, timeZone) }),
     [i18n, localeTag, timeZone],
   );
 
