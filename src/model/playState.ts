@@ -3,6 +3,7 @@ import type { Score } from './score';
 import type { SessionEntry, SessionMode } from './session';
 import type { SetlistColor } from './setlist';
 import type { Song } from './song';
+import { DEFAULT_LENGTH_SECONDS, type RunningTime } from './songLength';
 
 /** A song of a running order. Its section fields are empty outside any section. */
 export type OrderItem = Pick<Song, 'id' | 'identity' | 'title' | 'key' | 'bpm' | 'lengthSeconds'> &
@@ -72,6 +73,23 @@ export function listRemainingSectionItems(state: PlayState): OrderItem[] {
     .filter((item, offset) => offset <= order.retraceCount || !completedScores.has(item.id));
   const endIndex = remainingItems.findIndex(item => item.sectionId !== sectionId);
   return endIndex < 0 ? remainingItems : remainingItems.slice(0, endIndex);
+}
+
+/**
+ * Returns the time left in the section once the current song has played for `songSeconds`, or null
+ * when none of the section's songs has a length.
+ */
+export function getRemainingTime(state: PlayState, songSeconds: number): RunningTime | null {
+  const { sectionId } = getCurrentItem(state);
+  if (!state.items.some(item => item.sectionId === sectionId && item.lengthSeconds !== null)) {
+    return null;
+  }
+  const items = listRemainingSectionItems(state);
+  const lengths = items.map(item => item.lengthSeconds ?? DEFAULT_LENGTH_SECONDS);
+  return {
+    seconds: lengths.reduce((sum, length) => sum + length) - Math.min(songSeconds, lengths[0]!),
+    isEstimate: items.some(item => item.lengthSeconds === null),
+  };
 }
 
 /** Of several copies in the session, prefers one that is still to play, and the current one last. */

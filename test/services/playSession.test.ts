@@ -96,6 +96,23 @@ describe('a performance', () => {
     expect(getStepAfterRelaunch()).toBe(expectedStep);
   });
 
+  test('reports no error when its screen closes slowly after the end', async () => {
+    const { session, advanceSteps, onSaveError } = await openSession();
+    await advanceSteps(5);
+    jest.advanceTimersByTime(2000);
+    session.setInFront(false);
+    await jest.runAllTimersAsync();
+    expect(onSaveError).not.toHaveBeenCalled();
+  });
+
+  test('follows a deletion on another screen, and stays at its break', async () => {
+    const { store, session, songIds, advanceSteps } = await openSession();
+    await advanceSteps(2);
+    await store.deleteSongs([songIds[3]]);
+    session.reloadSession();
+    expect(await advanceSteps(2)).toEqual(['C', 'finished']);
+  });
+
   test('steps back from a break to the last song', async () => {
     const { session, advanceSteps } = await openSession();
     await advanceSteps(2);

@@ -9,6 +9,7 @@ import { UnscaledThemeProvider } from './PlayThemeProvider';
 import { SessionView } from './SessionView';
 import type { SwipeTarget } from './useHandsFreeControls';
 import { usePlayLayout } from './usePlayLayout';
+import { useSessionReload } from './useSessionReload';
 
 /** Play, or Perform for a session in that mode. Holds what is the same for every song. */
 export function PlayScreen({ route }: RouteProps<'Play'>): ReactNode {
@@ -16,6 +17,7 @@ export function PlayScreen({ route }: RouteProps<'Play'>): ReactNode {
   const session = usePlaySession(route.params.sessionId);
   const playLayout = usePlayLayout(session.getState().mode === 'perform', useFontScale());
   const swipeTargetRef = useRef<SwipeTarget>(null);
+  useSessionReload(session);
 
   useEffect(() => {
     device.setKeepAwake(true);

@@ -5,7 +5,6 @@ import type { Score } from '../../model/score';
 import { useStackNavigation } from '../../navigation/routes';
 import type { PlaySession } from '../../services/playSession/playSession';
 import { usePlayDialogs } from './dialogs/usePlayDialogs';
-import { useSongEditing } from './useSongEditing';
 
 /** The object keeps its identity between songs: each action reads the session's current state. */
 export interface SessionActions {
@@ -27,7 +26,6 @@ export function useSessionActions(
   const navigation = useStackNavigation();
   const setToast = useSetToast();
   const dialogs = usePlayDialogs(onDialogOpenChange);
-  const editSong = useSongEditing(session);
   const runAction = useAction();
 
   function showSummary(): void {
@@ -74,6 +72,11 @@ export function useSessionActions(
     }
   }
 
+  async function editSong(): Promise<void> {
+    const { id: songId, setlistId } = session.getState().song;
+    navigation.push('SongEditor', { setlistId, songId });
+  }
+
   async function requestExit(): Promise<void> {
     const answer = await dialogs.confirmExit(session.getState());
     if (answer !== null) {
@@ -89,7 +92,7 @@ export function useSessionActions(
       session.getState().order.currentIndex > 0 && runAction(session.stepBack),
     showRunningOrder: () => runAction(showRunningOrder),
     showFullText: () => runAction(() => dialogs.showFullText(session.getState())),
-    editSong: () => runAction(async () => editSong()),
+    editSong: () => runAction(editSong),
     requestExit: () => runAction(requestExit),
   };
 }

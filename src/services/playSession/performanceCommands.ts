@@ -25,6 +25,7 @@ export function createPerformanceCommands(
 ): SessionCommands {
   const unsavedEntries = new Set<PerformanceEntry>();
   let savedOrder = getState().order;
+  let isActive = true;
 
   async function saveChanges(status: Session['status'] = 'active'): Promise<void> {
     const { order } = getState();
@@ -34,6 +35,7 @@ export function createPerformanceCommands(
     );
     entries.forEach(entry => unsavedEntries.delete(entry));
     savedOrder = order;
+    isActive = status === 'active';
   }
 
   function addEntry(values: Pick<PerformanceEntry, 'outcome' | 'hintShown'>): void {
@@ -84,6 +86,6 @@ export function createPerformanceCommands(
         await saveChanges();
       }
     },
-    flushChanges: () => saveChanges(),
+    flushChanges: () => (isActive ? saveChanges() : Promise.resolve()),
   };
 }

@@ -16,10 +16,10 @@ export interface PlaySession extends SessionCommands, Omit<PlayStateStore, 'upda
   /** Starts or stops counting play time. Stopping saves it. */
   setInFront(isInFront: boolean): void;
   /**
-   * Reads the session again after an edit. Removing its last song ends it: the result is then
-   * 'finished', or 'empty' if no song was completed.
+   * Reads the session again after another screen may have changed it. Removing its last song
+   * finishes it. 'closed' means that it has ended with nothing for a summary, or no longer exists.
    */
-  reloadSession(): 'active' | 'finished' | 'empty';
+  reloadSession(): 'active' | 'finished' | 'closed';
 }
 
 /** `onSaveError` reports the failure of a write that no caller waits for. */
@@ -55,9 +55,11 @@ export function openPlaySession(
       const order = store.getSession(sessionId);
       const completedScores = readCompletedScores(store, sessionId);
       if (order?.status !== 'active') {
-        return completedScores.size > 0 ? 'finished' : 'empty';
+        return order?.status === 'finished' && completedScores.size > 0 ? 'finished' : 'closed';
       }
-      updateState({ order, completedScores });
+      const { song, isAtBreak } = getState();
+      const isSameSong = order.songOrder[order.currentIndex] === song.id;
+      updateState({ order, completedScores, isAtBreak: isAtBreak && isSameSong });
       return 'active';
     },
   };

@@ -20,6 +20,7 @@ export function LockableGroup({ style, ...props }: ViewProps): ReactNode {
     <View
       {...props}
       role="group"
+      collapsable={false}
       aria-disabled={isLocked}
       // Takes a touch that the platform had already routed to a button when the lock began.
       onStartShouldSetResponderCapture={() => isLocked}

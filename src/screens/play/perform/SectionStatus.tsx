@@ -9,7 +9,7 @@ import {
   listRemainingSectionItems,
   type PlayState,
 } from '../../../model/playState';
-import { DEFAULT_LENGTH_SECONDS, formatLength, getRunningTime } from '../../../model/songLength';
+import { formatLength } from '../../../model/songLength';
 import type { PlayClock } from '../../../services/playSession/playClock';
 import { measureTextWidth } from '../../../theme/measureText';
 import { BodyText } from '../../../theme/typography';
@@ -32,20 +32,19 @@ function formatTimeLeft(
   songSeconds: number,
   fitsWidth: (text: string) => boolean,
 ): string {
-  const items = listRemainingSectionItems(state);
-  const total = getRunningTime(items);
-  if (!total) {
-    const text = t('perform.songsLeft', { count: items.length });
-    return fitsWidth(text) ? text : t('common.songCount', { count: items.length });
+  const time = getRemainingTime(state, songSeconds);
+  if (!time) {
+    const count = listRemainingSectionItems(state).length;
+    const countText = t('perform.songsLeft', { count });
+    return fitsWidth(countText) ? countText : t('common.songCount', { count });
   }
-  const seconds =
-    total.seconds - Math.min(songSeconds, state.song.lengthSeconds ?? DEFAULT_LENGTH_SECONDS);
-  const text = t('perform.timeLeft', { duration: formatRunningTime(t, { ...total, seconds }) });
-  if (fitsWidth(text)) {
-    return text;
+  const fullText = t('perform.timeLeft', { duration: formatRunningTime(t, time) });
+  if (fitsWidth(fullText)) {
+    return fullText;
   }
-  const duration = `${total.isEstimate ? '~' : ''}${formatDuration(t, seconds)}`;
-  return [t('perform.timeLeft', { duration })].find(fitsWidth) ?? duration;
+  const duration = `${time.isEstimate ? '~' : ''}${formatDuration(t, time.seconds)}`;
+  const shortText = t('perform.timeLeft', { duration });
+  return fitsWidth(shortText) ? shortText : duration;
 }
 
 interface SectionStatusProps {

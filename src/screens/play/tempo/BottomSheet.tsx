@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 
 import { TapBlocker } from '../../../components/dialogs/TapBlocker';
+import { ToastOverlay } from '../../../components/layout/ToastOverlay';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { PAGE_PADDING } from '../../../theme/metrics';
 import { ClosableHeader } from '../dialogs/ClosableHeader';
@@ -38,8 +39,9 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
         onPress={onClose}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        role="dialog"
+      {/* The sheet covers the place where Play shows its toasts. */}
+<View style={styles.toastArea}><ToastOverlay /></View>
+<View role="dialog"
         aria-label={title}
         aria-modal
         onAccessibilityEscape={onClose}
@@ -57,6 +59,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  toastArea: { flex: 1, pointerEvents: 'none' },
   sheet: { flexShrink: 1, borderTopWidth: 1, borderTopLeftRadius: 16, borderTopRightRadius: 16 },
   content: { paddingHorizontal: PAGE_PADDING, paddingBottom: 12 },
 });
