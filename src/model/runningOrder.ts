@@ -80,14 +80,15 @@ export function removeFromRunningOrder(
   const mapIndex = (index: number): number => listRemaining(order.songOrder.slice(0, index)).length;
   const songOrder = listRemaining(order.songOrder);
   const currentIndex = mapIndex(order.currentIndex);
-  const retraceEndIndex = mapIndex(order.currentIndex + order.retraceCount);
+  // What remains of the current song and of the songs to retrace.
+  const cuedCount = mapIndex(order.currentIndex + order.retraceCount + 1) - currentIndex;
   const remainingOrder = {
     songOrder,
     currentIndex,
-    retraceCount: Math.min(retraceEndIndex, songOrder.length - 1) - currentIndex,
+    retraceCount: cuedCount - 1,
     requestedSongIds: listRemaining(order.requestedSongIds),
   };
-  if (!removedIds.has(order.songOrder[order.currentIndex]!) || currentIndex < retraceEndIndex) {
+  if (cuedCount > 0) {
     return remainingOrder;
   }
   return (

@@ -97,6 +97,15 @@ test('two requests for completed songs both play', () => {
   expect(session.playSongs()).toBe('4125678');
 });
 
+test('removing a request does not replay the completed song after it', () => {
+  const session = createSession();
+  session.playSongs(2);
+  session.jumpTo('1');
+  session.requestSong('X');
+  session.removeSong('X');
+  expect(session.playSongs()).toBe('1345678');
+});
+
 describe('after any sequence of actions', () => {
   const pickSong = ({ order }, choice) => order.songOrder[choice % order.songOrder.length];
   const ACTIONS = {
