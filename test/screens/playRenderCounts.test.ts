@@ -1,5 +1,6 @@
 // Render and statement counts do not depend on the machine, so they can guard speed in CI.
 import * as touchableModule from '../../src/components/controls/Touchable';
+import * as stepTouchableModule from '../../src/screens/play/controls/StepTouchable';
 import * as playLayoutModule from '../../src/screens/play/layout/playLayout';
 import * as sessionViewModule from '../../src/screens/play/SessionView';
 import { expectCurrentSong, resumeSession } from '../support/playActions';
@@ -17,6 +18,7 @@ const SETLIST = {
 };
 
 const touchable = jest.spyOn(touchableModule, 'Touchable');
+const stepTouchable = jest.spyOn(stepTouchableModule, 'StepTouchable');
 const sessionView = jest.spyOn(sessionViewModule, 'SessionView');
 const createPlayLayout = jest.spyOn(playLayoutModule, 'createPlayLayout');
 
@@ -28,7 +30,7 @@ test.each([
   async (mode, buttonName, expectedControlNames, maxStatementCount) => {
     const { services } = await resumeSession(mode, SETLIST);
     await pressButtons(buttonName);
-    [touchable, sessionView, createPlayLayout].forEach(spy => spy.mockClear());
+    [touchable, stepTouchable, sessionView, createPlayLayout].forEach(spy => spy.mockClear());
     const observeStatement = jest.fn(() => false);
     services.sqlDriver.failStatements(observeStatement);
 
@@ -39,6 +41,7 @@ test.each([
     expect(touchable.mock.calls.map(([props]) => props['aria-label'])).toEqual(
       expectedControlNames,
     );
+    expect(stepTouchable).not.toHaveBeenCalled();
     expect(createPlayLayout).not.toHaveBeenCalled();
     expect(observeStatement.mock.calls.length).toBeLessThanOrEqual(maxStatementCount);
   },

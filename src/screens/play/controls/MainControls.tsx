@@ -36,9 +36,7 @@ function MainControlsBase({
     const fontSize = Math.round(labelSize * PERFORM_NEXT_SIZE_RATIO);
     return (
       <LockableGroup style={[styles.row, { height: frame.mainControlHeight }]}>
-        {hasControlLabels && (
-          <StepButton {...backProps} fontSize={fontSize} isIconOnly style={styles.performBack} />
-        )}
+        {hasControlLabels && <StepButton {...backProps} fontSize={fontSize} isIconOnly />}
         <StepButton
           {...nextProps}
           fontSize={fontSize}
@@ -53,8 +51,8 @@ function MainControlsBase({
       <ScoreButtons frame={frame} selectedScore={givenScore} onSelect={actions.scoreSong} />
       {hasControlLabels && (
         <LockableGroup style={styles.row}>
-          <StepButton {...backProps} fontSize={labelSize} variant="plain" style={styles.back} />
-          <StepButton {...nextProps} fontSize={labelSize} variant="plain" style={styles.next} />
+          <StepButton {...backProps} fontSize={labelSize} variant="plain" />
+          <StepButton {...nextProps} fontSize={labelSize} variant="plain" />
         </LockableGroup>
       )}
     </View>
@@ -66,8 +64,5 @@ export const MainControls = memo(MainControlsBase);
 const styles = StyleSheet.create({
   column: { gap: GAP / 2 },
   row: { flexDirection: 'row', gap: GAP },
-  back: { flex: 1, justifyContent: 'flex-start' },
-  next: { flex: 1, justifyContent: 'flex-end' },
-  performBack: { flex: 1 },
   performNext: { flex: 3 },
 });

@@ -64,6 +64,8 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
         />
       </View>
       <Bar
+        // A mounted Bar applies new progress in a second commit. A new one starts with it.
+        key={current}
         progress={current / total}
         animated={false}
         width={frame.columnWidth}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Icon } from '../../../components/controls/Icon';
-import { Touchable } from '../../../components/controls/Touchable';
 import { useTranslate } from '../../../contexts/TranslationContext';
 import { joinLabels } from '../../../locales/formatters';
 import { type Score, SCORES } from '../../../model/score';
@@ -11,6 +10,7 @@ import { CORNER_RADIUS } from '../../../theme/metrics';
 import { getScoreColor } from '../../../theme/palettes';
 import { BodyText } from '../../../theme/typography';
 import { GAP, type PlayFrame } from '../layout/playFrame';
+import { StepTouchable } from './StepTouchable';
 import { LockableGroup } from './TapLock';
 
 interface ScoreButtonProps {
@@ -25,17 +25,17 @@ function ScoreButtonBase({ score, frame, isSelected, onSelect }: ScoreButtonProp
   const theme = useTheme();
 
   return (
-    <Touchable
-      aria-label={joinLabels(
+    <StepTouchable
+      label={joinLabels(
         String(score),
         t(`scores.names.${score}`),
         isSelected && t('scores.current'),
       )}
       onPress={() => onSelect(score)}
-      style={[
-        styles.button,
-        { height: frame.mainControlHeight, backgroundColor: theme[getScoreColor(score)] },
-      ]}
+      contentStyle={{
+        height: frame.mainControlHeight,
+        backgroundColor: theme[getScoreColor(score)],
+      }}
     >
       <BodyText size={frame.labelSize + 6} weight="semiBold" color="onSwatch">
         {score}
@@ -47,7 +47,7 @@ function ScoreButtonBase({ score, frame, isSelected, onSelect }: ScoreButtonProp
           </View>
         </View>
       )}
-    </Touchable>
+    </StepTouchable>
   );
 }
 
@@ -90,7 +90,6 @@ export function ScoreButtons({ frame, selectedScore, onSelect }: ScoreButtonsPro
 const styles = StyleSheet.create({
   endLabels: { flexDirection: 'row', justifyContent: 'space-between' },
   row: { flexDirection: 'row', gap: 5 },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER_RADIUS },
   ring: { position: 'absolute', inset: 0, borderWidth: 4, borderRadius: CORNER_RADIUS },
   tick: {
     position: 'absolute',

@@ -32,7 +32,7 @@ function ToolRowBase({
 }: ToolRowProps): ReactNode {
   const hasStepButtons = !frame.hasControlLabels;
   const isEmpty = !hasHint && !hasBpm && !hasStepButtons && !frame.hasTwoColumns;
-  const stepProps = { isIconOnly: true, fontSize: frame.labelSize, style: styles.fill };
+  const stepProps = { isIconOnly: true, fontSize: frame.labelSize };
 
   return (
     <View style={[styles.row, isEmpty && styles.hidden, { height: frame.toolHeight }]}>

@@ -6,6 +6,7 @@ import { useTranslate } from '../../../contexts/TranslationContext';
 import { formatDuration, formatRunningTime } from '../../../locales/formatDuration';
 import {
   getCurrentItem,
+  getRemainingTime,
   listRemainingSectionItems,
   type PlayState,
 } from '../../../model/playState';

@@ -40,8 +40,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
         style={StyleSheet.absoluteFill}
       />
       {/* The sheet covers the place where Play shows its toasts. */}
-<View style={styles.toastArea}><ToastOverlay /></View>
-<View role="dialog"
+      <View style={styles.toastArea}>
+        <ToastOverlay />
+      </View>
+      <View
+        role="dialog"
         aria-label={title}
         aria-modal
         onAccessibilityEscape={onClose}
