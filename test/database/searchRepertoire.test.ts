@@ -98,3 +98,7 @@ test('only a result that needs its notes is flagged', () => {
 test('a search of names ignores notes', () => {
   expect(store.searchSongNames('lanterns', 30).map(song => song.title)).toEqual(['Paper Lanterns']);
 });
+
+test('a search of names ignores the middle of a word', () => {
+  expect(store.searchSongNames('antern', 30)).toEqual([]);
+});

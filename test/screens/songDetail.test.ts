@@ -79,7 +79,7 @@ test('the page closes when the last copy is deleted', async () => {
 
 test('the page shows a reset of the scores', async () => {
   await openSong(/^Low Tide/);
-  await pressButtons(/^Friday/, 'Open setlist', /menu|More/i, 'Reset scores', /^Reset/, 'Back');
+  await pressButtons(/^Friday/, 'Open setlist', 'Setlist menu', 'Reset scores', /^Reset/, 'Back');
   expect(getControl('Friday, No date, not scored')).toBeOnTheScreen();
 });
 
@@ -94,4 +94,15 @@ test('Leave out of Today excludes the song', async () => {
   const { store, listSongs } = await openSong();
   await pressButtons('Song menu', 'Leave out of Today');
   expect(store.isSongExcluded(listSongs()[0].identity)).toBe(true);
+});
+
+test('performances in every setlist are counted', async () => {
+  const gigs = ['2020-03-01', '2020-05-09'].map(date => ({
+    name: 'Gig',
+    date,
+    isPerformed: true,
+    songs: [{ title: 'Blue Road' }],
+  }));
+  await openSong(/^Blue Road/, gigs);
+  expect(screen.getByText('Performed 2 times, last on 9 May 2020')).toBeOnTheScreen();
 });

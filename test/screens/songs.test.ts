@@ -43,7 +43,7 @@ describe('the Songs tab', () => {
 
   test('the sort survives a relaunch', async () => {
     const { services } = await openSongs();
-    await pressButtons('Sort by, Title', 'Artist');
+    await pressButtons('Title, change sort order', 'Artist');
     screen.unmount();
     await launchApp(services);
     await pressControl('Songs', 'tab');

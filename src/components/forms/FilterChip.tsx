@@ -2,15 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
+import { measureTextWidth } from '../../theme/measureText';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
-import { Caption } from '../../theme/typography';
-import { MAX_BUTTON_FONT_SCALE } from '../controls/Button';
+import type { Theme } from '../../theme/palettes';
+import { Caption, scaleFontSize } from '../../theme/typography';
 import { Touchable } from '../controls/Touchable';
 
 interface FilterChipProps {
   label: string;
   isSelected: boolean;
   onPress(): void;
+}
+
+const PADDING = 11;
+const BORDER_WIDTH = 2;
+const FONT_SIZE = 17;
+const MAX_FONT_SCALE = 1.3;
+
+export function measureChipWidth(theme: Theme, label: string): number {
+  const fontSize = scaleFontSize(theme, FONT_SIZE, MAX_FONT_SCALE);
+  return measureTextWidth(label, { fontSize, weight: 'medium' }) + 2 * (PADDING + BORDER_WIDTH);
 }
 
 /** One option of a radio group. Its touch target is taller than the visible chip. */
@@ -29,7 +40,7 @@ export function FilterChip({ label, isSelected, onPress }: FilterChipProps): Rea
       style={styles.target}
     >
       <View style={[styles.chip, colors]}>
-        <Caption weight="medium" color="ink" maxFontScale={MAX_BUTTON_FONT_SCALE}>
+        <Caption size={FONT_SIZE} weight="medium" color="ink" maxFontScale={MAX_FONT_SCALE}>
           {label}
         </Caption>
       </View>
@@ -39,5 +50,10 @@ export function FilterChip({ label, isSelected, onPress }: FilterChipProps): Rea
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingVertical: 4 },
-  chip: { paddingVertical: 7, paddingHorizontal: 11, borderWidth: 2, borderRadius: 25 },
+  chip: {
+    paddingVertical: 7,
+    paddingHorizontal: PADDING,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: 25,
+  },
 });

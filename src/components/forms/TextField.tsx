@@ -15,7 +15,7 @@ export interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid' | 'onFoc
   error?: FieldError;
   /** Shown below the input while there is no error. */
   helperText?: string;
-  /** A control beside the input. */
+  /** A control that takes the second half of the input's row. */
   accessory?: ReactNode;
   /** The input that the Return key moves to. */
   nextInputRef?: RefObject<TextInput | null>;
@@ -85,7 +85,7 @@ export function TextField({
             {...inputProps}
           />
         </Fill>
-        {accessory}
+        {accessory !== undefined && <Fill>{accessory}</Fill>}
       </Row>
       {helperText !== undefined && !error && <Caption size={15}>{helperText}</Caption>}
       {errorMessage !== undefined && (

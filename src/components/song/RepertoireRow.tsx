@@ -6,6 +6,7 @@ import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { RepertoireListItem } from '../../model/repertoire';
 import { PAGE_PADDING } from '../../theme/metrics';
+import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { OrderCheckbox } from '../forms/OrderCheckbox';
 import { ScoreDot } from './ScoreDot';
@@ -14,8 +15,7 @@ import { describeScore, describeSong, SongLines } from './SongLines';
 
 interface RepertoireRowProps {
   song: RepertoireListItem;
-  /** Precedes the artist. */
-  note?: string;
+  isInTargetSetlist?: boolean;
   hasPlayDate?: boolean;
   /** Makes the row a checkbox. The song's index among the checked songs, or -1. */
   checkedIndex?: number;
@@ -24,7 +24,7 @@ interface RepertoireRowProps {
 
 function RepertoireRowBase({
   song,
-  note,
+  isInTargetSetlist,
   hasPlayDate,
   checkedIndex,
   onPress,
@@ -35,7 +35,7 @@ function RepertoireRowBase({
   const isCheckbox = checkedIndex !== undefined;
   const isChecked = isCheckbox ? checkedIndex >= 0 : undefined;
   const annotation = joinDetails(
-    note,
+    isInTargetSetlist && t('addSongs.alreadyThere'),
     song.isNotesMatch && t('search.inNotes'),
     hasPlayDate && (song.playDate ? formatDay(song.playDate, 'date') : t('songs.neverPlayed')),
   );
@@ -60,9 +60,11 @@ function RepertoireRowBase({
       {isCheckbox && <OrderCheckbox checkedIndex={checkedIndex} />}
       <SongLines
         song={song}
-        details={joinDetails(annotation, song.artist)}
+        details={joinDetails(annotation, !isInTargetSetlist && song.artist)}
         marker={
-          !isCheckbox && (
+          isInTargetSetlist ? (
+            <Icon name="playlist-check" size={20} color="accent" />
+          ) : (
             <SetlistMarks colors={song.setlistColors} setlistCount={song.setlistCount} />
           )
         }

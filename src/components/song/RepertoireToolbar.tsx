@@ -1,21 +1,43 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 
 import { useSettings } from '../../contexts/SettingsContext';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { joinLabels } from '../../locales/formatters';
 import { SONG_FILTERS, type SongFilter } from '../../model/repertoire';
 import { SONG_SORTS } from '../../model/settings';
 import { useRepertoireCounts } from '../../queries/useRepertoire';
-import { PAGE_PADDING } from '../../theme/metrics';
-import { Button } from '../controls/Button';
+import { measureTextWidth } from '../../theme/measureText';
+import { MIN_TARGET_SIZE, PAGE_PADDING } from '../../theme/metrics';
+import { scaleFontSize } from '../../theme/typography';
+import { Button, MAX_BUTTON_FONT_SCALE } from '../controls/Button';
 import { useDialogs } from '../dialogs/useDialogs';
-import { FilterChip } from '../forms/FilterChip';
+import { FilterChip, measureChipWidth } from '../forms/FilterChip';
 
 interface RepertoireToolbarProps {
   filter: SongFilter;
   onSelectFilter(filter: SongFilter): void;
+}
+
+const GAP = 8;
+const SORT_FONT_SIZE = 17;
+/** The sort button's icon, gap and borders. */
+const SORT_INSET = 30;
+
+/** True when the sort button fits beside the filters only without its label. */
+function useIsSortIconOnly(filterLabels: readonly string[], sortLabel: string): boolean {
+  const theme = useTheme();
+  const fontSize = scaleFontSize(theme, SORT_FONT_SIZE, MAX_BUTTON_FONT_SCALE);
+  const filtersWidth = filterLabels
+    .map(label => measureChipWidth(theme, label))
+    .reduce((sum, width) => sum + GAP + width);
+  const spareWidth = useContentWidth() - 2 * PAGE_PADDING - filtersWidth;
+  const labelledWidth =
+    GAP + SORT_INSET + measureTextWidth(sortLabel, { fontSize, weight: 'medium' });
+  return spareWidth >= MIN_TARGET_SIZE && spareWidth < labelledWidth;
 }
 
 /** The filters, and the button that changes the stored sort order. */
@@ -27,6 +49,10 @@ export function RepertoireToolbar({ filter, onSelectFilter }: RepertoireToolbarP
   const runAction = useAction();
   const counts = useRepertoireCounts();
   const sortLabel = t(`songs.sorts.${settings.songSort}`);
+  const filterLabels = SONG_FILTERS.map(
+    value => `${t(`songs.filters.${value}`)} ${formatInteger(counts[value])}`,
+  );
+  const isSortIconOnly = useIsSortIconOnly(filterLabels, sortLabel);
 
   async function chooseSort(): Promise<void> {
     const songSort = await showMenu({
@@ -45,10 +71,10 @@ export function RepertoireToolbar({ filter, onSelectFilter }: RepertoireToolbarP
   return (
     <View style={styles.toolbar}>
       <View role="radiogroup" aria-label={t('songs.filterLabel')} style={styles.filters}>
-        {SONG_FILTERS.map(value => (
+        {SONG_FILTERS.map((value, index) => (
           <FilterChip
             key={value}
-            label={`${t(`songs.filters.${value}`)} ${formatInteger(counts[value])}`}
+            label={filterLabels[index]!}
             isSelected={value === filter}
             onPress={() => onSelectFilter(value)}
           />
@@ -57,9 +83,10 @@ export function RepertoireToolbar({ filter, onSelectFilter }: RepertoireToolbarP
       <Button
         variant="plain"
         icon="sort"
-        fontSize={17}
+        fontSize={SORT_FONT_SIZE}
+        isIconOnly={isSortIconOnly}
         label={sortLabel}
-        aria-label={joinLabels(t('songs.sortTitle'), sortLabel)}
+        aria-label={joinLabels(sortLabel, t('songs.changeSort'))}
         onPress={() => runAction(chooseSort)}
         style={styles.sort}
       />
@@ -73,10 +100,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
     paddingTop: 6,
     paddingHorizontal: PAGE_PADDING,
   },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, maxWidth: '100%' },
-  sort: { paddingHorizontal: 0, gap: 4 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, maxWidth: '100%' },
+  sort: { justifyContent: 'flex-end', paddingHorizontal: 0, gap: 4 },
 });

@@ -85,13 +85,14 @@ function findTypoRowIds(db: SqlConnection, query: string, limit: number): number
     : rowIds;
 }
 
-/** Returns the songs whose title and artist contain every word of `query`. */
+/** Returns the songs in whose title or artist each word of `query` starts a word. */
 export function searchSongNames(
   db: SqlConnection,
   query: string,
   limit: number,
 ): RepertoireListItem[] {
-  return readListItems(db, findRowIds(db, query, getRequiredWords(query).map(matchName), limit));
+  const conditions = getRequiredWords(query).map(word => matchName(` ${word}`));
+  return readListItems(db, findRowIds(db, query, conditions, limit));
 }
 
 /**

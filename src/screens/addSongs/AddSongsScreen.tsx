@@ -11,6 +11,8 @@ import { RepertoireBrowser } from '../../components/song/RepertoireBrowser';
 import { RepertoireRow } from '../../components/song/RepertoireRow';
 import { RepertoireSearchField } from '../../components/song/RepertoireSearchField';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import type { RepertoireListItem, RepertoireSong } from '../../model/repertoire';
 import type { RouteProps } from '../../navigation/routes';
 import { useHasSongsInOtherSetlists, useSetlistIdentities } from '../../queries/useRepertoire';
@@ -20,12 +22,14 @@ import { AddSongsFooter } from './AddSongsFooter';
 export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
+  const isLandscape = usePhoneLandscape();
   const setlist = useSetlist(setlistId);
   const hasSources = useHasSongsInOtherSetlists(setlistId);
   const setlistIdentities = useSetlistIdentities(setlistId);
   const [query, setQuery] = useState('');
   const [checkedSongs, setCheckedSongs] = useState<RepertoireSong[]>([]);
   const closeScreen = useDiscardGuard(checkedSongs.length > 0);
+  useAndroidBack(() => setQuery(''), query !== '');
 
   function toggleSong(song: RepertoireSong): void {
     setCheckedSongs(songs => {
@@ -39,12 +43,15 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
     return (
       <RepertoireRow
         song={song}
-        note={setlistIdentities.has(song.identity) ? t('addSongs.alreadyThere') : undefined}
+        isInTargetSetlist={setlistIdentities.has(song.identity)}
         checkedIndex={checkedSongs.findIndex(({ identity }) => identity === song.identity)}
         onPress={toggleSong}
       />
     );
   }
+
+  // In landscape it moves from the header to the side panel, which leaves the list three rows.
+  const searchField = <RepertoireSearchField query={query} onChangeQuery={setQuery} />;
 
   return (
     <Screen
@@ -54,12 +61,15 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
           subtitle={setlist.name}
           setlistColor={setlist.color}
         >
-          {hasSources && <RepertoireSearchField query={query} onChangeQuery={setQuery} />}
+          {hasSources && !isLandscape && searchField}
         </Header>
       }
       footer={
         hasSources && (
-          <AddSongsFooter setlistId={setlistId} songs={checkedSongs} onAdded={closeScreen} />
+          <>
+            {isLandscape && searchField}
+            <AddSongsFooter setlistId={setlistId} songs={checkedSongs} onAdded={closeScreen} />
+          </>
         )
       }
     >

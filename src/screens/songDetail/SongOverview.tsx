@@ -11,6 +11,32 @@ import { Card, Column, PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
 import { FactPanel } from './FactPanel';
 
+const COLLAPSED_LINE_COUNT = 6;
+/** More than COLLAPSED_LINE_COUNT lines hold at the widest layout. */
+const MIN_COLLAPSIBLE_LENGTH = 550;
+
+/** Collapses long notes, such as lyrics, so that the scores and setlists stay within reach. */
+function Notes({ text }: { text: string }): ReactNode {
+  const t = useTranslate();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (text.length < MIN_COLLAPSIBLE_LENGTH && text.split('\n').length <= COLLAPSED_LINE_COUNT) {
+    return <BodyText>{text}</BodyText>;
+  }
+  return (
+    <Column gap={0}>
+      <BodyText numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>{text}</BodyText>
+      <Button
+        variant="plain"
+        label={t(isExpanded ? 'songDetail.collapseNotes' : 'songDetail.expandNotes')}
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </Column>
+  );
+}
+
 function Hint({ text }: { text: string }): ReactNode {
   const t = useTranslate();
   const [isShown, setIsShown] = useState(false);
@@ -49,7 +75,7 @@ export function SongOverview({ identity, song, setlistCount }: SongOverviewProps
     <>
       <Content gap={16}>
         <FactPanel song={song} />
-        {song.notes !== '' && <BodyText selectable>{song.notes}</BodyText>}
+        {song.notes !== '' && <Notes text={song.notes} />}
         {song.hint !== '' && <Hint text={song.hint} />}
         <SongHistorySection identity={identity}>
           <DueLabel identity={identity} />

@@ -53,7 +53,6 @@ export function useEditScope(): (song: Song, fields: SongFields) => Promise<Edit
     return askQuestion<EditScope>({
       title: t('editScope.title'),
       message: t('editScope.message', {
-        title: song.title,
         fields: formatFieldNames(listChangedFields(song, fields)),
       }),
       details: remarks.length > 0 && <Notice level="warning" message={remarks.join('\n')} />,
