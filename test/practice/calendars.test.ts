@@ -42,6 +42,24 @@ test('a later score without the hint clears it', async () => {
   expect(getDueDate()).toBe('2027-01-06');
 });
 
+test('a performance restarts the interval of a ready song and counts as played', async () => {
+  const { store, playSong, getSong, getPlan } = await createPracticeStore(ONE_COPY);
+  await playSong(4);
+  setLocalTime('2027-01-04');
+  const { id: songId, identity, setlistId } = getSong();
+  const sessionId = await store.startSession(setlistId, 'perform', [songId]);
+  await store.savePerformance(sessionId, {
+    order: store.getSession(sessionId),
+    entries: [{ songId, identity, outcome: 'performed' }],
+    times: [],
+    status: 'finished',
+  });
+  setLocalTime('2027-01-08');
+  expect(listReasons(getPlan())).toEqual([]);
+  setLocalTime('2027-01-09');
+  expect(listReasons(getPlan())).toEqual([{ kind: 'stale', dayCount: 5 }]);
+});
+
 describe('after the clock is set back', () => {
   async function scoreOn(date) {
     const fixture = await createPracticeStore(ONE_COPY);

@@ -6,7 +6,6 @@ import {
   listPastSessions,
   listRecentSessions,
 } from './historyQueries';
-import { listRecentEntries } from './progressQueries';
 import { listDeletedSessionSongIds, listWeakSessionSongIds } from './summaryQueries';
 import { getPracticeWeek } from './weekQueries';
 
@@ -23,7 +22,6 @@ export const PRACTICE_OPERATIONS = {
     findPreviousFullRun,
     listWeakSessionSongIds,
     listDeletedSessionSongIds,
-    listRecentEntries,
   },
   writes: { setSongExcluded },
 };

@@ -9,7 +9,7 @@ export function getPracticeWeek(db: SqlConnection, today: LocalDate): PracticeWe
   const range = [dates[0]!, today];
   const playedDays = db.execute<PracticeWeek['days'][number]>(
     `SELECT date, max(round(sum(durationMs) / 60000.0), 1) AS minutes
-    FROM playTimes WHERE date BETWEEN ? AND ? GROUP BY date`,
+    FROM playTimes WHERE date BETWEEN ? AND ? AND durationMs > 0 GROUP BY date`,
     range,
   );
   return {

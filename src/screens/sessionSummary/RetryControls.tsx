@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Button, PrimaryButton } from '../../components/controls/Button';
 import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import type { SessionOverview } from '../../model/sessionOverview';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRetryRequest } from '../../queries/useSessionSummary';
@@ -19,6 +21,8 @@ export function RetryControls({ session, isLocked }: RetryControlsProps): ReactN
   const navigation = useStackNavigation();
   const startSession = useStartSession('replace');
   const { request, songCount } = useRetryRequest(session);
+  const isNarrow = useNarrowLayout();
+  const isLandscape = usePhoneLandscape();
   const scope = session.setlistId === null ? 'session' : 'setlist';
 
   return (
@@ -31,7 +35,8 @@ export function RetryControls({ session, isLocked }: RetryControlsProps): ReactN
         </Caption>
       )}
       <PrimaryButton
-        icon="replay"
+        icon={isNarrow || isLandscape ? undefined : 'replay'}
+        fontSize={20}
         variant={songCount > 0 ? 'filled' : 'neutral'}
         label={t('summary.retryWeak', { weakCount: songCount })}
         disabled={songCount === 0}

@@ -7,9 +7,13 @@ import { useContentWidth } from '../../hooks/useContentWidth';
 import { useFontScale } from '../../hooks/useFontScale';
 import { formatDuration } from '../../locales/formatDuration';
 import type { SessionOverview } from '../../model/sessionOverview';
-import { Caption, RowTitle } from '../../theme/typography';
+import { measureTextWidth } from '../../theme/measureText';
+import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
 
-const MIN_SINGLE_ROW_WIDTH = 380;
+const LABEL_FONT = { fontSize: 15, weight: 'regular' } as const;
+const VALUE_FONT = { fontSize: 22, weight: 'semiBold' } as const;
+/** The padding of the page and the panel, and the gaps between four cells. */
+const ROW_SPACING = 80;
 
 interface SessionCountsProps {
   session: SessionOverview;
@@ -21,7 +25,8 @@ export function SessionCounts({ session, hintCount }: SessionCountsProps): React
   const { playedCount, skippedCount, durationSeconds } = session;
   const t = useTranslate();
   const { formatInteger } = useFormatters();
-  const isNarrow = useContentWidth() / useFontScale() < MIN_SINGLE_ROW_WIDTH;
+  const availableWidth =
+    (useContentWidth() - ROW_SPACING) / Math.min(useFontScale(), MAX_HEADING_FONT_SCALE);
   const stats = [
     { label: t('summary.played'), value: formatInteger(playedCount) },
     { label: t('summary.skipped'), value: formatInteger(skippedCount) },
@@ -30,16 +35,21 @@ export function SessionCounts({ session, hintCount }: SessionCountsProps): React
       label: t('summary.duration'),
       value: durationSeconds !== null && formatDuration(t, durationSeconds),
     },
-  ].filter(stat => stat.value !== false);
+  ].flatMap(({ label, value }) => (value ? { label, value } : []));
+  const rowWidth = stats.reduce(
+    (sum, { label, value }) =>
+      sum + Math.max(measureTextWidth(label, LABEL_FONT), measureTextWidth(value, VALUE_FONT)),
+    0,
+  );
 
   return (
     <StatPanelFrame>
       {stats.map(({ label, value }) => (
-        <Cell key={label} accessible $hasTwoColumns={isNarrow && stats.length === 4}>
-          <Caption size={15} align="center">
+        <Cell key={label} accessible $hasTwoColumns={rowWidth > availableWidth}>
+          <Caption size={LABEL_FONT.fontSize} maxFontScale={MAX_HEADING_FONT_SCALE} align="center">
             {label}
           </Caption>
-          <RowTitle weight="semiBold" align="center">
+          <RowTitle weight="semiBold" maxFontScale={MAX_HEADING_FONT_SCALE} align="center">
             {value}
           </RowTitle>
         </Cell>

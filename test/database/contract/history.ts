@@ -88,10 +88,4 @@ export function defineHistoryTests(createSeededStore: CreateSeededStore) {
     const { store } = await playOnTwoDays();
     expect(store.listPracticeCandidates(createPracticeCalendar('2027-01-05'), 20)).toHaveLength(5);
   });
-
-  test('recent entries are newest first and limited to maxCount', async () => {
-    const { store, songIds } = await playOnTwoDays();
-    expect(store.listRecentEntries(songIds.b, 5).map(({ score }) => score)).toEqual([5, 2]);
-    expect(store.listRecentEntries(songIds.b, 1).map(({ score }) => score)).toEqual([5]);
-  });
 }
