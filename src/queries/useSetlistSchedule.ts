@@ -1,12 +1,18 @@
+import { createPracticeCalendar } from '../model/dueDate';
 import type { LocalDate } from '../model/localDate';
 import type { SetlistItem, SetlistOverview } from '../model/setlist';
 import { useLiveQuery } from './useLiveQuery';
 
+export interface ScheduledSetlist extends SetlistOverview {
+  /** The number of ready songs that are due. Zero for a past gig. */
+  overdueCount: number;
+}
+
 export interface SetlistSchedule {
   /** Coming gigs, and then undated setlists. */
-  currentSetlists: SetlistOverview[];
+  currentSetlists: ScheduledSetlist[];
   /** Empty while they are collapsed. */
-  pastSetlists: SetlistOverview[];
+  pastSetlists: ScheduledSetlist[];
   pastCount: number;
   totalCount: number;
   newestSetlist: SetlistItem | null;
@@ -23,11 +29,16 @@ export function useSetlistSchedule(
 ): SetlistSchedule {
   return useLiveQuery(
     store => {
-      const currentSetlists = store.listCurrentSetlists(today, limit);
+      const calendar = createPracticeCalendar(today);
+      const currentSetlists = store.listCurrentSetlists(today, limit).map(setlist => ({
+        ...setlist,
+        overdueCount: store.countOverdueSongs(setlist.id, calendar),
+      }));
       const includesPast = isPastExpanded ?? currentSetlists.length === 0;
+      const pastSetlists = includesPast ? store.listPastSetlists(today, limit) : [];
       return {
         currentSetlists,
-        pastSetlists: includesPast ? store.listPastSetlists(today, limit) : [],
+        pastSetlists: pastSetlists.map(setlist => ({ ...setlist, overdueCount: 0 })),
         pastCount: store.countPastSetlists(today),
         totalCount: store.countSetlists(),
         newestSetlist: store.getNewestSetlist(),

@@ -6,9 +6,9 @@ import { Icon } from '../../components/controls/Icon';
 import { Touchable, type TouchableProps } from '../../components/controls/Touchable';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import type { ListItem } from './listItems';
+import { contentStyles, getItemHeight } from './rowLayout';
 
 export interface DragProps {
-  height: number;
   isDragging: boolean;
   /** The screen reader actions 'moveUp' and 'moveDown'. */
   moveActions: readonly AccessibilityActionInfo[];
@@ -27,25 +27,29 @@ export function DraggableRow({
   item,
   drag,
   tint,
-  style,
   ...touchableProps
 }: DraggableRowProps): ReactNode {
-  const { height, isDragging, moveActions, onDragStart, onShift } = drag;
+  const { isDragging, moveActions, onDragStart, onShift } = drag;
   const theme = useTheme();
-  const backgroundColor = isDragging ? theme.surface : theme.page;
+  const rowStyle = {
+    height: getItemHeight(item.type, theme.fontScale),
+    backgroundColor: isDragging ? theme.surface : theme.page,
+    borderBottomColor: theme.line,
+  };
 
   return (
-    <View style={[styles.row, { height, backgroundColor, borderBottomColor: theme.line }]}>
+    <View style={[styles.row, rowStyle]}>
       <Touchable
         {...touchableProps}
         accessibilityActions={moveActions}
         onAccessibilityAction={event =>
           onShift(item, event.nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
-        style={[styles.content, { backgroundColor: tint }, style]}
+        style={[contentStyles[item.type], styles.content, { backgroundColor: tint }]}
       />
       <View
         testID="drag-handle"
+        collapsable={false}
         onStartShouldSetResponder={() => true}
         onResponderGrant={onDragStart}
         style={[styles.handle, { backgroundColor: tint }]}
@@ -58,6 +62,6 @@ export function DraggableRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  content: { flex: 1 },
   handle: { width: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

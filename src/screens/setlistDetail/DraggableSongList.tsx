@@ -11,13 +11,11 @@ import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useScrollToAppended } from '../../hooks/useScrollToAppended';
-import { getRowHeight, MIN_TARGET_SIZE } from '../../theme/metrics';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import type { DragProps } from './DraggableRow';
 import type { ListItem } from './listItems';
+import { getItemHeight, INITIAL_ROW_COUNT } from './rowLayout';
 import { useDragWindow } from './useDragWindow';
-
-/** A heading holds two lines too, with less padding than a song's row. */
-const SECTION_HEIGHT_REDUCTION = 14;
 
 // The list reports a drop only after this animation, so it is skipped.
 const DROP_ANIMATION = { reduceMotion: ReduceMotion.Always };
@@ -50,9 +48,8 @@ export function DraggableSongList({
   const handleContentSizeChange = useScrollToAppended(listRef, items);
   const dragWindowProps = useDragWindow();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const rowHeight = getRowHeight(useFontScale());
-  const heightsByType = { song: rowHeight, section: rowHeight - SECTION_HEIGHT_REDUCTION };
-  const heights = items.map(item => heightsByType[item.type]);
+  const fontScale = useFontScale();
+  const heights = items.map(item => getItemHeight(item.type, fontScale));
   const offsets = listOffsets(heights, header ? headerHeight : 0);
   const moveActions = [
     { name: 'moveUp', label: t('setlistDetail.moveUp') },
@@ -60,19 +57,13 @@ export function DraggableSongList({
   ];
 
   const renderItem: RenderItem<ListItem> = ({ item, drag, isActive }) =>
-    renderRow(item, {
-      height: heightsByType[item.type],
-      isDragging: isActive,
-      moveActions,
-      onDragStart: drag,
-      onShift,
-    });
+    renderRow(item, { isDragging: isActive, moveActions, onDragStart: drag, onShift });
 
   return (
     <DraggableFlatList
       {...LIST_BATCHING}
       {...dragWindowProps}
-      initialNumToRender={8}
+      initialNumToRender={INITIAL_ROW_COUNT}
       ref={listRef}
       onContentSizeChange={handleContentSizeChange}
       testID="song-list"

@@ -4,19 +4,15 @@ import { Button } from '../../components/controls/Button';
 import { Icon } from '../../components/controls/Icon';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { MODE_ICONS } from '../../components/session/modeIcons';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import type { FooterSpace } from './useFooterSpace';
 
-const ORDER_ICONS = {
-  inOrder: 'format-list-numbered',
-  shuffle: 'shuffle-variant',
-  hard: 'fire',
-} as const;
+const ORDER_MODES = ['inOrder', 'shuffle', 'hard'] as const;
 
-export type OrderMode = keyof typeof ORDER_ICONS;
+export type OrderMode = (typeof ORDER_MODES)[number];
 
-const ORDER_MODES = Object.keys(ORDER_ICONS) as OrderMode[];
 const SEGMENT_FONT_SIZE = 18;
 const TOTAL_SEGMENT_PADDING = 48;
 
@@ -33,7 +29,7 @@ export function OrderSelector({ mode, space, onChange }: OrderSelectorProps): Re
   const title = t('setlistDetail.order');
   const options = ORDER_MODES.map(value => ({
     value,
-    icon: ORDER_ICONS[value],
+    icon: MODE_ICONS[value],
     label: t(`modes.${value}`),
   }));
   const labelsWidth = space.measureLabel(
@@ -64,7 +60,7 @@ export function OrderSelector({ mode, space, onChange }: OrderSelectorProps): Re
   }
   return (
     <Button
-      icon={ORDER_ICONS[mode]}
+      icon={MODE_ICONS[mode]}
       trailingIcon="menu-down"
       label={t(`modes.${mode}`)}
       aria-label={joinLabels(title, t(`modes.${mode}`))}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/controls/Button';
+import { MODE_ICONS } from '../../components/session/modeIcons';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { countWeakScores } from '../../model/score';
 import type { SetlistOverview } from '../../model/setlist';
@@ -73,7 +74,7 @@ export function SecondaryControls({
         )}
       </View>
       <Button
-        icon={isCompact ? 'target' : undefined}
+        icon={isCompact ? MODE_ICONS.retry : undefined}
         label={isCompact ? String(weakCount) : weakLabel}
         aria-label={weakLabel}
         fontSize={FONT_SIZE}

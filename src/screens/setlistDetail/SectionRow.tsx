@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal/es6';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { listSizeDetails } from '../../components/setlist/listSizeDetails';
 import { SectionLabels } from '../../components/setlist/SectionHeading';
@@ -8,7 +7,6 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { SetlistSection } from '../../model/section';
 import type { SetlistColor } from '../../model/setlist';
-import { PAGE_PADDING } from '../../theme/metrics';
 import { getSetlistTint } from '../../theme/palettes';
 import { DraggableRow, type DragProps } from './DraggableRow';
 import type { SectionItem } from './listItems';
@@ -31,7 +29,6 @@ function SectionRowBase({ item, drag, color, onPress }: SectionRowProps): ReactN
       tint={getSetlistTint(color)}
       aria-label={joinLabels(section.name, ...details)}
       onPress={() => onPress(section)}
-      style={styles.content}
     >
       <SectionLabels name={section.name} details={joinDetails(...details)} />
     </DraggableRow>
@@ -39,5 +36,3 @@ function SectionRowBase({ item, drag, color, onPress }: SectionRowProps): ReactN
 }
 
 export const SectionRow = memo(SectionRowBase, isEqual);
-
-const styles = StyleSheet.create({ content: { paddingLeft: PAGE_PADDING } });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { type DefaultTheme, ThemeProvider } from 'styled-components/native';
 
 import { DeferredContent } from '../../components/layout/DeferredContent';
+import { FontScaleLimit } from '../../components/layout/FontScaleLimit';
 import { Screen } from '../../components/layout/Screen';
 import type { RouteProps } from '../../navigation/routes';
 import { useSetlistOverview } from '../../queries/useSetlists';
@@ -15,10 +15,6 @@ import { useSongSelection } from './useSongSelection';
 
 /** Beyond this, a row on a phone shows only the first few letters of a title. */
 const MAX_LIST_FONT_SCALE = 1.5;
-
-function createListTheme(theme?: DefaultTheme): DefaultTheme {
-  return { ...theme!, fontScale: Math.min(theme!.fontScale, MAX_LIST_FONT_SCALE) };
-}
 
 export function SetlistDetailScreen({ route }: RouteProps<'SetlistDetail'>): ReactNode {
   const setlist = useSetlistOverview(route.params.setlistId);
@@ -44,9 +40,9 @@ export function SetlistDetailScreen({ route }: RouteProps<'SetlistDetail'>): Rea
   return (
     <Screen header={header} footer={footer}>
       <DeferredContent>
-        <ThemeProvider theme={createListTheme}>
+        <FontScaleLimit maxFontScale={MAX_LIST_FONT_SCALE}>
           <SongList setlist={setlist} selection={selection} sectionActions={sectionActions} />
-        </ThemeProvider>
+        </FontScaleLimit>
       </DeferredContent>
     </Screen>
   );

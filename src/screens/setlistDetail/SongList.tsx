@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { Button } from '../../components/controls/Button';
 import { ResumeBanner } from '../../components/session/ResumeBanner';
-import { useTranslate } from '../../contexts/TranslationContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import type { SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 import { useActiveSession } from '../../queries/useActiveSession';
-import { Row } from '../../theme/layout';
 import type { DragProps } from './DraggableRow';
 import { DraggableSongList } from './DraggableSongList';
+import { ListActions } from './ListActions';
 import type { ListItem } from './listItems';
+import { ListPreview } from './ListPreview';
 import { NoSongs } from './NoSongs';
 import { SectionRow } from './SectionRow';
 import { SongRow } from './SongRow';
@@ -26,9 +25,9 @@ interface SongListProps {
 }
 
 export function SongList({ setlist, selection, sectionActions }: SongListProps): ReactNode {
-  const { id: setlistId, color, songCount } = setlist;
+  const { id: setlistId, color } = setlist;
   const { selectedIds, selectSongs, toggleSong } = selection;
-  const t = useTranslate();
+  const hasPainted = useHasPainted();
   const navigation = useStackNavigation();
   const session = useActiveSession();
   const { items, failureCount, shiftItem, handleDragEnd } = useItemOrder(setlistId);
@@ -54,31 +53,23 @@ export function SongList({ setlist, selection, sectionActions }: SongListProps):
   if (items.length === 0) {
     return <NoSongs setlistId={setlistId} />;
   }
+  const header = session?.setlistId === setlistId ? <ResumeBanner session={session} /> : null;
+  if (!hasPainted) {
+    return <ListPreview items={items} color={color} header={header} />;
+  }
   const footer = (
-    <Row style={styles.footer}>
-      <Button
-        variant="plain"
-        icon="format-page-break"
-        fontSize={17}
-        label={t('sectionEditor.add')}
-        onPress={sectionActions.addSection}
-      />
-      <Button
-        variant="plain"
-        icon="checkbox-multiple-marked-outline"
-        fontSize={17}
-        label={t('songSelection.start')}
-        disabled={songCount === 0}
-        onPress={() => selectSongs([])}
-      />
-    </Row>
+    <ListActions
+      setlist={setlist}
+      onAddSection={sectionActions.addSection}
+      onSelectSongs={() => selectSongs([])}
+    />
   );
   return (
     <DraggableSongList
       // After a failed write only a remount returns the dragged rows to their positions.
       key={failureCount}
       items={items}
-      header={session?.setlistId === setlistId ? <ResumeBanner session={session} /> : null}
+      header={header}
       footer={selectedIds ? null : footer}
       renderRow={renderRow}
       onDragEnd={handleDragEnd}
@@ -86,7 +77,3 @@ export function SongList({ setlist, selection, sectionActions }: SongListProps):
     />
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap', justifyContent: 'center', padding: 8 },
-});

@@ -9,8 +9,8 @@ import { ScoreDistribution } from '../../components/setlist/ScoreDistribution';
 import { SetlistBadge } from '../../components/setlist/SetlistBadge';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import type { SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
+import type { ScheduledSetlist } from '../../queries/useSetlistSchedule';
 import { PAGE_PADDING, PANEL_RADIUS } from '../../theme/metrics';
 import { getSetlistTint } from '../../theme/palettes';
 import { Caption, FieldLabel, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
@@ -18,10 +18,10 @@ import { SetlistLines } from './SetlistLines';
 import { useSetlistLabels } from './useSetlistLabels';
 
 interface SetlistRowProps {
-  setlist: SetlistOverview;
+  setlist: ScheduledSetlist;
   /** The days until the next gig, which is drawn as a card. */
   countdownDays?: number;
-  onLongPress(setlist: SetlistOverview): void;
+  onLongPress(setlist: ScheduledSetlist): void;
 }
 
 const BADGE_SIZE = 52;

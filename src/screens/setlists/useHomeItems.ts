@@ -2,11 +2,15 @@ import { useState } from 'react';
 
 import { useToday } from '../../hooks/useToday';
 import { countDaysBetween, type LocalDate } from '../../model/localDate';
-import { isPastGig, type SetlistOverview } from '../../model/setlist';
-import { type SetlistSchedule, useSetlistSchedule } from '../../queries/useSetlistSchedule';
+import { isPastGig } from '../../model/setlist';
+import {
+  type ScheduledSetlist,
+  type SetlistSchedule,
+  useSetlistSchedule,
+} from '../../queries/useSetlistSchedule';
 
 export type HomeItem =
-  | { type: 'setlist'; id: string; setlist: SetlistOverview; countdownDays?: number }
+  | { type: 'setlist'; id: string; setlist: ScheduledSetlist; countdownDays?: number }
   | { type: 'pastToggle'; id: string; pastCount: number; isExpanded: boolean };
 
 interface HomeItems {
@@ -18,7 +22,7 @@ interface HomeItems {
 }
 
 /** Fills a tablet. Launch reads no more than this, whatever the library's size. */
-const INITIAL_LIMIT = 16;
+const INITIAL_LIMIT = 12;
 
 function createItems(schedule: SetlistSchedule, today: LocalDate): HomeItem[] {
   const { currentSetlists, pastSetlists, pastCount, totalCount } = schedule;

@@ -5,8 +5,7 @@ import { listSizeDetails } from '../../components/setlist/listSizeDetails';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { countWeakScores, getAverageScore, sumScoreCounts } from '../../model/score';
-import type { SetlistOverview } from '../../model/setlist';
-import { useOverdueCount } from '../../queries/useOverdueCount';
+import type { ScheduledSetlist } from '../../queries/useSetlistSchedule';
 
 export interface SetlistLabels {
   accessibleName: string;
@@ -26,11 +25,10 @@ function formatCountdown(t: TFunction, dayCount: number): string {
 }
 
 /** Returns the texts of a setlist's row. Only the next gig has `countdownDays`. */
-export function useSetlistLabels(setlist: SetlistOverview, countdownDays?: number): SetlistLabels {
-  const { id, name, date, songCount, scoreCounts } = setlist;
+export function useSetlistLabels(setlist: ScheduledSetlist, countdownDays?: number): SetlistLabels {
+  const { name, date, songCount, scoreCounts, overdueCount } = setlist;
   const t = useTranslate();
   const { formatAverage, formatDay } = useFormatters();
-  const overdueCount = useOverdueCount(id);
   const isNextGig = countdownDays !== undefined;
   const scoredCount = sumScoreCounts(scoreCounts);
   const readyCount = scoredCount - countWeakScores(scoreCounts);
