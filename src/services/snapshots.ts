@@ -1,5 +1,6 @@
 import { encodeBase64Chunks } from './encodeBase64Chunks';
-import type { FileDirectory } from './files';
+import { MAX_BACKUP_BYTES } from '../model/backup';
+import { checkFileSize, type FileDirectory } from './files';
 
 export const MAX_SNAPSHOT_COUNT = 5;
 
@@ -29,6 +30,16 @@ export async function listSnapshots(directory: FileDirectory): Promise<Snapshot[
       cause: cause as SnapshotCause,
     }))
     .sort((a, b) => b.sequenceNumber - a.sequenceNumber);
+}
+
+/** Rejects with FileTooLargeError without reading the file. Version 1 wrote files of any size. */
+export async function readSnapshot(
+  directory: FileDirectory,
+  fileName: string,
+): Promise<Uint8Array> {
+  const file = (await directory.listFiles()).find(({ name }) => name === fileName);
+  checkFileSize(file?.byteCount ?? 0, MAX_BACKUP_BYTES);
+  return directory.readFile(fileName);
 }
 
 /**

@@ -1,5 +1,7 @@
 import { createMemoryDirectory } from '../../dev/standIns/memoryDirectory';
-import { listSnapshots, runWithSnapshot } from '../../src/services/snapshots';
+import { MAX_BACKUP_BYTES } from '../../src/model/backup';
+import { FileTooLargeError } from '../../src/services/files';
+import { listSnapshots, readSnapshot, runWithSnapshot } from '../../src/services/snapshots';
 
 async function createDirectory(snapshotCount: number) {
   const directory = createMemoryDirectory();
@@ -53,4 +55,11 @@ test('data is not overwritten when the snapshot cannot be saved', async () => {
     runWithSnapshot(directory, 'restore', Uint8Array.of(1), overwriteData),
   ).rejects.toThrow();
   expect(overwriteData).not.toHaveBeenCalled();
+});
+
+test('a snapshot over the size limit is refused without being read', async () => {
+  const files = [{ name: 'large.json', byteCount: MAX_BACKUP_BYTES + 1 }];
+  const directory = { listFiles: async () => files, readFile: jest.fn() };
+  await expect(readSnapshot(directory, 'large.json')).rejects.toThrow(FileTooLargeError);
+  expect(directory.readFile).not.toHaveBeenCalled();
 });

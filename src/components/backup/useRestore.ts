@@ -8,7 +8,7 @@ import { useBusyState } from '../../hooks/useBusyState';
 import { type Backup, MAX_BACKUP_BYTES } from '../../model/backup';
 import { parseBackup } from '../../model/backupFormat/parseBackup';
 import type { Library } from '../../model/library';
-import type { Snapshot } from '../../services/snapshots';
+import { readSnapshot, type Snapshot } from '../../services/snapshots';
 import { describeReadError } from './describeBackupError';
 import { useProgressDialog } from './useProgressDialog';
 import { useRestoreConfirmation } from './useRestoreConfirmation';
@@ -78,6 +78,6 @@ export function useRestore(target: RestoreTarget): Restore {
     restoreBytes: bytes => restoreBackup('file', async () => bytes),
     restoreFromFile: () => runAction(() => restoreBackup('file', pickBytes)),
     restoreSnapshot: ({ fileName }) =>
-      runAction(() => restoreBackup('snapshot', () => snapshotDirectory.readFile(fileName))),
+      runAction(() => restoreBackup('snapshot', () => readSnapshot(snapshotDirectory, fileName))),
   };
 }
