@@ -59,3 +59,12 @@ test.each([
 
   expect(() => connection.execute(statement)).toThrow('constraint failed');
 });
+
+test('a write during a paused restore rejects, and the restore completes', async () => {
+  const { store, fridayId } = await seedStore(await openStore(await createTestSqlDriver()));
+  const attemptWrite = () => expect(store.resetScores(fridayId)).rejects.toThrow('transaction');
+
+  await store.replaceLibrary(buildLibrary([createSetlistSpec('Monday', 'A')]), attemptWrite);
+
+  expect(store.listSetlists()).toMatchObject([{ name: 'Monday', songCount: 1 }]);
+});
