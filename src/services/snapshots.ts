@@ -1,5 +1,5 @@
-import { encodeBase64Chunks } from './encodeBase64Chunks';
 import { MAX_BACKUP_BYTES } from '../model/backup';
+import { encodeBase64Chunks } from './encodeBase64Chunks';
 import { checkFileSize, type FileDirectory } from './files';
 
 export const MAX_SNAPSHOT_COUNT = 5;

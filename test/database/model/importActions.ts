@@ -43,7 +43,10 @@ export const IMPORT_ACTIONS: Actions = {
   async importMovedSong(context) {
     const { store, model, setlist, song, name } = context;
     const fields = pickEditedFields(context);
-    const sections = listSections({ ...setlist, items: setlist.items.filter(item => item !== song) });
+    const sections = listSections({
+      ...setlist,
+      items: setlist.items.filter(item => item !== song),
+    });
     await store.importSetlists([
       { kind: 'update', setlistId: setlist.id, updates: [], sections },
       {
