@@ -20,6 +20,8 @@ type Step = string | RegExp | ((app: Awaited<ReturnType<typeof renderApp>>) => u
 
 const enterName: Step = () => enterText('Name', 'Typed text');
 const enterTitle: Step = () => enterText('Title', 'Typed text');
+const enterList: Step = () => enterText('Your list', 'Moth Waltz\nConfetti');
+const openSongsTab: Step = () => pressControl('Songs', 'tab');
 const tickSong: Step = () => pressControl(/^Café Lights/, 'checkbox');
 const selectCsv: Step = ({ services }) =>
   services.fileExchange.pickFile.mockResolvedValue({
@@ -49,13 +51,18 @@ const ACTIONS: [string, Step[], Step[]][] = [
   ['moving a song', [FRIDAY, /^Blue Road/], ['Move to another set', /^Sunday/]],
   ['deleting a song', [FRIDAY, /^Blue Road/], ['Delete', 'Delete']],
   ['reordering', [FRIDAY], [moveSongUp]],
-  ['copying songs', [FRIDAY, 'Setlist menu', 'Add from other sets', tickSong], ['Add 1 song']],
+  ['copying songs', [FRIDAY, 'Add from other sets', tickSong], ['Add 1 song']],
+  ['adding a section', [FRIDAY], ['Add section', '2. Low Tide', 'Save']],
+  ['removing songs', [FRIDAY, 'Select songs', 'Select all'], ['Remove', 'Remove']],
+  ['adding a song from its page', [openSongsTab, /^Blue Road/], ['Add to a setlist', /^Sunday/]],
+  ['excluding a song', [openSongsTab, /^Blue Road/], ['Song menu', 'Leave out of Today']],
   ['starting', [FRIDAY], ['Start']],
   ['scoring', [FRIDAY, 'Start'], [/^4, /]],
-  ['showing a hint', [FRIDAY, 'Start'], ['Show hint']],
   ['going back', [FRIDAY, 'Start', 'Next'], ['Back']],
   ['jumping', [FRIDAY, 'Start'], [/^Song 1/, /^3\. /]],
   ['exiting', [FRIDAY, 'Start'], ['Exit', 'Exit']],
+  ['correcting a score', [FRIDAY, 'Start', 'Next', 'Next', 'Next'], [/^Last Orders/, 'Solid']],
+  ['pasting', ['Import', 'Paste a list', enterList], ['Import 2 songs']],
   ['importing', ['Import', selectCsv, 'Choose file'], ['Import 1 song']],
   ['restoring', ['Settings', selectBackup], ['Restore', 'Restore']],
 ];
