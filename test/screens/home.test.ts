@@ -72,7 +72,7 @@ test('a new setlist with a past date expands the past gigs', async () => {
   const { store } = await renderApp();
   await pressButtons('New setlist');
   enterText('Name', 'New Year');
-  await pressButtons(/^Gig date/, 'Previous month', /^Thursday.* 31/, 'Save');
+  await pressButtons(/^No date/, 'Previous month', '31 December 2026, Thursday', 'Save');
 
   expect(store.listSetlists()[1].date).toBe('2026-12-31');
   expect(screen.getByText('Saved under Past gigs')).toBeOnTheScreen();

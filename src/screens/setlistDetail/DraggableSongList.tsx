@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItem,
@@ -22,15 +22,15 @@ const DROP_ANIMATION = { reduceMotion: ReduceMotion.Always };
 
 interface DraggableSongListProps {
   items: ListItem[];
-  header: ReactElement | null;
+  header: ReactNode;
   footer: ReactElement | null;
   renderRow(item: ListItem, drag: DragProps): ReactNode;
   onDragEnd(params: DragEndParams<ListItem>): void;
   onShift: DragProps['onShift'];
 }
 
-function listOffsets(heights: readonly number[], firstOffset: number): number[] {
-  const offsets = [firstOffset];
+function listOffsets(heights: readonly number[]): number[] {
+  const offsets = [0];
   heights.forEach((height, index) => offsets.push(offsets[index]! + height));
   return offsets;
 }
@@ -47,14 +47,18 @@ export function DraggableSongList({
   const listRef = useRef<FlatList<ListItem>>(null);
   const handleContentSizeChange = useScrollToAppended(listRef, items);
   const dragWindowProps = useDragWindow();
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const headerHeightRef = useRef(0);
   const fontScale = useFontScale();
   const heights = items.map(item => getItemHeight(item.type, fontScale));
-  const offsets = listOffsets(heights, header ? headerHeight : 0);
+  const offsets = listOffsets(heights);
   const moveActions = [
     { name: 'moveUp', label: t('setlistDetail.moveUp') },
     { name: 'moveDown', label: t('setlistDetail.moveDown') },
   ];
+
+  function storeHeaderHeight(event: LayoutChangeEvent): void {
+    headerHeightRef.current = event.nativeEvent.layout.height;
+  }
 
   const renderItem: RenderItem<ListItem> = ({ item, drag, isActive }) =>
     renderRow(item, { isDragging: isActive, moveActions, onDragStart: drag, onShift });
@@ -73,13 +77,9 @@ export function DraggableSongList({
       getItemLayout={(_data, index) => ({
         index,
         length: heights[index]!,
-        offset: offsets[index]!,
+        offset: headerHeightRef.current + offsets[index]!,
       })}
-      ListHeaderComponent={
-        header && (
-          <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-        )
-      }
+      ListHeaderComponent={<View onLayout={storeHeaderHeight}>{header}</View>}
       ListFooterComponent={footer}
       onDragEnd={onDragEnd}
       // Only the handles start the pan gesture, and it activates before scrolling does.

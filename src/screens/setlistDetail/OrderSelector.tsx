@@ -63,7 +63,7 @@ export function OrderSelector({ mode, space, onChange }: OrderSelectorProps): Re
       icon={MODE_ICONS[mode]}
       trailingIcon="menu-down"
       label={t(`modes.${mode}`)}
-      aria-label={joinLabels(title, t(`modes.${mode}`))}
+      aria-label={joinLabels(t(`modes.${mode}`), title)}
       isIconOnly={space.variant === 'compact'}
       onPress={showOrderMenu}
     />

@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/controls/Button';
+import { Button, ButtonFrame, MAX_BUTTON_FONT_SCALE } from '../../components/controls/Button';
+import { Icon } from '../../components/controls/Icon';
 import { MODE_ICONS } from '../../components/session/modeIcons';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { countWeakScores } from '../../model/score';
 import type { SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { BodyText } from '../../theme/typography';
 import type { FooterSpace } from './useFooterSpace';
 
 interface SecondaryControlsProps extends PropsWithChildren {
@@ -49,6 +51,11 @@ export function SecondaryControls({
   const hasAddLabel = isEmpty || (!isCompact && spareWidth >= 0);
   const hasAddIcon = isEmpty || !hasAddLabel || spareWidth >= ICON_WIDTH;
   const hasPickLabel = !isCompact && spareWidth >= ICON_WIDTH + measureButton(pickLabel);
+  const weakButtonProps = {
+    disabled: weakCount === 0,
+    onPress: onPracticeWeak,
+    style: [styles.button, styles.shrinking],
+  };
 
   return (
     <View style={isStacked ? styles.column : styles.row}>
@@ -73,15 +80,21 @@ export function SecondaryControls({
           />
         )}
       </View>
-      <Button
-        icon={isCompact ? MODE_ICONS.retry : undefined}
-        label={isCompact ? String(weakCount) : weakLabel}
-        aria-label={weakLabel}
-        fontSize={FONT_SIZE}
-        disabled={weakCount === 0}
-        onPress={onPracticeWeak}
-        style={[styles.button, styles.shrinking]}
-      />
+      {isCompact ? (
+        <ButtonFrame {...weakButtonProps} variant="neutral" aria-label={weakLabel}>
+          <Icon name={MODE_ICONS.retry} size={22} />
+          <BodyText
+            aria-hidden
+            size={FONT_SIZE}
+            weight="medium"
+            maxFontScale={MAX_BUTTON_FONT_SCALE}
+          >
+            {weakCount}
+          </BodyText>
+        </ButtonFrame>
+      ) : (
+        <Button {...weakButtonProps} label={weakLabel} fontSize={FONT_SIZE} />
+      )}
       {children}
     </View>
   );

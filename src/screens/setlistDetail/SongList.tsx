@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { ResumeBanner } from '../../components/session/ResumeBanner';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import type { SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
-import { useActiveSession } from '../../queries/useActiveSession';
 import type { DragProps } from './DraggableRow';
 import { DraggableSongList } from './DraggableSongList';
 import { ListActions } from './ListActions';
@@ -13,6 +11,7 @@ import type { ListItem } from './listItems';
 import { ListPreview } from './ListPreview';
 import { NoSongs } from './NoSongs';
 import { SectionRow } from './SectionRow';
+import { SetlistResumeBanner } from './SetlistResumeBanner';
 import { SongRow } from './SongRow';
 import { useItemOrder } from './useItemOrder';
 import type { SectionActions } from './useSectionActions';
@@ -29,7 +28,6 @@ export function SongList({ setlist, selection, sectionActions }: SongListProps):
   const { selectedIds, selectSongs, toggleSong } = selection;
   const hasPainted = useHasPainted();
   const navigation = useStackNavigation();
-  const session = useActiveSession();
   const { items, failureCount, shiftItem, handleDragEnd } = useItemOrder(setlistId);
   const showSectionMenu = useLatestCallback(sectionActions.showSectionMenu);
   const handleSongPress = useLatestCallback((songId: string) =>
@@ -53,7 +51,7 @@ export function SongList({ setlist, selection, sectionActions }: SongListProps):
   if (items.length === 0) {
     return <NoSongs setlistId={setlistId} />;
   }
-  const header = session?.setlistId === setlistId ? <ResumeBanner session={session} /> : null;
+  const header = <SetlistResumeBanner setlistId={setlistId} />;
   if (!hasPainted) {
     return <ListPreview items={items} color={color} header={header} />;
   }

@@ -27,6 +27,7 @@ export function SongRowContent({ item, isSelected }: SongRowContentProps): React
     <>
       {isSelected === undefined ? (
         <Caption
+          aria-hidden
           size={number < 100 ? 18 : 14}
           maxFontScale={1.2}
           align="center"

@@ -23,7 +23,8 @@ export function CalendarDay({ date, marking, onPress }: CalendarDayProps): React
       <Button
         label={String(date.day)}
         aria-label={joinLabels(
-          formatDay(date.dateString, 'fullDate'),
+          `${date.day} ${formatDay(date.dateString, 'monthYear')}`,
+          formatDay(date.dateString, 'weekday'),
           marking?.today && t('setlists.today'),
         )}
         accessibilityState={{ selected: marking?.selected }}

@@ -41,7 +41,7 @@ export function GigDatePicker({ date, onChange }: GigDatePickerProps): ReactNode
       <FieldLabel aria-hidden>{label}</FieldLabel>
       <Border gap={0} $isFocused={isExpanded}>
         <Toggle
-          aria-label={joinLabels(label, dateText)}
+          aria-label={joinLabels(dateText, label)}
           aria-expanded={isExpanded}
           onPress={toggleCalendar}
         >

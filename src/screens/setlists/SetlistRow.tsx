@@ -72,7 +72,7 @@ function SetlistRowBase({ setlist, countdownDays, onLongPress }: SetlistRowProps
       }
     >
       {isCard && (
-        <FieldLabel color="ink" maxFontScale={MAX_HEADING_FONT_SCALE}>
+        <FieldLabel aria-hidden color="ink" maxFontScale={MAX_HEADING_FONT_SCALE}>
           {labels.countdown}
         </FieldLabel>
       )}

@@ -8,7 +8,7 @@ defineAudit('setlist', async ({ app, t, auditState }) => {
   await app.tapButtons(t('setlistMenu.actions.delete'));
   await auditState('delete-setlist');
   await app.tapButtons(t('common.cancel'), t('setlistMenu.label'), t('setlistMenu.actions.edit'));
-  await app.tapButtons(new RegExp(`${t('setlistEditor.noDate')}$`));
+  await app.tapButtons(new RegExp(`^${t('setlistEditor.noDate')}`));
   await auditState('setlist-editor');
 });
 
