@@ -5,12 +5,11 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../src/App';
 import { openStore } from '../src/database/openStore';
-import { BaselineApp } from './bench/BaselineApp';
 import { addDemoLibrary } from './library/demoLibrary';
 import { createBrowserServices } from './standIns/browserServices';
 
 const parameters = new URLSearchParams(location.search);
-const services = createBrowserServices({ savesDatabase: !parameters.has('unsaved') });
+const services = createBrowserServices();
 
 document.getElementById('load-demo')!.addEventListener('click', () => {
   location.search = 'demo';
@@ -32,6 +31,4 @@ Object.defineProperty(document, 'title', { value: document.title, writable: true
 // A phone has its fonts before the first frame.
 await Promise.all(Array.from(document.fonts, font => font.load()));
 
-createRoot(document.getElementById('app')!).render(
-  parameters.has('baseline') ? <BaselineApp /> : <App services={services} />,
-);
+createRoot(document.getElementById('app')!).render(<App services={services} />);

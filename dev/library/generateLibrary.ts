@@ -1,18 +1,19 @@
 import type { Library } from '../../src/model/library';
+import { addCalendarDays, formatLocalDate } from '../../src/model/localDate';
 import { formatKey } from '../../src/model/musicalKey';
 import type { SongFields } from '../../src/model/song';
-import { buildLibrary } from './buildLibrary';
+import { buildLibrary, type SetlistSpec } from './buildLibrary';
 import { createSeededRandom, pickItem, type Random } from './seededRandom';
 
-export interface LibrarySize {
-  songCount: number;
-  setlistCount: number;
-  sessionCount: number;
-  /** The size of the first setlist. The second always has REGULAR_SET_SIZE songs. */
-  largestSetSize: number;
-}
-
-export const REGULAR_SET_SIZE = 50;
+const SETLIST_SIZE = 25;
+const SESSIONS_PER_SETLIST = 5;
+const HISTORY_DAY_COUNT = 5 * 365;
+const SETLISTS_PER_GIG = 3;
+const GIG_SECTIONS = [
+  { name: 'Set 1', startPosition: 0 },
+  { name: 'Set 2', startPosition: 12 },
+  { name: 'Encore', startPosition: 23 },
+];
 
 const VOCABULARY_SIZE = 12_000;
 const ONSETS = 'b br c ch d f g h j l m n p r s sh st t tr v w'.split(' ');
@@ -30,12 +31,10 @@ function createPhraseGenerator(random: Random): (maxWordCount: number) => string
   return maxWordCount => repeatText(maxWordCount, pickWord).join(' ');
 }
 
-export function generateLibrary(size: LibrarySize, seed: number): Library {
-  const random = createSeededRandom(seed);
+export function generateSongs(songCount: number, random: Random): SongFields[] {
   const createPhrase = createPhraseGenerator(random);
-  const artists = Array.from({ length: size.songCount / 5 }, () => createPhrase(3));
-
-  function createSong(): SongFields {
+  const artists = Array.from({ length: Math.ceil(songCount / 5) }, () => createPhrase(3));
+  return Array.from({ length: songCount }, () => {
     const mode = pickItem(['major', 'minor'] as const, random);
     const key = formatKey({ pitchClass: Math.floor(random() * 12), mode });
     return {
@@ -49,20 +48,42 @@ export function generateLibrary(size: LibrarySize, seed: number): Library {
       hint: createPhrase(12),
       notes: createPhrase(random() < 0.05 ? 300 : 30),
     };
-  }
+  });
+}
 
-  const setSizes = [size.largestSetSize, REGULAR_SET_SIZE];
-  let remainingCount = size.songCount - size.largestSetSize - REGULAR_SET_SIZE;
-  while (setSizes.length < size.setlistCount) {
-    const setSize = Math.round(remainingCount / (size.setlistCount - setSizes.length));
-    setSizes.push(setSize);
-    remainingCount -= setSize;
+/** Favors the start of `repertoire`, so that a few songs are in many setlists. */
+function pickSetlistSongs(repertoire: SongFields[], random: Random): SongFields[] {
+  const songs = new Set<SongFields>();
+  while (songs.size < SETLIST_SIZE) {
+    songs.add(pickItem(repertoire, () => random() ** 2));
   }
+  return [...songs];
+}
 
-  const specs = setSizes.map((length, index) => ({
-    name: `Set ${index + 1}`,
-    songs: Array.from({ length }, createSong),
-    sessionCount: size.sessionCount / size.setlistCount,
-  }));
+/**
+ * Generates `songCount` rows, about half of them distinct songs, in setlists named "List 1", "List
+ * 2" and so on. The first is a coming gig, the second has no date, and every third is a past gig.
+ */
+export function generateLibrary(songCount: number, seed: number): Library {
+  const random = createSeededRandom(seed);
+  const repertoire = generateSongs(songCount, random);
+  const today = formatLocalDate(new Date());
+  const setlistCount = songCount / SETLIST_SIZE;
+
+  const specs = Array.from({ length: setlistCount }, (_, index): SetlistSpec => {
+    const historyDayCount = Math.ceil((HISTORY_DAY_COUNT * (index + 1)) / setlistCount);
+    const gig = {
+      date: addCalendarDays(today, index === 0 ? 5 : -historyDayCount),
+      isPerformed: index > 0,
+      sections: GIG_SECTIONS,
+    };
+    return {
+      name: `List ${index + 1}`,
+      songs: pickSetlistSongs(repertoire, random),
+      sessionCount: SESSIONS_PER_SETLIST,
+      historyDayCount,
+      ...(index % SETLISTS_PER_GIG === 0 && gig),
+    };
+  });
   return buildLibrary(specs, seed);
 }

@@ -8,10 +8,9 @@ import { captureBrowserKeys } from './captureBrowserKeys';
 import { indexedDbDirectory } from './indexedDbDirectory';
 import { readBrowserFontFile } from './readBrowserFontFile';
 
-/** The benchmark turns `savesDatabase` off, because a phone does not pay that cost. */
-export function createBrowserServices({ savesDatabase }: { savesDatabase: boolean }): Services {
+export function createBrowserServices(): Services {
   return {
-    sqlDriver: createBrowserSqlDriver(savesDatabase),
+    sqlDriver: createBrowserSqlDriver(),
     clicker: createBrowserClicker(),
     pedals: createPedals(captureBrowserKeys),
     fileExchange: browserFileExchange,

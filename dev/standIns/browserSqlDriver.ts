@@ -7,17 +7,14 @@ import { createSqlJsConnection } from './sqlJsConnection';
 
 const DATABASE_KEY = 'database';
 
-/** SQLite in memory, copied to IndexedDB after each commit when `savesDatabase` is true. */
-export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
+/** SQLite in memory, copied to IndexedDB after each commit. */
+export function createBrowserSqlDriver(): SqlDriver {
   const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
 
   return {
     async openConnection() {
       const { Database } = await sqlJsPromise;
-      const start = performance.now();
       const database = new Database(await get<Uint8Array>(DATABASE_KEY));
-      // The launch benchmark subtracts this, because a phone does not read the whole file.
-      performance.measure('database-load', { start });
       // sql.js would emulate a journal file and its locks in JavaScript, with no gain in safety.
       database.run('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY');
       const connection = createSqlJsConnection(database);
@@ -25,13 +22,11 @@ export function createBrowserSqlDriver(savesDatabase: boolean): SqlDriver {
         ...connection,
         async commitTransaction() {
           await connection.commitTransaction();
-          if (savesDatabase) {
-            const [pragma] = connection.execute<{ foreign_keys: number }>('PRAGMA foreign_keys');
-            const bytes = database.export();
-            // export reopens the database, which resets its PRAGMAs.
-            database.run(`PRAGMA foreign_keys = ${pragma!.foreign_keys}`);
-            await set(DATABASE_KEY, bytes);
-          }
+          const [pragma] = connection.execute<{ foreign_keys: number }>('PRAGMA foreign_keys');
+          const bytes = database.export();
+          // export reopens the database, which resets its PRAGMAs.
+          database.run(`PRAGMA foreign_keys = ${pragma!.foreign_keys}`);
+          await set(DATABASE_KEY, bytes);
         },
       };
     },
