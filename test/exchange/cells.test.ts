@@ -39,6 +39,7 @@ describe('lengths', () => {
     ['Duración (s)', ['20'], 'seconds', [20]],
     ['Minutes', ['5'], 'minutes', [300]],
     ['duration_ms', ['220,400'], 'milliseconds', [220]],
+    ['Duration (ms)', ['220 400', '185000 ms'], null, [220, 185]],
     ['Length', ['0:03:40', '1:30:00'], null, [220, 5400]],
   ])('"%s" over %j has the unit %s', (header, values, unit, expected) => {
     const preview = previewColumn(header, values);
@@ -79,7 +80,7 @@ describe('meters', () => {
 
 describe('dates', () => {
   test.each(
-    '2027-05-03|2027-05-03T20:00:00|3.5.27|3 May 2027|Mon, May 3rd, 2027|3. Mai 2027|3 de mayo de 2027|03-May-27'.split(
+    '2027-05-03|46510|2027-05-03T20:00:00|3.5.27|3 May 2027|Mon, May 3rd, 2027|3. Mai 2027|3 de mayo de 2027|03-May-27'.split(
       '|',
     ),
   )('%s is 3 May 2027', text => {

@@ -49,7 +49,7 @@ describe('the preview', () => {
     );
     await pressControl(/^Round decimal BPMs/, 'checkbox');
     await pressButtons(
-      'Add to notes: Year',
+      'Year, Add to notes',
       'Lengths read as, Minutes',
       'Seconds',
       'Import 1 song',

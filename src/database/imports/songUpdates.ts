@@ -35,10 +35,25 @@ function moveSongsIn(db: SqlConnection, { setlistId, updates }: SetlistUpdates):
   return movedSongs;
 }
 
-function writeSongs(db: SqlConnection, { setlistId, updates }: SetlistUpdates): string[] {
+type SongScores = Map<string, ReturnType<typeof getSongScore>>;
+
+/** One query for each song, because each takes time in the number of the song's copies. */
+function readNewSongScores(db: SqlConnection, setlists: readonly SetlistUpdates[]): SongScores {
+  const identities = setlists
+    .flatMap(setlist => setlist.updates)
+    .filter(update => update.songId === null)
+    .map(update => getSongIdentity(update.fields));
+  return new Map([...new Set(identities)].map(identity => [identity, getSongScore(db, identity)]));
+}
+
+function writeSongs(
+  db: SqlConnection,
+  { setlistId, updates }: SetlistUpdates,
+  scores: SongScores,
+): string[] {
   const newSongs = updates
     .filter(update => update.songId === null)
-    .map(({ fields }) => ({ ...fields, ...getSongScore(db, getSongIdentity(fields)) }));
+    .map(({ fields }) => ({ ...fields, ...scores.get(getSongIdentity(fields)) }));
   const addedSongs = insertSongs(db, setlistId, newSongs).reverse();
   const identities = addedSongs.map(song => song.identity);
   const remainingSongs = new Map(listSongs(db, setlistId).map(song => [song.id, song]));
@@ -64,7 +79,8 @@ function writeSongs(db: SqlConnection, { setlistId, updates }: SetlistUpdates): 
 /** Moves, adds, edits and reorders songs. Returns the identities of the songs that it wrote. */
 export function applySongUpdates(db: SqlConnection, setlists: readonly SetlistUpdates[]): string[] {
   const movedSongs = setlists.flatMap(setlist => moveSongsIn(db, setlist));
-  const identities = setlists.flatMap(setlist => writeSongs(db, setlist));
+  const scores = readNewSongScores(db, setlists);
+  const identities = setlists.flatMap(setlist => writeSongs(db, setlist, scores));
 
   // Last, so that a session does not end for lack of songs before it has gained the new ones.
   const activeSetlistId = getActiveSession(db)?.setlistId;

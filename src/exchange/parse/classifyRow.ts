@@ -14,6 +14,8 @@ export type RowKind = SectionMarker | { kind: 'song' | 'blank' | 'totals' };
 const SONG: RowKind = { kind: 'song' };
 /** A longer time beside "Encore" or "Break" is that of the whole section. */
 const MAX_SONG_SECONDS = 10 * 60;
+/** Ends a table that was copied from a chat. */
+const CODE_FENCE = '```';
 const TITLE_LIKE_LABEL_PATTERN = /^(?:suma?|soma|somme|count)$/i;
 /** "45 mins" or "12 songs" beside a heading is no artist or key. */
 const AMOUNT_PATTERN =
@@ -57,7 +59,7 @@ export function createRowClassifier(
       return index === title || (isFilled(index) && !isPrefilled);
     });
     const labelIndex = cells[title] === undefined ? indexes[0] : title;
-    if (labelIndex === undefined) {
+    if (labelIndex === undefined || cells[labelIndex] === CODE_FENCE) {
       return { kind: 'blank' };
     }
     const label = getShortText(cells[labelIndex]);

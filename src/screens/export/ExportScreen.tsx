@@ -15,7 +15,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { useSetlists } from '../../queries/useSetlists';
 import { Row } from '../../theme/layout';
 import { PAGE_PADDING } from '../../theme/metrics';
-import { Caption } from '../../theme/typography';
+import { Caption, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
 import { ExportFooter } from './ExportFooter';
 
 export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
@@ -65,7 +65,7 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
           <>
             <Row gap={12} style={styles.intro}>
               <Icon name="file-table-outline" size={28} color="accent" />
-              <Caption>{t('export.intro')}</Caption>
+              <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{t('export.intro')}</Caption>
             </Row>
             {renderChoice()}
           </>

@@ -6,6 +6,7 @@ import { Button } from '../../components/controls/Button';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { createExcerpt } from '../../exchange/messages';
 import { assignColumn, type ColumnDescription } from '../../exchange/parse/editLayout';
+import { joinLabels } from '../../locales/formatters';
 import { WrappingRow } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
 import type { LayoutEditorProps } from './LayoutEditor';
@@ -33,7 +34,7 @@ export function IgnoredColumns({ sheet, layout, onChangeLayout }: LayoutEditorPr
             <ColumnButton
               icon="plus"
               label={getColumnName(t, column)}
-              aria-label={`${t('import.addToNotes')}: ${getColumnName(t, column)}`}
+              aria-label={joinLabels(getColumnName(t, column), t('import.addToNotes'))}
               onPress={() => onChangeLayout(assignColumn(layout, column.columnIndex, 'noteLine'))}
             />
           )}

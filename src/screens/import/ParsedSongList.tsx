@@ -15,6 +15,8 @@ import { ListRow } from '../../theme/layout';
 import { Caption } from '../../theme/typography';
 import { PagedItems } from './PagedItems';
 
+const INITIAL_SONG_COUNT = 3;
+
 function formatDetails({ artist, lengthSeconds, meter, notes }: SongFields): string {
   const length = lengthSeconds !== null && formatLength(lengthSeconds);
   return joinDetails(artist, length, meter, createExcerpt(notes.trim().replaceAll('\n', ' · ')));
@@ -27,6 +29,8 @@ export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistC
     ...(section ? [{ name: section.name, count: songs.length }] : []),
     ...songs,
   ]);
+  const lastShownSong = set.songs[INITIAL_SONG_COUNT - 1];
+  const initialCount = lastShownSong ? items.indexOf(lastShownSong) + 1 : items.length;
 
   return (
     <>
@@ -38,7 +42,7 @@ export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistC
       )}
       <PagedItems
         items={items}
-        initialCount={4}
+        initialCount={Math.min(initialCount, 2 * INITIAL_SONG_COUNT)}
         renderItem={item =>
           'fields' in item ? (
             <ListRow accessible>

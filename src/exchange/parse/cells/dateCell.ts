@@ -1,5 +1,5 @@
 import { localDateSchema } from '../../../model/commonSchemas';
-import type { LocalDate } from '../../../model/localDate';
+import { addCalendarDays, type LocalDate } from '../../../model/localDate';
 import { foldText } from '../../../model/text';
 import { getMonthNumber } from '../text/findDate';
 
@@ -8,6 +8,9 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'unknown';
 
 /** Abbreviations of the German and Portuguese Excel that are not dates in a typed list. */
 const EXCEL_MONTH_NUMBERS = new Map(Object.entries({ mrz: 3, set: 9, out: 10 }));
+/** A date cell that lost its format shows the days since this one. */
+const EXCEL_EPOCH = '1899-12-30';
+const SERIAL_DATE_PATTERN = /^[45]\d{4}$/;
 const TIME_PATTERN = /[ t]\d{1,2}:\d\d.*$/;
 const NUMERIC_DATE_PATTERN = /(?:^|\s)(\d{1,2})[/-](\d{1,2})[/-]\d{2,4}/;
 
@@ -28,7 +31,9 @@ function findMonth(text: string): number | undefined {
 
 /** Splits "2027-05-03", "3.5.27", "5/3/2027", "3 May 2027" or "3-May", without validating. */
 export function splitDate(text: string, order: DateOrder = 'unknown'): DateParts {
-  const dateText = foldText(text).replace(TIME_PATTERN, '');
+  const dateText = SERIAL_DATE_PATTERN.test(text)
+    ? addCalendarDays(EXCEL_EPOCH, Number(text))
+    : foldText(text).replace(TIME_PATTERN, '');
   const numbers = (dateText.match(/\d+/g) ?? []).map(Number);
   const [first = 0, second = 0, third = 0] = numbers;
   const month = findMonth(dateText);

@@ -90,7 +90,7 @@ export function isDuration(text: string): boolean {
 
 /** Returns whole seconds, or null when `text` is no valid song length. */
 export function parseLengthCell(text: string, { unit, hasHours }: LengthFormat): number | null {
-  const digits = unit === 'milliseconds' ? text.replace(/[\s.,](?=\d{3}\b)/g, '') : text;
+  const digits = unit === 'milliseconds' ? text.replace(/[\s.,'’](?=\d{3}\b)|\s*ms$/g, '') : text;
   const seconds = isBareNumber(digits)
     ? convertToSeconds(parseDecimal(digits), unit)
     : parseDuration(text, hasHours);

@@ -51,7 +51,10 @@ export function createValueParsers(
   const { columnIndexes, isExport, roundsBpm = false } = layout;
   const lengths = listValues(rows, columnIndexes.lengthSeconds);
   const lengthFormat = {
-    unit: getLengthUnit(rows, headerRow, layout) ?? 'seconds',
+    unit:
+      getLengthUnit(rows, headerRow, layout) ??
+      getStatedUnit(headerRow?.cells[columnIndexes.lengthSeconds ?? -1] ?? '') ??
+      'seconds',
     hasHours: isExport || lengths.some(text => /^0+:\d+:/.test(text) && !text.endsWith(':00')),
   };
   const dateOrder = inferDateOrder(listValues(rows, columnIndexes.date));
