@@ -22,6 +22,9 @@ interface RepertoireRowProps {
   onPress(song: RepertoireListItem): void;
 }
 
+/** Beyond this, a key beside the title leaves too few letters to identify the song. */
+const MAX_KEY_COLUMN_FONT_SCALE = 1.5;
+
 function RepertoireRowBase({
   song,
   isInTargetSetlist,
@@ -32,6 +35,7 @@ function RepertoireRowBase({
   const t = useTranslate();
   const theme = useTheme();
   const { formatDay } = useFormatters();
+  const hasFullWidthTitle = theme.fontScale > MAX_KEY_COLUMN_FONT_SCALE;
   const isCheckbox = checkedIndex !== undefined;
   const isChecked = isCheckbox ? checkedIndex >= 0 : undefined;
   const annotation = joinDetails(
@@ -59,8 +63,12 @@ function RepertoireRowBase({
     >
       {isCheckbox && <OrderCheckbox checkedIndex={checkedIndex} />}
       <SongLines
-        song={song}
-        details={joinDetails(annotation, !isInTargetSetlist && song.artist)}
+        song={hasFullWidthTitle ? { ...song, key: '' } : song}
+        details={joinDetails(
+          annotation,
+          hasFullWidthTitle && song.key,
+          !isInTargetSetlist && song.artist,
+        )}
         marker={
           isInTargetSetlist ? (
             <Icon name="playlist-check" size={20} color="accent" />
