@@ -11,7 +11,7 @@ const ICONS: Record<LineKind, { name: IconName; color: ColorToken }> = {
   known: { name: 'check-circle', color: 'accent' },
   question: { name: 'help-circle', color: 'hint' },
   song: { name: 'plus-circle-outline', color: 'muted' },
-  heading: { name: 'format-header-pound', color: 'muted' },
+  heading: { name: 'format-title', color: 'muted' },
   break: { name: 'coffee-outline', color: 'muted' },
   note: { name: 'arrow-up-left', color: 'muted' },
   name: { name: 'tag-outline', color: 'muted' },

@@ -5,15 +5,9 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { Column } from '../../theme/layout';
 import { FieldLabel } from '../../theme/typography';
+import type { SetlistName } from './useSetlistName';
 
-interface NameFieldProps {
-  name: string;
-  /** The name that the setlist gets while the field is blank. */
-  defaultName: string;
-  onChangeName(name: string): void;
-}
-
-export function NameField({ name, defaultName, onChangeName }: NameFieldProps): ReactNode {
+export function NameField({ name }: { name: SetlistName }): ReactNode {
   const label = useTranslate()('paste.nameLabel');
 
   return (
@@ -21,12 +15,12 @@ export function NameField({ name, defaultName, onChangeName }: NameFieldProps): 
       <FieldLabel aria-hidden>{label}</FieldLabel>
       <InputBox
         aria-label={label}
-        value={name}
-        placeholder={defaultName}
-        maxLength={Math.max(SETLIST_NAME_MAX_LENGTH, defaultName.length)}
+        value={name.inputText}
+        placeholder={name.value}
+        maxLength={Math.max(SETLIST_NAME_MAX_LENGTH, name.value.length)}
         autoCorrect={false}
         enterKeyHint="done"
-        onChangeText={onChangeName}
+        onChangeText={name.setInputText}
       />
     </Column>
   );

@@ -6,10 +6,7 @@ import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Header } from '../../components/layout/Header';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { Screen } from '../../components/layout/Screen';
-import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useToday } from '../../hooks/useToday';
-import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
-import { normalizeText, truncateText } from '../../model/text';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { RouteProps } from '../../navigation/routes';
 import { PaddedColumn } from '../../theme/layout';
 import {
@@ -27,35 +24,27 @@ import { PasteIntro } from './PasteIntro';
 import { useImportPastedSet } from './useImportPastedSet';
 import { useLineMenu } from './useLineMenu';
 import { usePastedList } from './usePastedList';
+import { useSetlistName } from './useSetlistName';
 
 /** Up to this length, a spinner would only flicker with each keystroke. */
 const MAX_IMMEDIATE_LENGTH = 5000;
 
-function toSetlistName(text: string | null | undefined): string {
-  return truncateText(normalizeText(text ?? ''), SETLIST_NAME_MAX_LENGTH);
-}
-
 export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>): ReactNode {
   const t = useTranslate();
-  const { formatDay } = useFormatters();
-  const today = useToday();
   const showLineMenu = useLineMenu();
   const initialText = params?.text ?? '';
   const [text, setText] = useState(initialText);
-  const [typedName, setTypedName] = useState<string | null>(null);
   const [isSwapped, setIsSwapped] = useState(false);
   const [choices, setChoices] = useState<ReadonlyMap<string, LineChoice>>(new Map());
   const { list, refusal, isPending } = usePastedList(text, isSwapped);
   const hasText = text.trim() !== '';
-  const isEdited = text !== initialText || typedName !== null || choices.size > 0;
-  const { isImporting, importSet } = useImportPastedSet(hasText && isEdited);
 
   const lines = applyChoices(list.lines, choices);
   const set = buildReviewedSet(lines);
   const songCounts = countSectionSongs(lines);
-  const foundName = toSetlistName(set.name || params?.name);
-  const defaultName =
-    foundName || t('paste.defaultName', { date: formatDay(set.date ?? today, 'dayMonth') });
+  const name = useSetlistName(set.name || (params?.name ?? ''), set.date);
+  const isEdited = text !== initialText || name.isEdited || choices.size > 0;
+  const { isImporting, importSet } = useImportPastedSet(hasText && isEdited);
 
   async function correctLine(line: ReviewedLine): Promise<void> {
     const choice = await showLineMenu(line);
@@ -68,13 +57,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
     <PaddedColumn gap={hasText ? 8 : 16}>
       <PasteField text={text} onChangeText={setText} />
       {!hasText && <PasteIntro />}
-      {lines.length > 0 && (
-        <NameField
-          name={typedName ?? foundName}
-          defaultName={defaultName}
-          onChangeName={setTypedName}
-        />
-      )}
+      {lines.length > 0 && <NameField name={name} />}
       {lines.some(line => line.role === 'song' && line.song.artist !== '') && (
         <ChoiceRow
           role="checkbox"
@@ -95,7 +78,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
       disabled={set.songs.length === 0}
       isLocked={isPending}
       isBusy={isImporting || (isPending && text.length > MAX_IMMEDIATE_LENGTH)}
-      onPress={() => importSet({ ...set, name: toSetlistName(typedName) || defaultName })}
+      onPress={() => importSet({ ...set, name: name.value })}
     />
   );
 

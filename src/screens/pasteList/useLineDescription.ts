@@ -23,9 +23,9 @@ export function useLineDescription(line: ReviewedLine): LineDescription {
   const { role, song, date, candidates } = line;
 
   if (role !== 'song') {
-    const label = role === 'omitted' ? t('paste.omitted') : t(`paste.roles.${role}`);
-    const details = joinDetails(label, role === 'date' && date && formatDay(date, 'fullDate'));
-    return { kind: role, title: line.text, key: '', details };
+    const title = role === 'date' && date ? formatDay(date, 'fullDate') : line.text;
+    const details = role === 'omitted' ? t('paste.omitted') : t(`paste.roles.${role}`);
+    return { kind: role, title, key: '', details };
   }
 
   if (line.hasOpenQuestion) {
@@ -48,7 +48,7 @@ export function useLineDescription(line: ReviewedLine): LineDescription {
       usualValues ? knownLabel : t('paste.roles.song'),
       line.isTruncated && t('paste.truncated'),
       !usualValues && song.artist,
-      bpm !== null && t('song.bpmValue', { bpm }),
+      bpm !== null && t('song.bpmValue', { bpm }).replace(' ', '\u00A0'),
       song.meter && formatMeter(t, song.meter),
       song.lengthSeconds !== null && formatLength(song.lengthSeconds),
       ...song.notes.split('\n', 3),

@@ -1,7 +1,7 @@
 import { parseSectionMarker } from '../sectionHeadings';
 import type { SourceLine } from './sourceLine';
 
-const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:\s?[-–—:/|,]\s?(?!\d)|\s[-–—]\s|\s+)(?=\S)/;
+const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:\s?[-–—:/|,]\s?(?!\d{1,3}\b)|\s[-–—]\s|\s+)(?=\S)/;
 const START_TIME_PATTERN = /^[([]?\d{1,2}[:h]\d\d(?::\d\d)?[)\]]?\s+(?:[-–—]\s)?(?=\S)/;
 const MIN_NUMBERED_SHARE = 0.4;
 

@@ -2,7 +2,7 @@ import { SONG_TEXT_MAX_LENGTHS } from '../../../model/song';
 import { mapInSteps, type Steps } from '../../steps';
 import { stripDecoration } from '../sectionHeadings';
 import { isRemarksHeading } from './evidentRoles';
-import { hasHeadingMarks, type ListShape } from './listShape';
+import { hasHeadingMarks, type ListShape, startsMarkedList } from './listShape';
 import { PLAIN_STYLE } from './listStyle';
 import { parseSongLine } from './parseSongLine';
 import { countWords, hasSentenceEnding } from './prose';
@@ -27,15 +27,16 @@ function getUnmarkedRole(lines: readonly SourceLine[], index: number): LineRole 
   if (hasSongValues(line)) {
     return 'song';
   }
-  const startsList = next?.marker && (next.number === 1 || line.startsParagraph);
+  const startsList = startsMarkedList(line, next);
   if (previous?.role === 'heading') {
     return startsList || line.text.endsWith('.') ? 'omitted' : 'song';
   }
-  if (hasSentenceEnding(line.text)) {
+  const isShort = countWords(line.text) <= MAX_HEADING_WORD_COUNT;
+  if (hasSentenceEnding(line.text) || (!isShort && /^\p{Ll}/u.test(line.text))) {
     return 'omitted';
   }
   if (startsList) {
-    return countWords(line.text) <= MAX_HEADING_WORD_COUNT ? 'heading' : 'omitted';
+    return isShort ? 'heading' : 'omitted';
   }
   const continuesList = !line.startsParagraph && previous?.role !== 'omitted';
   const startsBareList = [next, lines[index + 2]].every(

@@ -45,6 +45,19 @@ export function applyUnderlines(lines: readonly SourceLine[]): SourceLine[] {
   });
 }
 
+/** Removes "Ana: " from every line when one of her lines shows that she is a sender, not an artist. */
+export function stripSenders(lines: readonly SourceLine[]): void {
+  const messages = lines.flatMap(line => {
+    const [, sender, text] =
+      (!line.role && !line.marker && /^(\p{Lu}\p{Ll}{1,20}): (.+)$/u.exec(line.text)) || [];
+    return sender && text && !parseSectionMarker(sender) ? { line, sender, text } : [];
+  });
+  const senders = new Set(messages.filter(({ text }) => isProse(text)).map(({ sender }) => sender));
+  for (const { line, sender, text } of messages) {
+    line.text = senders.has(sender) ? text : line.text;
+  }
+}
+
 /** Where one chat message holds a list, leaves out the one-line messages around it. */
 export function omitReplies(lines: readonly SourceLine[]): void {
   if (lines.filter(line => !line.startsMessage).length < 2) {

@@ -68,6 +68,16 @@ function hasCopiedCells(rawLine: string): boolean {
   return line.includes('\t') && !LIST_ITEM_PATTERN.test(line) && !TABBED_ITEM_PATTERN.test(line);
 }
 
+/** A spreadsheet copies as many tabs on each line. A typist adds them until the columns align. */
+function isAlignedWithTabs(rawLines: readonly string[]): boolean {
+  const lines = rawLines.filter(hasCopiedCells);
+  const countDistinctCellCounts = (separator: RegExp): number =>
+    new Set(lines.map(line => line.split(separator).length)).size;
+  return (
+    countDistinctCellCounts(/\t+/) < countDistinctCellCounts(/\t/) && !isHeaderLine(lines[0]!, '\t')
+  );
+}
+
 /** Finds Markdown tables, cells copied from a spreadsheet, and CSV text that has a header. */
 export function splitIntoBlocks(rawLines: string[]): TextBlock[] {
   const [firstLine = '', secondLine = ''] = rawLines;
@@ -80,7 +90,7 @@ export function splitIntoBlocks(rawLines: string[]): TextBlock[] {
   const markdownBlocks = splitMarkdownTables(rawLines);
   const start = rawLines.findIndex(hasCopiedCells);
   const last = rawLines.map(line => line.includes('\t') && line.trim() !== '').lastIndexOf(true);
-  if (markdownBlocks.length > 1 || start < 0 || start === last) {
+  if (markdownBlocks.length > 1 || start < 0 || start === last || isAlignedWithTabs(rawLines)) {
     return markdownBlocks;
   }
   // A quoted last cell can continue on lines that have no tab.

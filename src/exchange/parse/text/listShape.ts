@@ -34,3 +34,8 @@ export function hasHeadingMarks(line: SourceLine, shape: ListShape): boolean {
     (!line.marker && line.startsParagraph && shape.hasUpperCaseHeadings && isUpperCase(line))
   );
 }
+
+/** True when `line` has no marker and stands directly above a new run of numbers or bullets. */
+export function startsMarkedList(line: SourceLine, next: SourceLine | undefined): boolean {
+  return !line.marker && Boolean(next?.marker) && (next?.number === 1 || line.startsParagraph);
+}

@@ -26,12 +26,14 @@ const PUNCTUATED_ARTIST_PATTERNS = [
   /^([^-]+)-([^-]+)$/,
 ];
 const MIN_PUNCTUATED_SHARE = 0.75;
+const BARE_KEY_PATTERN = /\w [A-G][#♯b♭]?m?$/;
 const SAMPLE_SIZE = 60;
 const MIN_EVIDENCE_COUNT = 2;
 
 /** `songTexts` are the lines that were recognised as songs. */
 export function detectListStyle(songTexts: readonly string[]): ListStyle {
-  const lines = songTexts.slice(0, SAMPLE_SIZE).map(text =>
+  const sample = songTexts.slice(0, SAMPLE_SIZE);
+  const lines = sample.map(text =>
     extractBracketedValues(text)
       .rest.split(SEPARATOR_PATTERN)
       .map(segment => extractTrailingValues(segment.trim(), false).rest)
@@ -42,7 +44,11 @@ export function detectListStyle(songTexts: readonly string[]): ListStyle {
   const stripBareValues = (text: string): string => extractTrailingValues(text, true).rest;
 
   const hasBareValues = isMajority(
-    lines.filter(segments => segments.some(text => stripBareValues(text) !== text)).length,
+    lines.filter(
+      (segments, index) =>
+        BARE_KEY_PATTERN.test(sample[index]!) ||
+        segments.some(text => stripBareValues(text) !== text),
+    ).length,
   );
   const titles = lines
     .flatMap(segments => (segments.length === 1 ? segments : []))

@@ -5,7 +5,7 @@ import { enforceRowLimit } from '../../read/sizeLimits';
 import { mapInSteps, type Steps } from '../../steps';
 import { stripBareNumbers } from './bareNumbers';
 import { assignContextRoles } from './contextRoles';
-import { applyUnderlines, assignEvidentRole, omitReplies } from './evidentRoles';
+import { applyUnderlines, assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';
 import { detectListShape } from './listShape';
 import { detectListStyle, type ListStyle } from './listStyle';
 import { parseSongLine } from './parseSongLine';
@@ -66,6 +66,7 @@ function* splitLines(
 /** Gives each line its role and reads its song. */
 export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<ListLine[]> {
   let lines = applyUnderlines(sourceLines);
+  stripSenders(lines);
   stripBareNumbers(lines);
   restoreFirstIndent(lines);
   lines = yield* splitLines(lines, splitInlineHeading);

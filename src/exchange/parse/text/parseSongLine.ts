@@ -15,8 +15,9 @@ const QUOTED_TITLE_PATTERN =
 const EVIDENT_ARTIST_PATTERN = /^(\S+ .+) by (?!(?:Me|You|Your|My|An?) )(\p{Lu}\S* \p{Lu}.*)$/u;
 const VERSION_PATTERN =
   /^(?:(?:\d{4} )?remaster(?:ed)?\b.*|(?:part|pt\.?|teil|partie|parte) [\div]+|live (?:at|in|from) .*|reprise|medley|instrumental|acoustic|unplugged|ao vivo|en vivo|.{1,20} (?:version|edit|remix)|\([^()]*\))$/i;
+/** Lower case only, because "Solo Dancing" can be a title that follows its artist. */
 const REMARK_PATTERN =
-  /\b(?:intro|outro|ending|solo|sings?|singt|canta|chante|starts?|count[ -]in|vocals?|vox|tacet|segue|chorus|verse|refrain|tuning)\b|^(?:slow|fast|new|maybe|optional|langsam|schnell|lent[oa]?|r[aá]pid[oae])\??$/i;
+  /\b(?:intro|outro|ending|solo|sings?|leads?|singt|canta|chante|starts|count[ -]in|vocals?|vox|tacet|segue|chorus|verse|tuning)\b|^(?:slow|fast|new|maybe|optional|langsam|schnell|lent[oa]?|r[aá]pid[oae])\??$/;
 
 const trimSegment = createTrimmer(`\\s${PICTOGRAPHS}`);
 

@@ -13,7 +13,12 @@ function splitIntoLines(text: string): string[] {
   if (text.length > MAX_FILE_BYTE_COUNT) {
     throw new SpreadsheetError('fileTooLarge');
   }
-  const normalizedText = text.replaceAll('\0', '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+  const joinedText = text.replaceAll('\0', '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+  // Some apps copy "1. A 2. B 3. C" without its line breaks.
+  const isFlattenedList = /^1[.)] /.test(joinedText) && !joinedText.trim().includes('\n');
+  const normalizedText = isFlattenedList
+    ? joinedText.replace(/ (?=\d{1,3}[.)] )/g, '\n')
+    : joinedText;
   enforceRowLimit([normalizedText.match(/\S[^\n]*/g)?.length ?? 0]);
   // Blank lines do not count toward the limit, so there can be millions.
   return normalizedText.replace(/\n\s{100,}/g, '\n\n').split('\n');

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../../model/localDate';
 import { isEncoreHeading } from '../sectionHeadings';
 import { hasSongValues } from './contextRoles';
 import { findDate } from './findDate';
-import { hasHeadingMarks, type ListShape } from './listShape';
+import { hasHeadingMarks, type ListShape, startsMarkedList } from './listShape';
 import { isMessageHeader } from './markup';
 import { hasSentenceEnding } from './prose';
 import { GENERIC_NAME_PATTERN, LIST_WORD_PATTERN, readName } from './setlistName';
@@ -74,9 +74,7 @@ function isFirstHeading(line: SourceLine, body: readonly SourceLine[], shape: Li
       other.marker === line.marker &&
       other.headingLevel === line.headingLevel &&
       hasHeadingMarks(other, shape) === hasHeadingMarks(line, shape) &&
-      (hasHeadingMarks(other, shape)
-        ? index > 0
-        : Boolean(!other.marker && body[index + 1]?.marker)),
+      (hasHeadingMarks(other, shape) ? index > 0 : startsMarkedList(other, body[index + 1])),
   );
 }
 

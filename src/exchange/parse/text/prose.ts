@@ -20,14 +20,15 @@ const GROUP =
 const PROSE_PATTERN = new RegExp(
   [
     `^${GREETING},? ${GROUP}\\b`,
-    '^(?:hi|thanks|thx|cheers|lg|vg|(?:viele |liebe )?grusse?|saludos|un abrazo|bisous|abracos?|valeu)\\W{0,4}$',
+    '^(?:hi|ok|thanks|thx|cheers|lg|vg|(?:viele |liebe )?grusse?|saludos|un abrazo|bisous|abracos?|valeu)\\W{0,4}$',
     '^(?:hello|hey|hola|hallo|salut|oi|ola|gracias|danke|merci|obrigad[oa]) ?[!,]{1,3}$',
     `^(?:see (?:you|ya|u)(?: all)?|nos vemos|hasta|bis|a|ate) (?:on |el |no )?(?:${DAY}|there|then|dann|la|(?:at|a las) \\d.*)\\W{0,4}$`,
     "^(?:here(?:['’]?s| is| are) (?:the|our|my)|hier (?:ist |kommt )?(?:die|unsere)|aqui (?:va|esta|vai)|voici|voila|segue) .{0,20}\\b(?:set|list|song|repert|orde?r)",
     '^(?:let me know (?:if|what)|any (?:thoughts|changes|questions)|thoughts\\?|p\\.?s\\.?[: ]|n\\.?b\\.?[: ])',
-    '\\b(?:sound ?check|load[ -]in|call time|aufbau|treffpunkt|prueba de sonido|passagem de som|balances? a \\d)',
+    '\\b(?:sound ?check|load[ -]in|call time|aufbau|treffpunkt|prueba de sonido|passagem de som|balances?)\\b\\D{0,20}\\d',
     '^(?:venue|where|when|date|doors|start|address|dress code|tags|ort|wann|datum|beginn|einlass|lugar|fecha|lieu|local|data|notes?) ?: ?\\S',
     '^(?:total|gesamt|summe|running time)[a-z ]{0,12}[:=~ -]{1,4}\\d|^\\d{1,3} (?:songs|lieder|canciones|temas|morceaux|musicas)\\b',
+    '^(?:what do you (?:think|reckon)|was meint ihr|que (?:os|les) parece|o que acham|ca vous va)\\W*$|\\b(?:about|around|etwa|unos|environ|uns) \\d+ min',
     '^<[^<>]+>$|^(?:image|video|audio|sticker) omitted$|^this message was deleted|^sent from my ',
   ].join('|'),
 );

@@ -47,7 +47,7 @@ function measureDistance(first: string, second: string): number {
   const [shorter, longer] = first.length < second.length ? [first, second] : [second, first];
   const lengthRatio = shorter.length / longer.length;
   const [firstNumber, secondNumber] = [first, second].map(key => key.replace(/\D/g, ''));
-  if (longer.startsWith(shorter) && (shorter.length > MIN_SIMILAR_LENGTH || lengthRatio === 1)) {
+  if (longer.startsWith(shorter) && (shorter.length >= MIN_SIMILAR_LENGTH || lengthRatio === 1)) {
     return (1 - lengthRatio) / 10;
   }
   if (

@@ -74,7 +74,7 @@ export const VALUE_RULES: readonly ValueRule[] = [
   createRule(
     `${CAPO} ?:? ?(?:on |en |na |fret )?(?:\\d{1,2}(?:st|nd|rd|th|[.ºª])?|[iv]{1,3})` +
       `(?: (?:fret|bund|casa|traste))?|(?:no|sin|ohne|sans|sem) ${CAPO}|` +
-      'drop[ -][b-d]#?|dadgad|(?:half|1/2)[ -]step down',
+      '(?:drop[ -][b-d]#?|dadgad)(?: tuning)?|(?:standard|(?:open )?[a-g][#b]?) tuning|(?:half|1/2)[ -]step down',
     ([notes]) => ({ notes }),
   ),
   createRule(`(?:in (?:the )?)?${KEY_LABEL}(?: of | de | ?[:=] ?)(${KEY_CHANGE})`, readKey),
