@@ -28,7 +28,7 @@ export function useShareSetlist(): (setlist: SetlistItem) => Promise<void> {
 
   return async function shareSetlist(setlist) {
     const chosenFormat = await showMenu({
-      title: t('share.menuTitle', { name: setlist.name }),
+      title: t('share.title'),
       items: MENU_ITEMS.map(({ format, icon }) => ({
         value: format,
         label: t(`share.formats.${format}.label`),

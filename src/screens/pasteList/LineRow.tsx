@@ -24,6 +24,9 @@ interface HeadingRowProps extends LineRowProps {
   songCount: number;
 }
 
+/** Beyond this, a long word no longer fits between the row's icons. */
+const MAX_FONT_SCALE = 1.4;
+
 export function HeadingRow({ line, songCount, onPress }: HeadingRowProps): ReactNode {
   const details = useTranslate()('common.songCount', { count: songCount });
 
@@ -36,7 +39,7 @@ export function HeadingRow({ line, songCount, onPress }: HeadingRowProps): React
       <BodyText weight="semiBold" numberOfLines={1} style={styles.heading}>
         {line.text}
       </BodyText>
-      <Caption numberOfLines={1} maxFontScale={1.3}>
+      <Caption numberOfLines={1} maxFontScale={MAX_FONT_SCALE}>
         {details}
       </Caption>
       <Icon name="chevron-down" color="muted" />
@@ -58,25 +61,29 @@ export function LineRow({ line, onPress }: LineRowProps): ReactNode {
       <LineIcon kind={kind} />
       <Fill>
         {line.role === 'song' ? (
-          <RowTitle numberOfLines={2}>{title}</RowTitle>
+          <RowTitle maxFontScale={MAX_FONT_SCALE} numberOfLines={2}>
+            {title}
+          </RowTitle>
         ) : (
-          <Caption weight="medium" numberOfLines={2}>
+          <Caption weight="medium" maxFontScale={MAX_FONT_SCALE} numberOfLines={2}>
             {title}
           </Caption>
         )}
         {kind === 'question' ? (
-          <Caption color="hint" weight="medium" numberOfLines={4}>
+          <Caption color="hint" weight="medium" maxFontScale={MAX_FONT_SCALE} numberOfLines={4}>
             {details}
           </Caption>
         ) : (
-          <Caption numberOfLines={3}>{details}</Caption>
+          <Caption maxFontScale={MAX_FONT_SCALE} numberOfLines={3}>
+            {details}
+          </Caption>
         )}
       </Fill>
       {key !== '' && (
         <RowTitle
           weight="semiBold"
           size={key.length > 4 ? 17 : 21}
-          maxFontScale={1.3}
+          maxFontScale={MAX_FONT_SCALE}
           numberOfLines={1}
           style={styles.key}
         >
