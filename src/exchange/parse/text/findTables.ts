@@ -80,11 +80,13 @@ function isAlignedWithTabs(rawLines: readonly string[]): boolean {
 
 /** Finds Markdown tables, cells copied from a spreadsheet, and CSV text that has a header. */
 export function splitIntoBlocks(rawLines: string[]): TextBlock[] {
-  const [firstLine = '', secondLine = ''] = rawLines;
+  const [firstLine = '', secondLine = '', thirdLine] = rawLines;
+  // A name and a date above a list can both have a comma.
+  const isTitledList = thirdLine === '' && rawLines.some(line => LIST_ITEM_PATTERN.test(line));
   const csvDelimiter = [';', ','].find(
     delimiter => secondLine.includes(delimiter) && isHeaderLine(firstLine, delimiter),
   );
-  if (csvDelimiter) {
+  if (csvDelimiter && !isTitledList) {
     return [createTableBlock(rawLines, csvDelimiter)];
   }
   const markdownBlocks = splitMarkdownTables(rawLines);
