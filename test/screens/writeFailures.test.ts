@@ -20,7 +20,10 @@ type Step = string | RegExp | ((app: Awaited<ReturnType<typeof renderApp>>) => u
 
 const enterName: Step = () => enterText('Name', 'Typed text');
 const enterTitle: Step = () => enterText('Title', 'Typed text');
-const enterList: Step = () => enterText('Your list', 'Moth Waltz\nConfetti');
+const enterList: Step = () => {
+  enterText('Your list', 'Moth Waltz\nConfetti');
+  return settleScreen();
+};
 const openSongsTab: Step = () => pressControl('Songs', 'tab');
 const tickSong: Step = () => pressControl(/^Café Lights/, 'checkbox');
 const selectCsv: Step = ({ services }) =>
