@@ -110,8 +110,8 @@ describe('a practice tempo of 80%', () => {
   });
 });
 
-test('Settings plays one bar at the chosen volume', async () => {
+test('Settings plays four bars at the chosen volume', async () => {
   const { services } = await renderApp([], { metronomeVolume: 0.3 });
   await pressButtons('Settings', 'Listen');
-  expect(services.clicker.playback).toMatchObject({ volume: 0.3, pattern: { barCount: 1 } });
+  expect(services.clicker.playback).toMatchObject({ volume: 0.3, pattern: { barCount: 4 } });
 });

@@ -23,14 +23,13 @@ export interface MetronomeOptions {
   targetBpm?: number | null;
 }
 
-/** Every function but `getAccents` keeps its identity between renders. */
+/** Every function keeps its identity between renders. */
 export interface Metronome {
   isRunning: boolean;
   /** The audible tempo, or null when stopped. */
   currentBpm: number | null;
   /** For `getBarPosition`. Null while nothing is audible. */
   beatClock: SharedValue<BeatClock | null>;
-  getAccents(meter: string): BeatAccent[];
   /** Restarts the metronome if it is running. Restarts are debounced, so call it on every tap. */
   startMetronome(options: MetronomeOptions): void;
   stopMetronome(): void;
@@ -55,10 +54,6 @@ export function useMetronome(): Metronome {
   const beatClock = useSharedValue<BeatClock | null>(null);
   const isRunning = currentBpm !== null;
 
-  function getAccents(meter: string): BeatAccent[] {
-    return getBarAccents(meter, beatsPerBar, accentFirstBeat);
-  }
-
   const stopMetronome = useLatestCallback(() => {
     clicker.stopClicks();
     beatClock.set(null);
@@ -66,7 +61,8 @@ export function useMetronome(): Metronome {
   });
 
   const startMetronome = useLatestCallback((options: MetronomeOptions) => {
-    const pattern = createPattern(options, getAccents(options.meter));
+    const accents = getBarAccents(options.meter, beatsPerBar, accentFirstBeat);
+    const pattern = createPattern(options, accents);
     const tempoSteps = getTempoSteps(pattern);
     if (toast?.message === errorMessage) {
       setToast(null);
@@ -111,7 +107,6 @@ export function useMetronome(): Metronome {
     isRunning,
     currentBpm,
     beatClock,
-    getAccents,
     startMetronome,
     stopMetronome,
     toggleMetronome,

@@ -17,12 +17,17 @@ import type { SessionActions } from '../useSessionActions';
 /** The outer buttons extend into the margins, so that their icons align with the content. */
 const BUTTON_OVERHANG = 12;
 
-/** Returns the width that remains beside the widest progress text of the session. */
-function getSpareWidth(t: TFunction, frame: PlayFrame, total: number): number {
+/** Measures the session's widest progress text, so that its form is the same for every song. */
+function fitProgressText(
+  t: TFunction,
+  frame: PlayFrame,
+  total: number,
+): { hasNoun: boolean; isOffset: boolean } {
   const buttonsWidth = (frame.isPerform ? 2 : 3) * MIN_TARGET_SIZE - 2 * BUTTON_OVERHANG;
   const widestText = t('play.progress', { current: '4'.repeat(String(total).length), total });
   const textWidth = measureTextWidth(widestText, { fontSize: frame.labelSize, weight: 'medium' });
-  return frame.columnWidth - buttonsWidth - textWidth;
+  const spareWidth = frame.columnWidth - buttonsWidth - textWidth;
+  return { hasNoun: spareWidth >= 0, isOffset: !frame.isPerform && spareWidth >= MIN_TARGET_SIZE };
 }
 
 interface PlayTopBarProps {
@@ -36,10 +41,9 @@ interface PlayTopBarProps {
 export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBarProps): ReactNode {
   const t = useTranslate();
   const theme = useTheme();
-  const spareWidth = useMemo(() => getSpareWidth(t, frame, total), [t, frame, total]);
+  const { hasNoun, isOffset } = useMemo(() => fitProgressText(t, frame, total), [t, frame, total]);
   const orderLabel = useMemo(() => t('play.runningOrder'), [t]);
   const progressText = t('play.progress', { current, total });
-  const isOffCenter = !frame.isPerform && spareWidth >= MIN_TARGET_SIZE;
 
   return (
     <>
@@ -50,9 +54,9 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
           weight="medium"
           align="center"
           numberOfLines={1}
-          style={[styles.text, isOffCenter && styles.centered]}
+          style={[styles.text, isOffset && styles.offset]}
         >
-          {spareWidth >= 0 ? progressText : `${current} / ${total}`}
+          {hasNoun ? progressText : `${current} / ${total}`}
         </BodyText>
         {!frame.isPerform && (
           <IconButton icon="pencil-outline" label={t('play.editSong')} onPress={actions.editSong} />
@@ -82,5 +86,6 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -BUTTON_OVERHANG },
   text: { flex: 1 },
-  centered: { marginLeft: MIN_TARGET_SIZE },
+  // Balances the pencil, which centres the text on the screen.
+  offset: { marginLeft: MIN_TARGET_SIZE },
 });
