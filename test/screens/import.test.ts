@@ -118,7 +118,8 @@ describe('Update', () => {
     await pressControl(/^Update/, 'radio');
     expect(screen.getByText(/^No setlist is called “Brunch”/)).toBeVisible();
     await pressControl(/^Sunday/, 'radio');
-    await pressControl(/^Rename “Second Sunrise”/, 'checkbox');
+    expect(screen.getByText('Is it your “Second Sunrise”?')).toBeVisible();
+    await pressControl(/^Rename it/, 'checkbox');
     await pressButtons('Import 2 songs');
 
     expect(store.listSetlists()).toMatchObject([{ name: 'Brunch', songCount: 3 }]);

@@ -7,7 +7,7 @@ import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Header } from '../../components/layout/Header';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { Screen } from '../../components/layout/Screen';
-import { SetlistBadge } from '../../components/setlist/SetlistBadge';
+import { SetlistChoiceRow } from '../../components/setlist/SetlistChoiceRow';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails } from '../../locales/formatters';
 import { type SetlistOverview, sumSongCounts } from '../../model/setlist';
@@ -34,19 +34,21 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   function renderChoice(setlist?: SetlistOverview): ReactElement {
     const id = setlist?.id ?? null;
     const backgroundColor = id === selectedId ? theme.accentTint : theme.page;
+    const choiceProps = {
+      description: joinDetails(
+        t('common.songCount', { count: setlist?.songCount ?? sumSongCounts(setlists) }),
+        setlist?.date && formatDay(setlist.date, 'date'),
+      ),
+      isChecked: id === selectedId,
+      onPress: () => setSelectedId(id),
+    };
     return (
       <View style={[styles.row, { backgroundColor, borderBottomColor: theme.line }]}>
-        <ChoiceRow
-          role="radio"
-          label={setlist?.name ?? t('export.all')}
-          description={joinDetails(
-            t('common.songCount', { count: setlist?.songCount ?? sumSongCounts(setlists) }),
-            setlist?.date && formatDay(setlist.date, 'date'),
-          )}
-          trailing={setlist && <SetlistBadge setlist={setlist} size={36} />}
-          isChecked={id === selectedId}
-          onPress={() => setSelectedId(id)}
-        />
+        {setlist ? (
+          <SetlistChoiceRow setlist={setlist} {...choiceProps} />
+        ) : (
+          <ChoiceRow role="radio" label={t('export.all')} {...choiceProps} />
+        )}
       </View>
     );
   }

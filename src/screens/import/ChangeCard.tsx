@@ -9,7 +9,8 @@ import type { FieldChange } from '../../exchange/plan/songChanges';
 import { joinDetails } from '../../locales/formatters';
 import { formatLength } from '../../model/songLength';
 import { Card, Row, WrappingRow } from '../../theme/layout';
-import { BodyText, Caption, FieldLabel } from '../../theme/typography';
+import { Caption, FieldLabel } from '../../theme/typography';
+import { CardText } from './CardText';
 
 function ChangeLine({ change }: { change: FieldChange<ExportField> }): ReactNode {
   const t = useTranslate();
@@ -62,7 +63,7 @@ export function ChangeCard({ title, setlistName, changes }: ChangeCardProps): Re
   return (
     <Card>
       <View>
-        <BodyText weight="semiBold">{title}</BodyText>
+        <CardText text={title} weight="semiBold" />
         {setlistName !== undefined && (
           <Caption numberOfLines={1}>
             {joinDetails(!changes && t('songEditor.newTitle'), setlistName)}

@@ -1,14 +1,52 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { Disclosure } from '../../components/controls/Disclosure';
+import { Icon } from '../../components/controls/Icon';
+import { TouchableRow } from '../../components/controls/Touchable';
 import { SetlistBadge } from '../../components/setlist/SetlistBadge';
-import { useTranslate } from '../../contexts/TranslationContext';
+import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import type { ParsedSet } from '../../exchange/parse/preview';
-import { useFontScale } from '../../hooks/useFontScale';
-import { joinLabels } from '../../locales/formatters';
-import { getRotationColor, type SetlistItem } from '../../model/setlist';
+import { joinDetails, joinLabels } from '../../locales/formatters';
+import { getRotationColor, type SetlistColor, type SetlistItem } from '../../model/setlist';
+import { Fill } from '../../theme/layout';
+import { Caption, RowTitle } from '../../theme/typography';
 import { PagedItems } from './PagedItems';
 import { ParsedSongList } from './ParsedSongList';
+
+interface ParsedSetRowProps {
+  set: ParsedSet;
+  color: SetlistColor;
+  isInitiallyExpanded: boolean;
+}
+
+function ParsedSetRow({ set, color, isInitiallyExpanded }: ParsedSetRowProps): ReactNode {
+  const t = useTranslate();
+  const { formatDay } = useFormatters();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const details = joinDetails(
+    t('common.songCount', { count: set.songs.length }),
+    set.date && formatDay(set.date, 'date'),
+  );
+
+  return (
+    <>
+      <TouchableRow
+        aria-label={joinLabels(set.name, details)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <SetlistBadge setlist={{ name: set.name, color }} size={40} />
+        <Fill>
+          <RowTitle weight="semiBold" numberOfLines={1}>
+            {set.name}
+          </RowTitle>
+          <Caption>{details}</Caption>
+        </Fill>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+      </TouchableRow>
+      {isExpanded && <ParsedSongList set={set} color={color} />}
+    </>
+  );
+}
 
 interface ParsedSetListProps {
   sets: readonly ParsedSet[];
@@ -17,34 +55,27 @@ interface ParsedSetListProps {
   targetSetlists: ReadonlyMap<string, SetlistItem>;
 }
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
-
 export function ParsedSetList({
   sets,
   setlistCount,
   targetSetlists,
 }: ParsedSetListProps): ReactNode {
-  const t = useTranslate();
-  const hasRoomForCount = useFontScale() <= MAX_SIDE_BY_SIDE_FONT_SCALE;
   const newSets = sets.filter(set => !targetSetlists.has(set.name));
   const newColors = new Map(
     newSets.map((set, index) => [set, getRotationColor(setlistCount + index)]),
   );
 
-  function renderSet(set: ParsedSet): ReactNode {
-    const color = newColors.get(set) ?? targetSetlists.get(set.name)!.color;
-    const songCount = t('common.songCount', { count: set.songs.length });
-    return (
-      <Disclosure
-        leading={<SetlistBadge setlist={{ name: set.name, color }} size={30} />}
-        title={hasRoomForCount ? set.name : joinLabels(set.name, songCount)}
-        detail={hasRoomForCount ? songCount : undefined}
-        isInitiallyExpanded={set === sets[0]}
-      >
-        <ParsedSongList set={set} color={color} />
-      </Disclosure>
-    );
-  }
-
-  return <PagedItems items={sets} initialCount={5} renderItem={renderSet} />;
+  return (
+    <PagedItems
+      items={sets}
+      initialCount={5}
+      renderItem={set => (
+        <ParsedSetRow
+          set={set}
+          color={newColors.get(set) ?? targetSetlists.get(set.name)!.color}
+          isInitiallyExpanded={set === sets[0]}
+        />
+      )}
+    />
+  );
 }

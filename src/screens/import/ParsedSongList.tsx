@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Icon } from '../../components/controls/Icon';
 import { SectionHeading } from '../../components/setlist/SectionHeading';
 import { SongLines } from '../../components/song/SongLines';
-import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { useTranslate } from '../../contexts/TranslationContext';
 import { createExcerpt } from '../../exchange/messages';
 import type { ParsedSet } from '../../exchange/parse/preview';
 import { joinDetails } from '../../locales/formatters';
@@ -12,7 +11,6 @@ import type { SetlistColor } from '../../model/setlist';
 import type { SongFields } from '../../model/song';
 import { formatLength } from '../../model/songLength';
 import { ListRow } from '../../theme/layout';
-import { Caption } from '../../theme/typography';
 import { PagedItems } from './PagedItems';
 
 const INITIAL_SONG_COUNT = 3;
@@ -24,7 +22,6 @@ function formatDetails({ artist, lengthSeconds, meter, notes }: SongFields): str
 
 export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistColor }): ReactNode {
   const t = useTranslate();
-  const { formatDay } = useFormatters();
   const items = groupBySection(set.songs, set.sections).flatMap(({ section, songs }) => [
     ...(section ? [{ name: section.name, count: songs.length }] : []),
     ...songs,
@@ -33,30 +30,22 @@ export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistC
   const initialCount = lastShownSong ? items.indexOf(lastShownSong) + 1 : items.length;
 
   return (
-    <>
-      {set.date !== null && (
-        <ListRow>
-          <Icon name="calendar-blank-outline" color="muted" />
-          <Caption>{formatDay(set.date, 'fullDate')}</Caption>
-        </ListRow>
-      )}
-      <PagedItems
-        items={items}
-        initialCount={Math.min(initialCount, 2 * INITIAL_SONG_COUNT)}
-        renderItem={item =>
-          'fields' in item ? (
-            <ListRow accessible>
-              <SongLines song={item.fields} details={formatDetails(item.fields)} />
-            </ListRow>
-          ) : (
-            <SectionHeading
-              name={item.name}
-              details={t('common.songCount', { count: item.count })}
-              color={color}
-            />
-          )
-        }
-      />
-    </>
+    <PagedItems
+      items={items}
+      initialCount={Math.min(initialCount, 2 * INITIAL_SONG_COUNT)}
+      renderItem={item =>
+        'fields' in item ? (
+          <ListRow accessible>
+            <SongLines song={item.fields} details={formatDetails(item.fields)} />
+          </ListRow>
+        ) : (
+          <SectionHeading
+            name={item.name}
+            details={t('common.songCount', { count: item.count })}
+            color={color}
+          />
+        )
+      }
+    />
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '../../components/controls/Button';
 import { useDialogs } from '../../components/dialogs/useDialogs';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { SetlistBadge } from '../../components/setlist/SetlistBadge';
+import { SetlistChoiceRow } from '../../components/setlist/SetlistChoiceRow';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { SetlistQuestion } from '../../exchange/plan/matchSetlists';
 import type { PositionedSetlist } from '../../queries/useImportLibrary';
@@ -59,12 +60,10 @@ export function SetlistQuestionCard({
       </BodyText>
       <View role="radiogroup" aria-label={label}>
         {listedSetlists.map(setlist => (
-          <ChoiceRow
+          <SetlistChoiceRow
             key={setlist.id}
-            role="radio"
-            label={setlist.name}
+            setlist={setlist}
             description={describeSetlist(setlist)}
-            trailing={<SetlistBadge setlist={setlist} size={30} />}
             isChecked={setlist === choice}
             onPress={() => onAnswer(setlist.id)}
           />

@@ -8,9 +8,11 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import type { RenameOffer } from '../../exchange/plan/updateSummary';
 import { joinDetails } from '../../locales/formatters';
 import { Card } from '../../theme/layout';
-import { BodyText, Caption } from '../../theme/typography';
+import { BodyText } from '../../theme/typography';
+import { CardText } from './CardText';
 import { ChangeCard } from './ChangeCard';
 import { PagedItems } from './PagedItems';
+import { RenameCard } from './RenameCard';
 import type { ImportPlanState } from './useImportPlan';
 
 export function UpdateSection({ options, plan, updateOptions }: ImportPlanState): ReactNode {
@@ -29,14 +31,13 @@ export function UpdateSection({ options, plan, updateOptions }: ImportPlanState)
     updateOptions({ renamedSongIds });
   }
 
-  function renderRenameOffer({ songId, oldTitle, title, setlistName }: RenameOffer): ReactNode {
+  function renderRenameOffer(offer: RenameOffer): ReactNode {
+    const isAccepted = options.renamedSongIds.has(offer.songId);
     return (
-      <ChoiceRow
-        role="checkbox"
-        label={t('import.rename', { oldTitle, title })}
-        description={joinDetails(t('import.renameDescription'), setlistName)}
-        isChecked={options.renamedSongIds.has(songId)}
-        onPress={() => toggleRename(songId)}
+      <RenameCard
+        offer={offer}
+        isAccepted={isAccepted}
+        onToggle={() => toggleRename(offer.songId)}
       />
     );
   }
@@ -69,7 +70,9 @@ export function UpdateSection({ options, plan, updateOptions }: ImportPlanState)
           <PagedItems
             items={omittedSongs}
             initialCount={5}
-            renderItem={song => <Caption>{joinDetails(song.title, song.setlistName)}</Caption>}
+            renderItem={song => (
+              <CardText text={joinDetails(song.title, song.setlistName)} color="muted" />
+            )}
           />
         </Card>
       )}
