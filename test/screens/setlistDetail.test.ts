@@ -79,9 +79,11 @@ test.each(['Delete', 'Reset scores'])(
 test('the confirmation of Delete names the songs that no other setlist has', async () => {
   await renderApp([FRIDAY_GIG, { name: 'Other', songs: [{ title: 'Low Tide' }] }]);
   await pressButtons(/^Friday Gig/, 'Setlist menu', 'Delete');
-  expect(
-    screen.getByText(/^2 songs are in no other set.*: Blue Road, Last Orders$/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^2 songs are in no other set/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^• /).map(({ props }) => props.children)).toEqual([
+    '• Blue Road',
+    '• Last Orders',
+  ]);
 });
 
 test('Perform starts a performance in set order, whatever order is selected', async () => {
@@ -181,6 +183,7 @@ describe('selection', () => {
     fireEvent(getControl(/^Low Tide/), 'longPress');
     await pressButtons('Select all', 'Remove');
     expect(screen.getByText('Remove 3 songs?')).toBeOnTheScreen();
-    expect(screen.getByText(/^1 song is in no other set.*: Blue Road$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 song is in no other set/)).toBeOnTheScreen();
+    expect(screen.getAllByText(/^• /).map(({ props }) => props.children)).toEqual(['• Blue Road']);
   });
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useTranslate } from '../../contexts/TranslationContext';
-import { joinLabels } from '../../locales/formatters';
+import { Column } from '../../theme/layout';
+import { Caption } from '../../theme/typography';
 import { Notice } from '../layout/Notice';
 
 const MAX_TITLE_COUNT = 3;
@@ -9,13 +10,19 @@ const MAX_TITLE_COUNT = 3;
 /** Warns that a deletion takes the last copies of `songs`. Renders nothing without any. */
 export function LastCopiesNotice({ songs }: { songs: readonly { title: string }[] }): ReactNode {
   const t = useTranslate();
-  const count = songs.length;
-  const titles = joinLabels(
-    ...songs.slice(0, MAX_TITLE_COUNT).map(song => song.title),
-    count > MAX_TITLE_COUNT && '…',
-  );
+  if (songs.length === 0) {
+    return null;
+  }
 
   return (
-    count > 0 && <Notice level="warning" message={t('setlistMenu.lastCopies', { count, titles })} />
+    <Column gap={4}>
+      <Notice level="warning" message={t('setlistMenu.lastCopies', { count: songs.length })} />
+      {songs.slice(0, MAX_TITLE_COUNT).map((song, index) => (
+        <Caption key={index} color="ink" numberOfLines={1}>
+          {`• ${song.title}`}
+        </Caption>
+      ))}
+      {songs.length > MAX_TITLE_COUNT && <Caption>…</Caption>}
+    </Column>
   );
 }
