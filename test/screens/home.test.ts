@@ -15,13 +15,13 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 13, 23, 58)));
 
 test('the next gig shows its countdown and its ready songs', async () => {
   await renderApp([FRIDAY_GIG, { ...SCORED_GIG, date: '2027-01-16' }]);
-  expect(screen.getByText('Next gig · in 3 days')).toBeOnTheScreen();
+  expect(getControl(/^Sunday, Next gig, in 3 days,/)).toBeOnTheScreen();
   expect(screen.getByText('1 of 3 songs ready')).toBeOnTheScreen();
 });
 
 test("at midnight today's gig joins the collapsed past gigs", async () => {
   await renderApp([FRIDAY_GIG, { ...SCORED_GIG, date: '2027-01-13' }]);
-  expect(screen.getByText('Next gig · today')).toBeOnTheScreen();
+  expect(getControl(/^Sunday, Next gig, today,/)).toBeOnTheScreen();
 
   await advanceTime(120_000);
   expect(screen.queryByText('Sunday')).not.toBeOnTheScreen();
