@@ -14,6 +14,7 @@ interface DialogFrameProps extends PropsWithChildren {
   onCancel(): void;
 }
 
+export const MAX_DIALOG_WIDTH = 600;
 const MARGIN = 12;
 /** Beyond this, one long word is wider than a dialog on a phone. */
 const MAX_FONT_SCALE = 1.5;
@@ -56,7 +57,7 @@ const Scrim = styled.View<{ $isCentered: boolean }>`
 const Panel = styled.View`
   flex-shrink: 1;
   width: 100%;
-  max-width: 600px;
+  max-width: ${MAX_DIALOG_WIDTH}px;
   overflow: hidden;
   border: 1px solid ${({ theme }) => theme.raised};
   border-radius: ${PANEL_RADIUS}px;

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { Fill, ListRow } from '../../theme/layout';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
 import { LIST_BATCHING } from '../layout/listBatching';
 import { OverflowIndicator } from '../layout/OverflowIndicator';
@@ -28,7 +29,7 @@ export function ListDialog<Item>({
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
       <TitleRow>
         <Fill>
-          <DialogTitle title={title} />
+          <DialogTitle title={title} reservedWidth={MIN_TARGET_SIZE} />
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
       </TitleRow>
