@@ -18,13 +18,20 @@ const NATIVE_SERVICE_LIBRARIES = [
 const SHARED_UI_LAYERS = ['queries', 'hooks', 'contexts', 'drafts', 'theme'];
 const UI_LAYERS = ['navigation', 'screens', 'components', ...SHARED_UI_LAYERS];
 
-function restrictImports(files, directories, libraries = NATIVE_SERVICE_LIBRARIES) {
-  const group = [...['dev', 'test', ...directories].map(name => `**/${name}/**`), ...libraries];
-  const message = 'See the import rules in docs/architecture.md.';
-  return {
-    files,
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
-  };
+const STORE_ACCESS = {
+  group: ['**/LibraryContext', '**/useLiveQuery'],
+  importNames: ['useStore', 'useLiveQuery'],
+  message: 'Call a named hook from src/queries instead.',
+};
+
+function restrictImports(files, directories, { allowsNative, allowsStore } = {}) {
+  const group = [
+    ...['dev', 'test', ...directories].map(name => `**/${name}/**`),
+    ...(allowsNative ? [] : NATIVE_SERVICE_LIBRARIES),
+  ];
+  const layers = { group, message: 'See the import rules in docs/architecture.md.' };
+  const patterns = allowsStore ? [layers] : [layers, STORE_ACCESS];
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
 module.exports = {
@@ -71,8 +78,9 @@ module.exports = {
     restrictImports(['src/**'], []),
     restrictImports(['src/components/**'], ['screens']),
     restrictImports([`src/{${SHARED_UI_LAYERS}}/**`], ['screens', 'components']),
+    restrictImports(['src/queries/**'], ['screens', 'components'], { allowsStore: true }),
     restrictImports(['src/services/**'], UI_LAYERS),
-    restrictImports(['src/services/phone/**'], UI_LAYERS, []),
+    restrictImports(['src/services/phone/**'], UI_LAYERS, { allowsNative: true }),
     restrictImports(['src/database/**'], [...UI_LAYERS, 'services', 'exchange']),
     restrictImports(['src/exchange/**'], [...UI_LAYERS, 'services', 'database']),
     restrictImports(['src/model/**'], [...UI_LAYERS, 'services', 'database', 'exchange']),

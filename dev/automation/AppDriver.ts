@@ -6,14 +6,14 @@ import type { Library } from '../../src/model/library';
 import { createDatabaseFile, readBrowserLibrary, writeBrowserDatabase } from './browserDatabase';
 
 type Name = string | RegExp;
-type Role = 'button' | 'radio' | 'checkbox' | 'textbox' | 'heading';
+type Role = 'button' | 'radio' | 'checkbox' | 'textbox' | 'heading' | 'tab';
 
 export interface TransferredFile {
   name: string;
   buffer: Buffer;
 }
 
-/** Operates the browser preview by accessible names, for tests, benchmarks and screenshots. */
+/** Operates the browser preview by accessible names, for tests and screenshots. */
 export class AppDriver {
   readonly page: Page;
 
