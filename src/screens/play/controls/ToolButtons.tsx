@@ -29,19 +29,13 @@ function ToolSlot({
   children,
 }: ToolSlotProps): ReactNode {
   const theme = useTheme();
-  const widthStyle = width === undefined ? styles.fill : { width };
 
   return (
-    <>
-      <View style={[widthStyle, !isAvailable && styles.hidden]}>{children}</View>
+    <View style={width === undefined ? styles.fill : { width }}>
+      <View style={isAvailable ? styles.fill : styles.hidden}>{children}</View>
       <View
         aria-hidden
-        style={[
-          styles.outline,
-          widthStyle,
-          isAvailable && styles.hidden,
-          { borderColor: theme.raised },
-        ]}
+        style={[styles.outline, isAvailable && styles.hidden, { borderColor: theme.raised }]}
       >
         {emptyLabel === undefined ? (
           <Icon name={emptyIcon} size={28} color="outline" />
@@ -49,7 +43,7 @@ function ToolSlot({
           <BodyText color="muted">{emptyLabel}</BodyText>
         )}
       </View>
-    </>
+    </View>
   );
 }
 
@@ -113,6 +107,7 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   button: { flex: 1, paddingVertical: 0, paddingHorizontal: 2 },
   outline: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
