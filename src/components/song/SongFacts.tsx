@@ -45,7 +45,8 @@ export function SongFact({
       accessible={isAccessible}
       role={isAccessible ? 'group' : undefined}
       aria-label={isAccessible ? `${label} ${value}` : undefined}
-      style={styles.fact}
+      // A truncated BPM would read as another tempo.
+      style={[styles.fact, field !== 'bpm' && styles.shrinking]}
     >
       {labelSize !== null && (
         <BodyText size={labelSize} color="muted">
@@ -94,7 +95,8 @@ export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  fact: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  shrinking: { flexShrink: 1 },
   valueRow: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   icon: { width: FACT_ICON_WIDTH },
 });

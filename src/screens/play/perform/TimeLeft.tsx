@@ -10,6 +10,8 @@ import { GAP, type PlayFrame } from '../layout/playFrame';
 
 /** The width that the time left must leave for the section and the time played. */
 const TYPICAL_SECTION_TEXT = 'Set 1 · 40:00';
+/** Keeps the two times from reading as one number. */
+const MIN_DISTANCE = 14;
 
 /** Songs are counted when none has a length. */
 type Remainder = { minutes: number; isEstimate: boolean } | { songCount: number };
@@ -39,7 +41,7 @@ function TimeLeftBase(props: Remainder & { frame: PlayFrame }): ReactNode {
   const t = useTranslate();
   const { labelSize, columnWidth } = props.frame;
   const font = { fontSize: labelSize, weight: 'regular' } as const;
-  const maxWidth = columnWidth - GAP - measureTextWidth(TYPICAL_SECTION_TEXT, font);
+  const maxWidth = columnWidth - GAP - MIN_DISTANCE - measureTextWidth(TYPICAL_SECTION_TEXT, font);
 
   return (
     <BodyText size={labelSize} color="muted" numberOfLines={1} style={styles.text}>
@@ -50,4 +52,6 @@ function TimeLeftBase(props: Remainder & { frame: PlayFrame }): ReactNode {
 
 export const TimeLeft = memo(TimeLeftBase);
 
-const styles = StyleSheet.create({ text: { flexShrink: 0, marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 0, marginLeft: 'auto', paddingLeft: MIN_DISTANCE },
+});
