@@ -4,6 +4,7 @@ import { useStore } from '../contexts/LibraryContext';
 import type { StoredLibrary } from '../exchange/plan/storedLibrary';
 import type { SetlistOverview } from '../model/setlist';
 import type { SetlistImport } from '../model/setlistImport';
+import type { ProgressListener } from '../model/taskProgress';
 import { useSetlists } from './useSetlists';
 
 /** `position` distinguishes setlists that have the same name. */
@@ -24,6 +25,9 @@ export function useImportLibrary(): StoredLibrary<PositionedSetlist> {
   );
 }
 
-export function useImportWriter(): (imports: readonly SetlistImport[]) => Promise<void> {
+export function useImportWriter(): (
+  imports: readonly SetlistImport[],
+  onProgress: ProgressListener,
+) => Promise<void> {
   return useStore().importSetlists;
 }

@@ -3,6 +3,12 @@ import type { SectionFields } from '../../model/section';
 import { getRotationColor } from '../../model/setlist';
 import type { SetlistImport } from '../../model/setlistImport';
 import type { SongFields } from '../../model/song';
+import {
+  createProgressCounter,
+  ignoreProgress,
+  scaleProgress,
+  splitIntoBatches,
+} from '../../model/taskProgress';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { listSections, replaceSections } from '../setlists/sectionQueries';
 import { createSetlist, saveSetlist } from '../setlists/setlistMutations';
@@ -10,7 +16,7 @@ import { countSetlists, getSetlist } from '../setlists/setlistQueries';
 import { insertSongs } from '../songs/songMutations';
 import type { SqlConnection } from '../sqlDriver';
 import { requireRow } from '../sqlHelpers';
-import { applySongUpdates } from './songUpdates';
+import { applySongUpdates, type SetlistUpdates } from './songUpdates';
 
 /** Creates the setlist, or writes its new name and date. Returns its id. */
 function writeSetlist(db: SqlConnection, setlistImport: SetlistImport): string {
@@ -63,19 +69,43 @@ function updateSections(
   );
 }
 
-export function importSetlists(db: SqlConnection, imports: readonly SetlistImport[]): void {
-  const targets = imports.map(item => ({ ...item, setlistId: writeSetlist(db, item) }));
-  const appendedIdentities = targets
-    .filter(target => 'songs' in target)
-    .flatMap(({ setlistId, songs, sections }) => appendContents(db, setlistId, songs, sections));
+/** The transaction stays open while `onProgress` is awaited, so the caller must block the screen. */
+export async function importSetlists(
+  db: SqlConnection,
+  imports: readonly SetlistImport[],
+  onProgress = ignoreProgress,
+): Promise<void> {
+  const identityLists: string[][] = [];
+  const updatedTargets: (SetlistUpdates & Pick<SetlistImport, 'sections'>)[] = [];
+  const addSetlistProgress = createProgressCounter(
+    imports.length,
+    scaleProgress(onProgress, 0, 0.5),
+  );
+  for (const item of imports) {
+    const setlistId = writeSetlist(db, item);
+    if ('songs' in item) {
+      identityLists.push(appendContents(db, setlistId, item.songs, item.sections));
+    } else {
+      updatedTargets.push({ ...item, setlistId });
+    }
+    await addSetlistProgress(1);
+  }
 
-  const updatedTargets = targets.filter(target => 'updates' in target);
-  const updatedIdentities = applySongUpdates(db, updatedTargets);
+  identityLists.push(applySongUpdates(db, updatedTargets));
   for (const { setlistId, sections } of updatedTargets) {
     if (sections) {
       updateSections(db, setlistId, sections);
     }
   }
-  // One refresh, because refreshing after each setlist is quadratic in a song's number of copies.
-  refreshRepertoire(db, [...appendedIdentities, ...updatedIdentities]);
+
+  // Last, because refreshing after each setlist is quadratic in a song's number of copies.
+  const identities = [...new Set(identityLists.flat())];
+  const addSongProgress = createProgressCounter(
+    identities.length,
+    scaleProgress(onProgress, 0.5, 1),
+  );
+  for (const batch of splitIntoBatches(identities)) {
+    refreshRepertoire(db, batch);
+    await addSongProgress(batch.length);
+  }
 }

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useProgressDialog } from '../../components/backup/useProgressDialog';
 import { useSnapshotGuard } from '../../components/backup/useSnapshotGuard';
 import { PrimaryButton } from '../../components/controls/Button';
 import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
+import type { ProgressListener } from '../../model/taskProgress';
 import { useStackNavigation } from '../../navigation/routes';
 import { useImportWriter } from '../../queries/useImportLibrary';
 import type { ImportPlanState } from './useImportPlan';
@@ -21,14 +23,17 @@ export function ConfirmButton({ plan, songCount: count }: ConfirmButtonProps): R
   const setToast = useSetToast();
   const runAction = useAction();
   const writeImports = useImportWriter();
+  const runWithProgress = useProgressDialog();
   const runWithSnapshot = useSnapshotGuard('import');
   const { isBusy, runWhileBusy } = useBusyState();
   const editsSetlists = plan.imports.some(({ kind }) => kind === 'update');
 
   async function importSongs(): Promise<void> {
+    const writePlan = (onProgress: ProgressListener): Promise<void> =>
+      writeImports(plan.imports, onProgress);
     if (!editsSetlists) {
-      await writeImports(plan.imports);
-    } else if (!(await runWithSnapshot(() => writeImports(plan.imports)))) {
+      await runWithProgress(t('backup.progress.import'), writePlan);
+    } else if (!(await runWithSnapshot(writePlan))) {
       return;
     }
     navigation.popTo('Tabs', { screen: 'Setlists' });
