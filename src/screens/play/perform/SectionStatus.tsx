@@ -63,6 +63,6 @@ export function SectionStatus({ state, clock, frame }: SectionStatusProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 5, marginTop: GAP / 2 },
+  row: { flexDirection: 'row', gap: GAP / 2, marginTop: GAP / 2 },
   fixed: { flexShrink: 0 },
 });

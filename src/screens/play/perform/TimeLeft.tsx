@@ -11,7 +11,7 @@ import { GAP, type PlayFrame } from '../layout/playFrame';
 /** The width that the time left must leave for the section and the time played. */
 const TYPICAL_SECTION_TEXT = 'Set 1 · 40:00';
 /** Keeps the two times from reading as one number. */
-const MIN_DISTANCE = 14;
+const MIN_DISTANCE = 10;
 
 /** Songs are counted when none has a length. */
 type Remainder = { minutes: number; isEstimate: boolean } | { songCount: number };
@@ -41,7 +41,8 @@ function TimeLeftBase(props: Remainder & { frame: PlayFrame }): ReactNode {
   const t = useTranslate();
   const { labelSize, columnWidth } = props.frame;
   const font = { fontSize: labelSize, weight: 'regular' } as const;
-  const maxWidth = columnWidth - GAP - MIN_DISTANCE - measureTextWidth(TYPICAL_SECTION_TEXT, font);
+  const maxWidth =
+    columnWidth - GAP / 2 - MIN_DISTANCE - measureTextWidth(TYPICAL_SECTION_TEXT, font);
 
   return (
     <BodyText size={labelSize} color="muted" numberOfLines={1} style={styles.text}>
