@@ -6,6 +6,7 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 import { MAX_BACKUP_BYTES } from '../model/backup';
 import type { NamedFile } from '../services/files';
 import { type RouteParams, useStackNavigation } from './routes';
+import { SetHoldCountContext } from './useIncomingFileHold';
 
 interface IncomingFile {
   isWaiting: boolean;
@@ -34,6 +35,7 @@ export function IncomingFileProvider({
   const { incomingFiles } = useServices();
   const navigation = useStackNavigation();
   const [result, setResult] = useState<{ file: NamedFile } | { error: unknown } | null>(null);
+  const [holdCount, setHoldCount] = useState(0);
   const isWaiting = result !== null;
   const isInterruptible = state.routes.every(route => INTERRUPTIBLE_ROUTES.includes(route.name));
   // Without a subscriber, further files stay queued and unread.
@@ -55,10 +57,13 @@ export function IncomingFileProvider({
   }, [canReceive, incomingFiles]);
 
   useEffect(() => {
-    if (isWaiting && isInterruptible) {
-      navigation.navigate('Import');
+    if (!isWaiting || !isInterruptible || holdCount > 0) {
+      return;
     }
-  }, [isWaiting, isInterruptible, navigation]);
+    // The timer lets a menu that has just closed open its dialog or editor first.
+    const timer = setTimeout(() => navigation.navigate('Import'), 0);
+    return () => clearTimeout(timer);
+  }, [isWaiting, isInterruptible, holdCount, navigation]);
 
   async function takeFile(): Promise<NamedFile | null> {
     setResult(null);
@@ -68,7 +73,11 @@ export function IncomingFileProvider({
     return result?.file ?? null;
   }
 
-  return <IncomingFileContext value={{ isWaiting, takeFile }}>{children}</IncomingFileContext>;
+  return (
+    <IncomingFileContext value={{ isWaiting, takeFile }}>
+      <SetHoldCountContext value={setHoldCount}>{children}</SetHoldCountContext>
+    </IncomingFileContext>
+  );
 }
 
 export function useIncomingFile(): IncomingFile {
