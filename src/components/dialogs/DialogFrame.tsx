@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIncomingFileHold } from '../../navigation/useIncomingFileHold';
 import { PANEL_RADIUS } from '../../theme/metrics';
 import { FontScaleLimit } from '../layout/FontScaleLimit';
 
@@ -22,6 +23,7 @@ const MAX_FONT_SCALE = 1.5;
 export function DialogFrame({ title, placement, onCancel, children }: DialogFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   useAndroidBack(onCancel);
+  useIncomingFileHold();
 
   const padding = {
     paddingTop: insets.top + MARGIN,
