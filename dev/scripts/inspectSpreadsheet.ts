@@ -21,8 +21,8 @@ import type { Spreadsheet } from '../../src/exchange/table';
 import type { ExportSet } from '../../src/exchange/write/exportRows';
 import { createI18n } from '../../src/locales/createI18n';
 import { getToday } from '../../src/model/localDate';
-import { groupBySection } from '../../src/model/section';
 import { SETLIST_NAME_MAX_LENGTH } from '../../src/model/setlist';
+import { groupBySection } from '../../src/model/songGroups';
 import { truncateText } from '../../src/model/text';
 
 const t = createI18n('en').getFixedT('en', 'spreadsheet');

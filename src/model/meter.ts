@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 export type BeatAccent = 'accent' | 'lightAccent' | 'plain';
 
 /** The editor's choices. A song with no meter stores ''. */
@@ -43,9 +41,6 @@ export function parseMeter(text: string): string | null {
     Number(groupCount) * BEATS_PER_GROUP === Number(numerator);
   return isValidGrouping ? `${signature} in ${groupCount}` : null;
 }
-
-/** Accepts only '' and canonical meters. Pass typed text through `parseMeter` first. */
-export const meterSchema = z.string().refine(text => parseMeter(text) === text, 'invalidMeter');
 
 /** Returns one accent for each click of a bar. `beatsPerBar` applies only when `meter` is ''. */
 export function getBarAccents(

@@ -1,12 +1,8 @@
-import { z } from 'zod';
-
 export const SCORES = [1, 2, 3, 4, 5] as const;
 export const SCORES_DESCENDING = [...SCORES].reverse();
 export const MAX_WEAK_SCORE = 3;
 
-export const scoreSchema = z.literal(SCORES);
-
-export type Score = z.infer<typeof scoreSchema>;
+export type Score = (typeof SCORES)[number];
 export type ScoreCounts = Record<Score, number>;
 
 export function isWeakScore(score: Score | null): boolean {

@@ -7,7 +7,7 @@ import {
   sequenceSchema,
   timestampSchema,
 } from './commonSchemas';
-import { scoreSchema } from './score';
+import { scoreSchema } from './fieldSchemas';
 import { songFieldsSchema } from './song';
 
 export const sessionSchema = z.object({
@@ -79,9 +79,3 @@ export type CompletedEntry = Pick<
   | 'sectionId'
   | 'sectionName'
 >;
-
-/** Sessions in these modes play every song of their setlist. */
-export const WHOLE_SET_MODES: readonly SessionMode[] = ['inOrder', 'shuffle', 'hard', 'perform'];
-
-/** Sessions in these modes follow the order of their setlist. */
-export const SET_ORDER_MODES: readonly SessionMode[] = ['inOrder', 'retry', 'perform'];

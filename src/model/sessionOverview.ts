@@ -1,4 +1,5 @@
-import { type Session, WHOLE_SET_MODES } from './session';
+import { type Session } from './session';
+import { WHOLE_SET_MODES } from './sessionModes';
 import type { SetlistColor } from './setlist';
 
 /** A session with its setlist and the aggregates of its entries. */

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { idSchema, indexSchema, localDateSchema, timestampSchema } from './commonSchemas';
-import type { LocalDate } from './localDate';
+import { createRequiredTextSchema } from './fieldSchemas';
 import type { ScoreCounts } from './score';
 import type { RunningTime } from './songLength';
-import { countCodePoints, createRequiredTextSchema, truncateText } from './text';
+import { countCodePoints, truncateText } from './text';
 
 export const SETLIST_NAME_MAX_LENGTH = 60;
 
@@ -81,8 +81,4 @@ export function getCopyName(
 
 export function sumSongCounts(setlists: readonly SetlistOverview[]): number {
   return setlists.reduce((sum, setlist) => sum + setlist.songCount, 0);
-}
-
-export function isPastGig({ date }: Pick<SetlistFields, 'date'>, today: LocalDate): boolean {
-  return date !== null && date < today;
 }

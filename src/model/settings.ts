@@ -1,7 +1,4 @@
-import { z } from 'zod';
-
-import { timestampSchema } from './commonSchemas';
-
+// Validated without zod, because evaluating that library would add a sixth to the launch time.
 export const LANGUAGES = ['en', 'es', 'de', 'fr', 'pt'] as const;
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const MIN_BEATS_PER_BAR = 1;
@@ -11,30 +8,72 @@ export const PLAY_TEXT_SIZES = [28, 36, 44] as const;
 export const SONG_SORTS = ['title', 'artist', 'key', 'bpm', 'score', 'lastPlayed'] as const;
 export const PRACTICE_MINUTE_OPTIONS = [10, 20, 30, 60] as const;
 
-/** What the user chooses, and a backup holds. Each field falls back to its default independently. */
-export const preferencesSchema = z.object({
+interface Field<Value> {
+  defaultValue: Value;
+  isValid(value: unknown): boolean;
+}
+
+type Fields = Record<string, Field<unknown>>;
+type FieldValues<Shape extends Fields> = { [Key in keyof Shape]: Shape[Key]['defaultValue'] };
+
+function createChoiceField<Value>(options: readonly Value[], defaultValue: Value): Field<Value> {
+  return { defaultValue, isValid: value => options.includes(value as Value) };
+}
+
+function isInRange(value: unknown, min: number, max: number): boolean {
+  return typeof value === 'number' && value >= min && value <= max;
+}
+
+/** What the user chooses, and a backup holds. */
+const PREFERENCE_FIELDS = {
   /** Null follows the device language. */
-  language: z.enum(LANGUAGES).nullable().catch(null),
-  theme: z.enum(THEME_SETTINGS).catch('system'),
-  metronomeVolume: z.number().min(0).max(1).catch(0.8),
-  accentFirstBeat: z.boolean().catch(true),
-  beatsPerBar: z.int().min(MIN_BEATS_PER_BAR).max(MAX_BEATS_PER_BAR).catch(4),
+  language: createChoiceField([null, ...LANGUAGES], null),
+  theme: createChoiceField(THEME_SETTINGS, 'system'),
+  metronomeVolume: { defaultValue: 0.8, isValid: value => isInRange(value, 0, 1) },
+  accentFirstBeat: createChoiceField([true, false], true),
+  beatsPerBar: {
+    defaultValue: 4,
+    isValid: value =>
+      Number.isInteger(value) && isInRange(value, MIN_BEATS_PER_BAR, MAX_BEATS_PER_BAR),
+  },
   /** Null keeps the metronome running until it is stopped. */
-  countInBars: z.literal(COUNT_IN_BAR_COUNTS).nullable().catch(null),
-  playTextSize: z.literal(PLAY_TEXT_SIZES).catch(28),
+  countInBars: createChoiceField([null, ...COUNT_IN_BAR_COUNTS], null),
+  playTextSize: createChoiceField(PLAY_TEXT_SIZES, 28),
   /** In Perform, each song starts its count-in or click without a tap. */
-  autoStartMetronome: z.boolean().catch(false),
-  songSort: z.enum(SONG_SORTS).catch('title'),
-  practiceMinutes: z.literal(PRACTICE_MINUTE_OPTIONS).catch(20),
-});
+  autoStartMetronome: createChoiceField([true, false], false),
+  songSort: createChoiceField(SONG_SORTS, 'title'),
+  practiceMinutes: createChoiceField(PRACTICE_MINUTE_OPTIONS, 20),
+} satisfies Fields;
 
-export const settingsSchema = preferencesSchema.extend({
-  lastBackupAt: timestampSchema.nullable().catch(null),
-});
+const TIMESTAMP_FIELD: Field<string | null> = {
+  defaultValue: null,
+  isValid: value => typeof value === 'string' && new Date(value).toJSON() === value,
+};
 
-export type Preferences = z.infer<typeof preferencesSchema>;
-export type Settings = z.infer<typeof settingsSchema>;
+const SETTING_FIELDS = { ...PREFERENCE_FIELDS, lastBackupAt: TIMESTAMP_FIELD };
+
+export type Preferences = FieldValues<typeof PREFERENCE_FIELDS>;
+export type Settings = FieldValues<typeof SETTING_FIELDS>;
 export type SongSort = (typeof SONG_SORTS)[number];
 export type Language = (typeof LANGUAGES)[number];
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+/** Drops unknown keys. Each field that is missing or invalid falls back to its default. */
+function parseFields<Shape extends Fields>(fields: Shape, record: unknown): FieldValues<Shape> {
+  const values: Record<string, unknown> = Object(record);
+  return Object.fromEntries(
+    Object.entries(fields).map(([key, { defaultValue, isValid }]) => [
+      key,
+      isValid(values[key]) ? values[key] : defaultValue,
+    ]),
+  ) as FieldValues<Shape>;
+}
+
+export function parsePreferences(record: unknown): Preferences {
+  return parseFields(PREFERENCE_FIELDS, record);
+}
+
+export function parseSettings(record: unknown): Settings {
+  return parseFields(SETTING_FIELDS, record);
+}
+
+export const DEFAULT_SETTINGS = parseSettings({});

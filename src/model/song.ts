@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { idSchema, indexSchema, sequenceSchema, timestampSchema } from './commonSchemas';
-import { meterSchema, parseMeter } from './meter';
-import { scoreSchema } from './score';
-import { formatLength, lengthSchema, lengthTextSchema } from './songLength';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  type FieldErrorCode,
-  normalizeMultilineText,
-} from './text';
+import { meterSchema } from './fieldSchemas';
+import { scoreSchema } from './fieldSchemas';
+import { lengthSchema, lengthTextSchema } from './fieldSchemas';
+import { createRequiredTextSchema, createTextSchema } from './fieldSchemas';
+import { parseMeter } from './meter';
+import { formatLength } from './songLength';
+import { type FieldErrorCode, normalizeMultilineText } from './text';
 
 export const MIN_BPM = 20;
 export const MAX_BPM = 300;

@@ -1,16 +1,6 @@
-import { z } from 'zod';
-
-import type { FieldErrorCode } from './text';
-
 export const MAX_LENGTH_SECONDS = 2 * 60 * 60;
 /** Substitutes for a missing length in totals. */
 export const DEFAULT_LENGTH_SECONDS = 4 * 60;
-
-export const lengthSchema = z
-  .int('invalidLength' satisfies FieldErrorCode)
-  .min(1)
-  .max(MAX_LENGTH_SECONDS)
-  .nullable();
 
 // A number pad has no colon, so the separator may be a point, a comma, or absent.
 const LENGTH_PATTERNS = [
@@ -21,18 +11,11 @@ const LENGTH_PATTERNS = [
 ];
 
 /** Returns the seconds of "4" (minutes), "3:40", "3.40", "340" or "1:03:40", and otherwise NaN. */
-function parseLength(text: string): number {
+export function parseLength(text: string): number {
   const [, hours, minutes, seconds] =
     LENGTH_PATTERNS.map(pattern => pattern.exec(text)).find(Boolean) ?? [];
   return (Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds);
 }
-
-/** Parses a length as typed in the editor, and empty text to null. */
-export const lengthTextSchema = z
-  .string()
-  .trim()
-  .transform(text => (text === '' ? null : parseLength(text)))
-  .pipe(lengthSchema);
 
 /** Returns "3:40", or "1:03:40" from one hour. */
 export function formatLength(totalSeconds: number): string {

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** SQLite and XLSX cannot round-trip NUL characters and unpaired surrogates. */
 function normalizeCharacters(text: string): string {
   return text.toWellFormed().replaceAll('\0', '').replace(/\r\n?/g, '\n');
@@ -82,17 +80,3 @@ export function foldText(text: string): string {
 /** The `message` of every issue that a field schema reports. Also a translation key. */
 export type FieldErrorCode =
   'required' | 'tooLong' | 'invalidBpm' | 'invalidLength' | 'invalidMeter';
-
-export function createTextSchema(maxCodePoints: number, normalize = normalizeText): z.ZodString {
-  return z
-    .string()
-    .overwrite(normalize)
-    .refine(text => isWithinLength(text, maxCodePoints), {
-      error: 'tooLong' satisfies FieldErrorCode,
-      params: { maxLength: maxCodePoints },
-    });
-}
-
-export function createRequiredTextSchema(maxCodePoints: number): z.ZodString {
-  return createTextSchema(maxCodePoints).min(1, 'required' satisfies FieldErrorCode);
-}

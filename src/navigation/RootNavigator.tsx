@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 
 import { DialogProvider } from '../components/dialogs/DialogProvider';
 import { useLibrary } from '../contexts/LibraryContext';
 import { useServices } from '../contexts/ServicesContext';
+import { useReduceMotionSetting } from '../hooks/useReduceMotionSetting';
 import { AddSongsScreen } from '../screens/addSongs/AddSongsScreen';
 import { ErrorBoundary } from '../screens/errors/ErrorBoundary';
 import { LibraryErrorScreen } from '../screens/errors/LibraryErrorScreen';
@@ -49,7 +49,7 @@ export function RootNavigator(): ReactElement {
   const { device } = useServices();
   const { state, markUnreadable } = useLibrary();
   const theme = useTheme();
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useReduceMotionSetting() ? 'none' : 'default';
   const statusBarStyle = theme.colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {

@@ -1,11 +1,11 @@
-import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '../model/settings';
+import { DEFAULT_SETTINGS, parseSettings, type Settings } from '../model/settings';
 import type { KeyValueStorage } from './services';
 
 const SETTINGS_KEY = 'settings';
 
 export async function loadSettings(storage: KeyValueStorage): Promise<Settings> {
   try {
-    return settingsSchema.parse(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'));
+    return parseSettings(JSON.parse((await storage.getItem(SETTINGS_KEY)) ?? '{}'));
   } catch {
     return DEFAULT_SETTINGS;
   }

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 
 import { createI18n } from '../../src/locales/createI18n';
 import { formatEmptyPreview, formatRefusal } from '../../src/exchange/messages';
-import { groupBySection } from '../../src/model/section';
+import { groupBySection } from '../../src/model/songGroups';
 import importCases from '../fixtures/spreadsheets/expected.json';
 import gigCases from '../fixtures/spreadsheets/gigs/expected.json';
 import { catchRefusal, listSets, previewFile, readFixture } from './helpers';

@@ -1,4 +1,5 @@
-import { COMMON_METERS, getBarAccents, meterSchema, parseMeter } from '../../src/model/meter';
+import { COMMON_METERS, getBarAccents, parseMeter } from '../../src/model/meter';
+import { meterSchema } from '../../src/model/fieldSchemas';
 
 test.each([
   [' 3 / 4 ', '3/4'],

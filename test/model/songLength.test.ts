@@ -1,9 +1,5 @@
-import {
-  formatLength,
-  getRunningTime,
-  lengthTextSchema,
-  MAX_LENGTH_SECONDS,
-} from '../../src/model/songLength';
+import { formatLength, getRunningTime, MAX_LENGTH_SECONDS } from '../../src/model/songLength';
+import { lengthTextSchema } from '../../src/model/fieldSchemas';
 
 test.each([
   ['3:40', 220],

@@ -27,6 +27,20 @@ test('one unreadable setting falls back alone', async () => {
   expect(await loadSettings(storage)).toMatchObject({ theme: 'dark', beatsPerBar: 4 });
 });
 
+test.each([
+  { language: 'it' },
+  { metronomeVolume: '0.5' },
+  { metronomeVolume: 1.1 },
+  { accentFirstBeat: 0 },
+  { beatsPerBar: 2.5 },
+  { countInBars: 3 },
+  { lastBackupAt: '2026-02-30T12:00:00.000Z' },
+  { unknownKey: true },
+])('the invalid setting %j is ignored', async record => {
+  const storage = createStorage(async () => JSON.stringify(record));
+  expect(await loadSettings(storage)).toEqual(DEFAULT_SETTINGS);
+});
+
 test.each(['{', '[]', 'null'])('the record %j gives the defaults', async record => {
   expect(await loadSettings(createStorage(async () => record))).toEqual(DEFAULT_SETTINGS);
 });

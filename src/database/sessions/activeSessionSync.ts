@@ -1,6 +1,6 @@
 // Keeps the active session consistent with edits to its songs.
 import { applySetOrder, removeFromRunningOrder } from '../../model/runningOrder';
-import { SET_ORDER_MODES, WHOLE_SET_MODES } from '../../model/session';
+import { SET_ORDER_MODES, WHOLE_SET_MODES } from '../../model/sessionModes';
 import { listSongIds } from '../songs/songQueries';
 import type { SqlConnection } from '../sqlDriver';
 import { getCompletedSongIds } from './entryQueries';

@@ -1,4 +1,5 @@
-import { groupBySection, type SetlistSection } from '../../model/section';
+import { type SetlistSection } from '../../model/section';
+import { groupBySection } from '../../model/songGroups';
 import { reorderActiveSession } from '../sessions/activeSessionSync';
 import { listSongIds } from '../songs/songQueries';
 import type { SqlConnection } from '../sqlDriver';

@@ -1,6 +1,7 @@
 import { groupBy } from '../../model/groupBy';
 import type { LocalDate } from '../../model/localDate';
-import { groupBySection, type SectionFields } from '../../model/section';
+import { type SectionFields } from '../../model/section';
+import { groupBySection } from '../../model/songGroups';
 import { getNameKey } from '../names';
 import type { TableItem } from './parseRows';
 import type { ParsedSong } from './parseSong';

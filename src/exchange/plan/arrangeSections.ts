@@ -1,5 +1,6 @@
 import { groupBy } from '../../model/groupBy';
-import { groupBySection, type SectionFields, type SongGroup } from '../../model/section';
+import { type SectionFields } from '../../model/section';
+import { groupBySection, type SongGroup } from '../../model/songGroups';
 import { getNameKey } from '../names';
 import type { ParsedSong } from '../parse/parseSong';
 import type { ImportTarget } from './importTargets';

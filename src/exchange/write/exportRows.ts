@@ -1,6 +1,7 @@
 import type { LocalDate } from '../../model/localDate';
-import { groupBySection, type SectionFields } from '../../model/section';
+import { type SectionFields } from '../../model/section';
 import { EMPTY_SONG_FIELDS, type SongFields } from '../../model/song';
+import { groupBySection } from '../../model/songGroups';
 import { formatLength } from '../../model/songLength';
 import type { ExportField } from '../fields';
 import { deduplicateNames, getNameKey } from '../names';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Backup } from '../backup';
-import { type Preferences, preferencesSchema } from '../settings';
+import { parsePreferences, type Preferences } from '../settings';
 
 /** Every version writes these, so a missing one counts as invalid. */
 const REQUIRED_KEYS: readonly (keyof Preferences)[] = [
@@ -20,11 +20,11 @@ export function parseBackupSettings(
   json: unknown,
 ): Pick<Backup, 'settings' | 'invalidSettingKeys'> {
   const storedValues = storedValuesSchema.parse(json);
-  // The schema substitutes a default for each invalid value.
-  const parsedValues = preferencesSchema.parse(storedValues);
-  const keys = preferencesSchema
-    .keyof()
-    .options.filter(key => key in storedValues || REQUIRED_KEYS.includes(key));
+  // Parsing substitutes a default for each invalid value.
+  const parsedValues = parsePreferences(storedValues);
+  const keys = (Object.keys(parsedValues) as (keyof Preferences)[]).filter(
+    key => key in storedValues || REQUIRED_KEYS.includes(key),
+  );
   const validKeys = keys.filter(key => parsedValues[key] === storedValues[key]);
   return {
     settings: Object.fromEntries(validKeys.map(key => [key, parsedValues[key]])),

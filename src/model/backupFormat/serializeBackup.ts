@@ -1,7 +1,7 @@
 import { utf8fromString } from '@exodus/bytes/utf8.js';
 
 import { BACKUP_FORMAT, BACKUP_VERSION, checkBackupSize } from '../backup';
-import { type Preferences, preferencesSchema } from '../settings';
+import { parsePreferences, type Preferences } from '../settings';
 import { ignoreProgress, scaleProgress } from '../taskProgress';
 import { computeChecksum } from './computeChecksum';
 import { decodeLibrary, encodeLibrary, type LibrarySource } from './libraryCodec';
@@ -20,7 +20,7 @@ export async function serializeBackup(
   );
 
   const createdAt = new Date().toISOString();
-  const content = { createdAt, settings: preferencesSchema.parse(settings), library };
+  const content = { createdAt, settings: parsePreferences(settings), library };
   const checksum = await computeChecksum(content, scaleProgress(onProgress, 0.9, 1));
   const file = { format: BACKUP_FORMAT, version: BACKUP_VERSION, checksum, ...content };
   const bytes = utf8fromString(JSON.stringify(file));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../commonSchemas';
-import { scoreSchema } from '../score';
+import { scoreSchema } from '../fieldSchemas';
 import { SETLIST_COLORS } from '../setlist';
 
 /** The shape of a version 1 library. Its limits are checked after the upgrade. */

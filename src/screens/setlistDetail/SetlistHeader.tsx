@@ -7,8 +7,9 @@ import { listSizeDetails } from '../../components/setlist/listSizeDetails';
 import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
 import { useShareSetlist } from '../../components/share/useShareSetlist';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
+import { isPastGig } from '../../model/isPastGig';
 import { getToday } from '../../model/localDate';
-import { isPastGig, type SetlistOverview } from '../../model/setlist';
+import { type SetlistOverview } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 
 interface SetlistHeaderProps {

@@ -1,5 +1,6 @@
-import { groupBySection, type SetlistSection } from '../../model/section';
+import { type SetlistSection } from '../../model/section';
 import type { SongListItem } from '../../model/song';
+import { groupBySection } from '../../model/songGroups';
 import { getRunningTime, type RunningTime } from '../../model/songLength';
 import type { SetlistContent } from '../../queries/useSetlistContent';
 

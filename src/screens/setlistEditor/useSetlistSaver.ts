@@ -1,7 +1,8 @@
 import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { isPastGig } from '../../model/isPastGig';
 import { getToday } from '../../model/localDate';
-import { isPastGig, type SetlistFields } from '../../model/setlist';
+import { type SetlistFields } from '../../model/setlist';
 import { useStackNavigation } from '../../navigation/routes';
 import { useSetlistOperations } from '../../queries/useSetlistOperations';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useToday } from '../../hooks/useToday';
+import { isPastGig } from '../../model/isPastGig';
 import { countDaysBetween, type LocalDate } from '../../model/localDate';
-import { isPastGig } from '../../model/setlist';
 import {
   type ScheduledSetlist,
   type SetlistSchedule,

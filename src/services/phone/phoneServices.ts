@@ -24,7 +24,12 @@ export function createPhoneServices(): Services {
     settingsStorage: createAsyncStorage('settings'),
     clicker: createPhoneClicker(trackDirectory, TRACK_DIRECTORY_PATH),
     pedals: createPedals(capturePhoneKeys),
-    fileExchange: { pickFile, shareFile, shareText },
+    // Wrapped, so that Metro's inline requires evaluate their libraries on first use.
+    fileExchange: {
+      pickFile: (...args) => pickFile(...args),
+      shareFile: (...args) => shareFile(...args),
+      shareText: (...args) => shareText(...args),
+    },
     incomingFiles: createPhoneIncomingFiles(),
     readFontFile,
     snapshotDirectory: createPhoneFileDirectory(SNAPSHOT_DIRECTORY_PATH),

@@ -1,4 +1,4 @@
-import { groupBySection } from '../../../src/model/section';
+import { groupBySection } from '../../../src/model/songGroups';
 import type { CreateSeededStore } from '../../support/storeFixtures';
 
 export function defineSetlistContentTests(createSeededStore: CreateSeededStore) {

@@ -1,4 +1,5 @@
-import { lengthSchema, MAX_LENGTH_SECONDS } from '../../../model/songLength';
+import { lengthSchema } from '../../../model/fieldSchemas';
+import { MAX_LENGTH_SECONDS } from '../../../model/songLength';
 
 /** What a bare number means. With 'minutesAndSeconds', 3.40 is 3:40. */
 export const LENGTH_UNITS = ['minutes', 'minutesAndSeconds', 'seconds', 'milliseconds'] as const;

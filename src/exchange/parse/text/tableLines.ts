@@ -1,4 +1,4 @@
-import { groupBySection } from '../../../model/section';
+import { groupBySection } from '../../../model/songGroups';
 import { SpreadsheetError } from '../../errors';
 import type { Table, TableRow } from '../../table';
 import { createTablePreview, type ParsedSet } from '../preview';

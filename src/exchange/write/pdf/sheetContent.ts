@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { formatRunningTime } from '../../../locales/formatDuration';
 import { formatMeter } from '../../../locales/formatMeter';
 import { type Formatters, joinDetails } from '../../../locales/formatters';
-import { groupBySection } from '../../../model/section';
+import { groupBySection } from '../../../model/songGroups';
 import { getRunningTime } from '../../../model/songLength';
 import { mapInSteps, type Steps } from '../../steps';
 import type { SharedSetlist } from '../sharedSetlist';

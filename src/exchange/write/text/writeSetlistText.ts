@@ -1,6 +1,6 @@
 // Each line is written in its plainest form that the parser reads back unchanged.
 import type { LocalDate } from '../../../model/localDate';
-import { groupBySection } from '../../../model/section';
+import { groupBySection } from '../../../model/songGroups';
 import { parseLines, readSourceLines } from '../../parse/text/parseLines';
 import { quoteText } from '../../parse/text/quotedText';
 import type { ListLine } from '../../parse/text/textList';
