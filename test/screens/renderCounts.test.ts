@@ -6,7 +6,13 @@ import * as badgeModule from '../../src/components/setlist/SetlistBadge';
 import * as songLinesModule from '../../src/components/song/SongLines';
 import { renderApp } from '../support/renderApp';
 import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
-import { enterText, getControl, pressButtons, settleScreen } from '../support/screenActions';
+import {
+  enterText,
+  getControl,
+  pressButtons,
+  pressControl,
+  settleScreen,
+} from '../support/screenActions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,16 +40,20 @@ test('duplicating a setlist renders only the new row', async () => {
   expect(badge.mock.calls.map(([{ setlist }]) => setlist.name)).toEqual(['Friday Gig (copy)']);
 });
 
-test("a keystroke in Notes does not render the screen's frame", async () => {
+test.each([
+  ['Notes', 'Notes', () => pressButtons(/^Friday Gig/, /^Low Tide/)],
+  ['Songs', 'Search songs', () => pressControl('Songs', 'tab')],
+  ['Add from other sets', 'Search songs', () => pressButtons(/^Sunday/, 'Add from other sets')],
+])("a keystroke in %s does not render the screen's frame", async (_name, label, openScreen) => {
   const frame = jest.spyOn(screenModule, 'Screen');
-  await renderApp();
-  await pressButtons(/^Friday Gig/, /^Low Tide/);
-  enterText('Notes', 'l');
+  await renderApp([FRIDAY_GIG, SCORED_GIG]);
+  await openScreen();
+  enterText(label, 'l');
   const expectedRenderCount = frame.mock.calls.length;
 
-  enterText('Notes', 'lo');
+  enterText(label, 'lo');
 
-  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('lo');
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('lo');
   expect(expectedRenderCount).toBeGreaterThan(0);
   expect(frame).toHaveBeenCalledTimes(expectedRenderCount);
 });

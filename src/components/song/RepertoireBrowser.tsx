@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useDeferredValue, useState } from 'react';
 
 import { useSettings } from '../../contexts/SettingsContext';
 import { useTranslate } from '../../contexts/TranslationContext';
@@ -8,24 +8,24 @@ import { Icon } from '../controls/Icon';
 import { EmptyState } from '../layout/EmptyState';
 import { RepertoireList } from './RepertoireList';
 import { RepertoireToolbar } from './RepertoireToolbar';
+import { SearchQueryContext } from './SearchQuery';
 
 interface RepertoireBrowserProps {
-  query: string;
   /** The setlist that songs are being chosen for. */
   targetSetlistId?: string;
   renderSong(song: RepertoireListItem): ReactElement;
 }
 
-/** Every song with the filters and the sort, or the results of `query` in their place. */
+/** Every song with the filters and the sort, or the search results in their place. */
 export function RepertoireBrowser({
-  query,
   targetSetlistId,
   renderSong,
 }: RepertoireBrowserProps): ReactNode {
   const t = useTranslate();
   const { songSort } = useSettings().settings;
+  const query = useDeferredValue(use(SearchQueryContext));
   const [filter, setFilter] = useState<SongFilter>('all');
-  const results = useRepertoireSongs(useDeferredValue(query), filter, songSort, targetSetlistId);
+  const results = useRepertoireSongs(query, filter, songSort, targetSetlistId);
 
   if (results.isSearch) {
     return <RepertoireList results={results} renderSong={renderSong} />;

@@ -5,10 +5,10 @@ import { useTheme } from 'styled-components/native';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import type { RepertoireListItem } from '../../model/repertoire';
-import { PAGE_PADDING } from '../../theme/metrics';
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { OrderCheckbox } from '../forms/OrderCheckbox';
+import { useListRowStyle } from '../layout/useListRowStyle';
 import { ScoreDot } from './ScoreDot';
 import { SetlistMarks } from './SetlistMarks';
 import { describeScore, describeSong, SongLines } from './SongLines';
@@ -35,6 +35,7 @@ function RepertoireRowBase({
   const t = useTranslate();
   const theme = useTheme();
   const { formatDay } = useFormatters();
+  const rowStyle = useListRowStyle();
   const hasFullWidthTitle = theme.fontScale > MAX_KEY_COLUMN_FONT_SCALE;
   const isCheckbox = checkedIndex !== undefined;
   const isChecked = isCheckbox ? checkedIndex >= 0 : undefined;
@@ -55,11 +56,7 @@ function RepertoireRowBase({
         annotation,
       )}
       onPress={() => onPress(song)}
-      style={[
-        styles.row,
-        { borderBottomColor: theme.line },
-        isChecked && { backgroundColor: theme.accentTint },
-      ]}
+      style={[rowStyle, styles.row, isChecked && { backgroundColor: theme.accentTint }]}
     >
       {isCheckbox && <OrderCheckbox checkedIndex={checkedIndex} />}
       <SongLines
@@ -84,14 +81,4 @@ function RepertoireRowBase({
 
 export const RepertoireRow = memo(RepertoireRowBase);
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: 66,
-    paddingVertical: 8,
-    paddingHorizontal: PAGE_PADDING,
-    borderBottomWidth: 1,
-  },
-});
+const styles = StyleSheet.create({ row: { gap: 10, minHeight: 66 } });

@@ -9,9 +9,8 @@ import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { RepertoireBrowser } from '../../components/song/RepertoireBrowser';
 import { RepertoireRow } from '../../components/song/RepertoireRow';
-import { RepertoireSearchField } from '../../components/song/RepertoireSearchField';
+import { SearchQueryContext, SearchQueryField } from '../../components/song/SearchQuery';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import type { RepertoireListItem, RepertoireSong } from '../../model/repertoire';
 import type { RouteProps } from '../../navigation/routes';
@@ -29,7 +28,6 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
   const [query, setQuery] = useState('');
   const [checkedSongs, setCheckedSongs] = useState<RepertoireSong[]>([]);
   const closeScreen = useDiscardGuard(checkedSongs.length > 0);
-  useAndroidBack(() => setQuery(''), query !== '');
 
   function toggleSong(song: RepertoireSong): void {
     setCheckedSongs(songs => {
@@ -51,45 +49,47 @@ export function AddSongsScreen({ navigation, route }: RouteProps<'AddSongs'>): R
   }
 
   // In landscape it moves from the header to the side panel, which leaves the list three rows.
-  const searchField = <RepertoireSearchField query={query} onChangeQuery={setQuery} />;
+  const searchField = <SearchQueryField onChangeQuery={setQuery} />;
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t('setlistMenu.actions.addFromOtherSets')}
-          subtitle={setlist.name}
-          setlistColor={setlist.color}
-        >
-          {hasSources && !isLandscape && searchField}
-        </Header>
-      }
-      footer={
-        hasSources && (
-          <>
-            {isLandscape && searchField}
-            <AddSongsFooter setlistId={setlistId} songs={checkedSongs} onAdded={closeScreen} />
-          </>
-        )
-      }
-    >
-      {hasSources ? (
-        <DeferredContent>
-          <RepertoireBrowser query={query} targetSetlistId={setlistId} renderSong={renderSong} />
-        </DeferredContent>
-      ) : (
-        <EmptyState
-          illustration={<Icon name="playlist-plus" size={64} color="outline" />}
-          title={t('addSongs.emptyTitle')}
-          message={t('addSongs.emptyMessage')}
-        >
-          <PrimaryButton
-            icon="plus"
-            label={t('setlistDetail.addSong')}
-            onPress={() => navigation.replace('SongEditor', { setlistId })}
-          />
-        </EmptyState>
-      )}
-    </Screen>
+    <SearchQueryContext value={query}>
+      <Screen
+        header={
+          <Header
+            title={t('setlistMenu.actions.addFromOtherSets')}
+            subtitle={setlist.name}
+            setlistColor={setlist.color}
+          >
+            {hasSources && !isLandscape && searchField}
+          </Header>
+        }
+        footer={
+          hasSources && (
+            <>
+              {isLandscape && searchField}
+              <AddSongsFooter setlistId={setlistId} songs={checkedSongs} onAdded={closeScreen} />
+            </>
+          )
+        }
+      >
+        {hasSources ? (
+          <DeferredContent>
+            <RepertoireBrowser targetSetlistId={setlistId} renderSong={renderSong} />
+          </DeferredContent>
+        ) : (
+          <EmptyState
+            illustration={<Icon name="playlist-plus" size={64} color="outline" />}
+            title={t('addSongs.emptyTitle')}
+            message={t('addSongs.emptyMessage')}
+          >
+            <PrimaryButton
+              icon="plus"
+              label={t('setlistDetail.addSong')}
+              onPress={() => navigation.replace('SongEditor', { setlistId })}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    </SearchQueryContext>
   );
 }

@@ -7,10 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { RepertoireBrowser } from '../../components/song/RepertoireBrowser';
 import { RepertoireRow } from '../../components/song/RepertoireRow';
-import { RepertoireSearchField } from '../../components/song/RepertoireSearchField';
+import { SearchQueryContext, SearchQueryField } from '../../components/song/SearchQuery';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { RepertoireListItem } from '../../model/repertoire';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRepertoireCounts } from '../../queries/useRepertoire';
@@ -21,7 +20,6 @@ export function SongsScreen(): ReactNode {
   const hasPlayDate = useSettings().settings.songSort === 'lastPlayed';
   const hasSongs = useRepertoireCounts().all > 0;
   const [query, setQuery] = useState('');
-  useAndroidBack(() => setQuery(''), query !== '');
 
   function openSong({ songId }: RepertoireListItem): void {
     navigation.navigate('SongDetail', { songId });
@@ -32,27 +30,29 @@ export function SongsScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      header={
-        <TabHeader title={t('tabs.Songs')}>
-          {hasSongs && <RepertoireSearchField query={query} onChangeQuery={setQuery} />}
-        </TabHeader>
-      }
-    >
-      {hasSongs ? (
-        <RepertoireBrowser query={query} renderSong={renderSong} />
-      ) : (
-        <EmptyState
-          illustration={<Icon name="music-note" size={64} color="outline" />}
-          title={t('songs.empty.all.title')}
-          message={t('songs.empty.all.message')}
-        >
-          <PrimaryButton
-            label={t('songs.openSetlists')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Setlists' })}
-          />
-        </EmptyState>
-      )}
-    </Screen>
+    <SearchQueryContext value={query}>
+      <Screen
+        header={
+          <TabHeader title={t('tabs.Songs')}>
+            {hasSongs && <SearchQueryField onChangeQuery={setQuery} />}
+          </TabHeader>
+        }
+      >
+        {hasSongs ? (
+          <RepertoireBrowser renderSong={renderSong} />
+        ) : (
+          <EmptyState
+            illustration={<Icon name="music-note" size={64} color="outline" />}
+            title={t('songs.empty.all.title')}
+            message={t('songs.empty.all.message')}
+          >
+            <PrimaryButton
+              label={t('songs.openSetlists')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Setlists' })}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    </SearchQueryContext>
   );
 }
