@@ -1,7 +1,6 @@
 import { useLibrary, useStore } from '../contexts/LibraryContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { DatabaseReadError, type Store } from '../database/store';
-import { sumSongCounts } from '../model/setlist';
 import type { ProgressListener } from '../model/taskProgress';
 import { createBackupBytes } from '../services/createBackupBytes';
 
@@ -20,10 +19,10 @@ export function useLibraryBackup(): LibraryBackup {
   return {
     replaceLibrary: store.replaceLibrary,
     isLibraryEmpty: () => store.countLibraryRows() === 0,
-    readTotals() {
-      const setlists = store.listSetlists();
-      return { setlistCount: setlists.length, songCount: sumSongCounts(setlists) };
-    },
+    readTotals: () => ({
+      setlistCount: store.countSetlists(),
+      songCount: store.countRepertoireSongs().all,
+    }),
     createBackup: onProgress =>
       createBackupBytes(store, settings, onProgress).catch(error => {
         // A backup reads pages that no screen does. Only the recovery screen can replace the file.

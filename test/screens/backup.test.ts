@@ -68,7 +68,7 @@ test('the snapshot from before a restore undoes it', async () => {
   const { store } = await openSettings();
   const libraryBefore = store.readLibrary();
   await pressButtons('Restore');
-  expect(screen.getByText(/3 setlists, 11 songs, 4 sessions/)).toBeOnTheScreen();
+  expect(screen.getByText(/3 setlists, 5 songs, 4 sessions/)).toBeOnTheScreen();
   expect(screen.getByText(/replaces your 1 setlist, 3 songs/)).toBeOnTheScreen();
   await pressButtons('Restore');
   expect(store.readLibrary()).toMatchObject(BACKUP.library);

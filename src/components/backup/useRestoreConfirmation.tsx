@@ -14,12 +14,13 @@ export function useRestoreConfirmation(): ConfirmRestore {
 
   return async ({ createdAt, library, invalidSettingKeys }, lossWarning) => {
     const names = joinLabels(...invalidSettingKeys.map(key => t(`settings.labels.${key}`)));
+    const identities = new Set(library.songs.map(song => song.identity));
     const answer = await askQuestion({
       title: t('backup.confirmTitle'),
       message: t('backup.confirmMessage', {
         date: formatDateTime(createdAt),
         setlists: t('common.setlistCount', { count: library.setlists.length }),
-        songs: t('common.songCount', { count: library.songs.length }),
+        songs: t('common.songCount', { count: identities.size }),
         sessions: t('common.sessionCount', { count: library.sessions.length }),
       }),
       details: (
