@@ -22,7 +22,7 @@ interface RepertoireToolbarProps {
   onSelectFilter(filter: SongFilter): void;
 }
 
-const GAP = 8;
+const GAP = 6;
 const SORT_FONT_SIZE = 17;
 /** The sort button's icon, gap and borders. */
 const SORT_INSET = 30;
@@ -33,10 +33,9 @@ function useIsSortIconOnly(filterLabels: readonly string[], sortLabel: string): 
   const fontSize = scaleFontSize(theme, SORT_FONT_SIZE, MAX_BUTTON_FONT_SCALE);
   const filtersWidth = filterLabels
     .map(label => measureChipWidth(theme, label))
-    .reduce((sum, width) => sum + GAP + width);
+    .reduce((sum, width) => sum + width + GAP, 0);
   const spareWidth = useContentWidth() - 2 * PAGE_PADDING - filtersWidth;
-  const labelledWidth =
-    GAP + SORT_INSET + measureTextWidth(sortLabel, { fontSize, weight: 'medium' });
+  const labelledWidth = SORT_INSET + measureTextWidth(sortLabel, { fontSize, weight: 'medium' });
   return spareWidth >= MIN_TARGET_SIZE && spareWidth < labelledWidth;
 }
 
@@ -69,17 +68,15 @@ export function RepertoireToolbar({ filter, onSelectFilter }: RepertoireToolbarP
   }
 
   return (
-    <View style={styles.toolbar}>
-      <View role="radiogroup" aria-label={t('songs.filterLabel')} style={styles.filters}>
-        {SONG_FILTERS.map((value, index) => (
-          <FilterChip
-            key={value}
-            label={filterLabels[index]!}
-            isSelected={value === filter}
-            onPress={() => onSelectFilter(value)}
-          />
-        ))}
-      </View>
+    <View role="radiogroup" aria-label={t('songs.filterLabel')} style={styles.toolbar}>
+      {SONG_FILTERS.map((value, index) => (
+        <FilterChip
+          key={value}
+          label={filterLabels[index]!}
+          isSelected={value === filter}
+          onPress={() => onSelectFilter(value)}
+        />
+      ))}
       <Button
         variant="plain"
         icon="sort"
@@ -99,10 +96,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: GAP,
     paddingTop: 6,
     paddingHorizontal: PAGE_PADDING,
   },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, maxWidth: '100%' },
-  sort: { justifyContent: 'flex-end', paddingHorizontal: 0, gap: 4 },
+  sort: { marginLeft: 'auto', justifyContent: 'flex-end', paddingHorizontal: 0, gap: 4 },
 });

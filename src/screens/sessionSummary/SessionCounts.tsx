@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { StatCell, StatPanelFrame } from '../../components/layout/StatPanel';
+import { useFitsInRow } from '../../components/layout/useFitsInRow';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { useContentWidth } from '../../hooks/useContentWidth';
-import { useFontScale } from '../../hooks/useFontScale';
 import { formatDuration } from '../../locales/formatDuration';
 import type { SessionOverview } from '../../model/sessionOverview';
-import { measureTextWidth } from '../../theme/measureText';
 import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
 
 const LABEL_FONT = { fontSize: 15, weight: 'regular' } as const;
@@ -25,8 +23,6 @@ export function SessionCounts({ session, hintCount }: SessionCountsProps): React
   const { playedCount, skippedCount, durationSeconds } = session;
   const t = useTranslate();
   const { formatInteger } = useFormatters();
-  const availableWidth =
-    (useContentWidth() - ROW_SPACING) / Math.min(useFontScale(), MAX_HEADING_FONT_SCALE);
   const stats = [
     { label: t('summary.played'), value: formatInteger(playedCount) },
     { label: t('summary.skipped'), value: formatInteger(skippedCount) },
@@ -36,16 +32,12 @@ export function SessionCounts({ session, hintCount }: SessionCountsProps): React
       value: durationSeconds !== null && formatDuration(t, durationSeconds),
     },
   ].flatMap(({ label, value }) => (value ? { label, value } : []));
-  const rowWidth = stats.reduce(
-    (sum, { label, value }) =>
-      sum + Math.max(measureTextWidth(label, LABEL_FONT), measureTextWidth(value, VALUE_FONT)),
-    0,
-  );
+  const isSingleRow = useFitsInRow(stats, LABEL_FONT, VALUE_FONT, ROW_SPACING);
 
   return (
     <StatPanelFrame>
       {stats.map(({ label, value }) => (
-        <Cell key={label} accessible $hasTwoColumns={rowWidth > availableWidth}>
+        <Cell key={label} accessible $hasTwoColumns={!isSingleRow}>
           <Caption size={LABEL_FONT.fontSize} maxFontScale={MAX_HEADING_FONT_SCALE} align="center">
             {label}
           </Caption>
