@@ -9,6 +9,7 @@ import {
   pressScores,
 } from '../support/screenActions';
 import { SHARED_SONG_SETLISTS } from '../support/sharedSongSetlists';
+import { createSetlistSpec } from '../support/storeFixtures';
 
 async function openSong(title = /^Blue Road/, specs = SHARED_SONG_SETLISTS) {
   const app = await renderApp(specs);
@@ -45,6 +46,19 @@ test('Add to a setlist adds the usual values and the score', async () => {
   const { listSongs } = await openSong();
   await pressButtons('Add to a setlist', /^Empty/);
   expect(listSongs(3)).toMatchObject([{ key: 'Em', bpm: 124, lastScore: 2 }]);
+});
+
+test('Edit names the setlist that "Only this set" refers to', async () => {
+  await openSong();
+  await pressButtons('Edit');
+  enterText('BPM', '100');
+  await pressButtons('Save');
+  expect(screen.getByText('In “Friday” you changed: BPM.')).toBeOnTheScreen();
+});
+
+test('two copies in one setlist show their positions', async () => {
+  await openSong(/^A,/, [createSetlistSpec('Friday', 'A', 'B', 'A')]);
+  expect(getControl('Friday, No date, song 3, not scored')).toBeOnTheScreen();
 });
 
 test('the page follows a rename in all sets', async () => {

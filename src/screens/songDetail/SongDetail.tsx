@@ -6,6 +6,7 @@ import { Header } from '../../components/layout/Header';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { Screen } from '../../components/layout/Screen';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { groupBy } from '../../model/groupBy';
 import { findRepresentativeCopy, getUsualValues } from '../../model/usualValues';
 import { useSongCopies } from '../../queries/useSong';
 import { PaddedColumn } from '../../theme/layout';
@@ -21,7 +22,8 @@ export function SongDetail({ identity }: { identity: string }): ReactNode {
   const t = useTranslate();
   const copies = useSongCopies(identity);
   const usualValues = getUsualValues(copies);
-  const setlistIds = [...new Set(copies.map(copy => copy.setlistId))];
+  const copiesBySetlistId = groupBy(copies, copy => copy.setlistId);
+  const setlistIds = [...copiesBySetlistId.keys()];
   const { openMenu, addToSetlist } = useSongMenu(identity, usualValues.title, setlistIds);
 
   return (
@@ -40,7 +42,13 @@ export function SongDetail({ identity }: { identity: string }): ReactNode {
         initialNumToRender={INITIAL_ROW_COUNT}
         data={copies}
         keyExtractor={copy => copy.id}
-        renderItem={({ item }) => <CopyRow copy={item} usualValues={usualValues} />}
+        renderItem={({ item }) => (
+          <CopyRow
+            copy={item}
+            usualValues={usualValues}
+            hasPosition={copiesBySetlistId.get(item.setlistId)!.length > 1}
+          />
+        )}
         ListHeaderComponent={
           <SongOverview identity={identity} song={usualValues} setlistCount={setlistIds.length} />
         }

@@ -29,7 +29,8 @@ export function useEditScope(): (song: Song, fields: SongFields) => Promise<Edit
   }
 
   return async function chooseScope(song, fields) {
-    const edits = planCopyEdits(song, fields, listSongCopies(song.identity, getToday())).filter(
+    const copies = listSongCopies(song.identity, getToday());
+    const edits = planCopyEdits(song, fields, copies).filter(
       ({ copy }) => copy.setlistId !== song.setlistId,
     );
     const otherSetlistIds = new Set(edits.filter(hasChanges).map(({ copy }) => copy.setlistId));
@@ -53,6 +54,7 @@ export function useEditScope(): (song: Song, fields: SongFields) => Promise<Edit
     return askQuestion<EditScope>({
       title: t('editScope.title'),
       message: t('editScope.message', {
+        name: copies.find(copy => copy.id === song.id)!.setlist.name,
         fields: formatFieldNames(listChangedFields(song, fields)),
       }),
       details: remarks.length > 0 && <Notice level="warning" message={remarks.join('\n')} />,
