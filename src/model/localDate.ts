@@ -6,7 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 /** A calendar day as YYYY-MM-DD, with no time zone. Sorts chronologically as text. */
 export type LocalDate = string;
 
-let todayFormat: Intl.DateTimeFormat | null = null;
+let dayFormat: Intl.DateTimeFormat | null = null;
 
 /** Returns the calendar day of `date` in the time zone that the device had at launch. */
 export function formatLocalDate(date: Date): LocalDate {
@@ -14,19 +14,23 @@ export function formatLocalDate(date: Date): LocalDate {
 }
 
 /** Uses Intl, because on Hermes the getters of Date ignore a change of the time zone. */
-export function getToday(): LocalDate {
-  todayFormat ??= new Intl.DateTimeFormat('en-US', {
+export function getLocalDate(instant: Date): LocalDate {
+  dayFormat ??= new Intl.DateTimeFormat('en-US', {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
   });
-  const [month, day, year] = todayFormat.format(new Date()).split('/');
+  const [month, day, year] = dayFormat.format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 
-/** Makes the next `getToday` read the device's time zone again. */
+export function getToday(): LocalDate {
+  return getLocalDate(new Date());
+}
+
+/** Makes the next `getLocalDate` read the device's time zone again. */
 export function resetTimeZone(): void {
-  todayFormat = null;
+  dayFormat = null;
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {

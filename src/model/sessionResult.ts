@@ -11,7 +11,9 @@ import type { SetlistOverview } from './setlist';
 
 /** Two averages, of two full runs or of the same `songCount` songs. */
 export interface Comparison {
-  basis: 'fullRun' | 'sameSongs';
+  basis: 'fullRun' | 'sameSongs' | 'sameSong';
+  /** Set for 'sameSong'. */
+  title?: string;
   songCount: number;
   previousAverage: number;
   average: number;
@@ -39,7 +41,9 @@ export function compareSession(
     return null;
   }
   return {
-    basis: 'sameSongs',
+    ...(rescored.length === 1
+      ? { basis: 'sameSong', title: rescored[0]!.title }
+      : { basis: 'sameSongs' }),
     songCount: rescored.length,
     previousAverage: getAverageScore(countScores(rescored.map(entry => entry.previousScore)))!,
     average: getAverageScore(countScores(rescored.map(entry => entry.score)))!,

@@ -64,3 +64,11 @@ test('a performed section sums its play times across midnight', () => {
     { id: 'b', durationSeconds: 300 },
   ]);
 });
+
+test('a comparison of one song names it', () => {
+  const entries = [{ title: 'Blue Road', score: 4, previousScore: 2 }];
+  expect(compareSession({ ...FULL_RUN, mode: 'single' }, entries, null)).toMatchObject({
+    basis: 'sameSong',
+    title: 'Blue Road',
+  });
+});

@@ -53,7 +53,7 @@ test('a recent performance opens a summary by section, with no average and no Re
   await advanceTime(120_000);
   await pressButtons('Next', 'Next', 'Next', 'Done', 'Back');
   await pressControl('Today', 'tab');
-  await pressButtons(/^Friday Gig, Perform, .*3 played/);
-  expect(screen.getByText(/^3 songs · 2:0\d$/)).toBeOnTheScreen();
+  await pressButtons(/^Friday Gig, Perform, Today, 3 played/);
+  expect(screen.getByText(/^3 songs · 2\smin$/)).toBeOnTheScreen();
   expect(screen.queryByText(/^(average|Retry)/)).toBeNull();
 });

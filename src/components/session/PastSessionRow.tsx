@@ -5,6 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { formatDuration } from '../../locales/formatDuration';
 import { joinDetails, joinLabels } from '../../locales/formatters';
+import { getLocalDate } from '../../model/localDate';
 import type { SessionOverview } from '../../model/sessionOverview';
 import { useStackNavigation } from '../../navigation/routes';
 import { Fill, Row } from '../../theme/layout';
@@ -13,6 +14,7 @@ import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typograph
 import { Icon } from '../controls/Icon';
 import { Touchable } from '../controls/Touchable';
 import { useListRowStyle } from '../layout/useListRowStyle';
+import { useRelativeDayLabel } from '../song/useDayLabel';
 import { MODE_ICONS } from './modeIcons';
 
 interface PastSessionRowProps {
@@ -27,13 +29,14 @@ export function PastSessionRow({ session, hasSetlistName }: PastSessionRowProps)
   const t = useTranslate();
   const theme = useTheme();
   const navigation = useStackNavigation();
-  const { formatAverage, formatDate } = useFormatters();
+  const { formatAverage } = useFormatters();
+  const formatRelativeDay = useRelativeDayLabel();
   const rowStyle = useListRowStyle();
   const setlistName = hasSetlistName ? session.setlistName : null;
   const title = setlistName ?? t(`modes.${mode}`);
   const average = mode !== 'perform' && formatAverage(averageScore);
   const details = [
-    formatDate(session.startedAt),
+    formatRelativeDay(getLocalDate(new Date(session.startedAt))),
     t('progress.playedCount', { count: session.playedCount }),
     durationSeconds !== null && formatDuration(t, durationSeconds),
     session.status === 'abandoned' && t('progress.endedEarly'),

@@ -2,13 +2,11 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
-import { useToday } from '../../hooks/useToday';
-import { addCalendarDays, type LocalDate } from '../../model/localDate';
 import { RECENT_SCORE_COUNT, useSongHistory } from '../../queries/useSong';
 import { Column } from '../../theme/layout';
 import { Caption, FieldLabel } from '../../theme/typography';
 import { ScoreBars } from './ScoreBars';
-import { useDayLabel } from './useDayLabel';
+import { useDayLabel, useRelativeDayLabel } from './useDayLabel';
 
 /** A song's scores and performances in every setlist. `children` is shown beside the heading. */
 export function SongHistorySection({
@@ -16,17 +14,13 @@ export function SongHistorySection({
   children,
 }: PropsWithChildren<{ identity: string }>): ReactNode {
   const t = useTranslate();
-  const today = useToday();
+  const formatRelativeDay = useRelativeDayLabel();
   const formatDayLabel = useDayLabel();
   const { lastScore, recentScores, performanceCount, lastPerformanceDate } =
     useSongHistory(identity);
   const scores = recentScores.map(entry => entry.score);
   const outerEntries = [...recentScores.slice(0, 1), ...recentScores.slice(-1)];
-  const relativeLabels: Record<LocalDate, string> = {
-    [today]: t('songHistory.today'),
-    [addCalendarDays(today, -1)]: t('songHistory.yesterday'),
-  };
-  const dateLabels = outerEntries.map(({ date }) => relativeLabels[date] ?? formatDayLabel(date));
+  const dateLabels = outerEntries.map(({ date }) => formatRelativeDay(date));
   // Bars that do not reach the right edge get one label for their whole range.
   const axisLabels =
     scores.length === RECENT_SCORE_COUNT ? dateLabels : [[...new Set(dateLabels)].join(' – ')];

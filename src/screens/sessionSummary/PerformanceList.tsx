@@ -8,10 +8,10 @@ import { useListRowStyle } from '../../components/layout/useListRowStyle';
 import { ResultCard } from '../../components/practice/ResultCard';
 import { SectionHeading } from '../../components/setlist/SectionHeading';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { formatDuration } from '../../locales/formatDuration';
 import { joinDetails } from '../../locales/formatters';
 import { listPerformedSections } from '../../model/performanceSummary';
 import type { SessionOverview } from '../../model/sessionOverview';
-import { formatLength } from '../../model/songLength';
 import { useCompletedEntries, useSessionPlayTimes } from '../../queries/useSessionSummary';
 import { Fill, PaddedColumn } from '../../theme/layout';
 import { Caption, RowTitle } from '../../theme/typography';
@@ -61,7 +61,7 @@ export function PerformanceList({ session }: { session: SessionOverview }): Reac
           name={section.name || t('summary.openingSection')}
           details={joinDetails(
             t('common.songCount', { count: section.entries.length }),
-            formatLength(section.durationSeconds),
+            formatDuration(t, section.durationSeconds),
           )}
           color={session.setlistColor!}
         />

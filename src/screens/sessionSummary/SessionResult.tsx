@@ -17,14 +17,16 @@ interface SessionResultProps {
 /** How the session compares with the last comparable one, and whether every song is ready. */
 export function SessionResult({ session, entries, isFromHistory }: SessionResultProps): ReactNode {
   const t = useTranslate();
-  const { formatAverage } = useFormatters();
+  const { formatAverage, formatInteger } = useFormatters();
   const { previousFullRun, isReady } = useSetlistResult(session);
   const comparison = compareSession(session, entries, previousFullRun);
+  const formatScore = comparison?.basis === 'sameSong' ? formatInteger : formatAverage;
   const message = comparison
     ? t(`summary.comparison.${comparison.basis}`, {
-        count: comparison.songCount,
-        previous: formatAverage(comparison.previousAverage),
-        current: formatAverage(comparison.average),
+        title: comparison.title,
+        songCount: comparison.songCount,
+        previous: formatScore(comparison.previousAverage),
+        current: formatScore(comparison.average),
       })
     : t('summary.comparison.none');
 
@@ -34,7 +36,9 @@ export function SessionResult({ session, entries, isFromHistory }: SessionResult
     return <ResultCard icon="check-decagram" title={title} message={message} isHighlighted />;
   }
   if (!comparison) {
-    const title = t(isFullRun(session) ? 'summary.firstRun' : 'summary.firstScores');
+    const title = isFullRun(session)
+      ? t('summary.firstRun')
+      : t('summary.firstScores', { count: session.playedCount });
     return <ResultCard icon="flag-checkered" title={title} message={message} />;
   }
   const change = getAverageChange(comparison);

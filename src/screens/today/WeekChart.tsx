@@ -32,7 +32,7 @@ export function WeekChart(): ReactNode {
     <Card gap={0} style={styles.card}>
       <Row style={styles.titleRow}>
         <FieldLabel role="heading">{t('today.lastWeek')}</FieldLabel>
-        {playedCount > 0 && <Caption>{t('common.songCount', { count: playedCount })}</Caption>}
+        {playedCount > 0 && <Caption>{t('progress.playedCount', { count: playedCount })}</Caption>}
       </Row>
       <BodyText size={30} weight="semiBold" maxFontScale={MAX_HEADING_FONT_SCALE}>
         {formatDuration(t, totalMinutes * 60)}
