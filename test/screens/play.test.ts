@@ -47,8 +47,10 @@ test('the controls are disabled for 400 ms after the song changes', async () => 
   fireEvent.press(getControl('Next'));
   await advanceTime(0);
   await advanceTime(390);
-  expect(getControl('Next')).toBeDisabled();
-  expect(getControl('4, Solid')).toBeDisabled();
+  // toBeDisabled also accepts a disabled ancestor, which screen readers do not announce.
+  for (const name of ['Back', 'Next', '4, Solid']) {
+    expect(getControl(name).props.accessibilityState.disabled).toBe(true);
+  }
   await advanceTime(20);
   expect(getControl('4, Solid')).toBeEnabled();
 });

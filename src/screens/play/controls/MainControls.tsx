@@ -6,7 +6,6 @@ import { GAP, type PlayFrame } from '../layout/playFrame';
 import type { SessionActions } from '../useSessionActions';
 import { ScoreButtons } from './ScoreButtons';
 import { StepButton } from './StepButton';
-import { LockableGroup } from './TapLock';
 
 const PERFORM_NEXT_SIZE_RATIO = 1.5;
 
@@ -35,7 +34,7 @@ function MainControlsBase({
   if (frame.isPerform) {
     const fontSize = Math.round(labelSize * PERFORM_NEXT_SIZE_RATIO);
     return (
-      <LockableGroup style={[styles.row, { height: frame.mainControlHeight }]}>
+      <View style={[styles.row, { height: frame.mainControlHeight }]}>
         {hasControlLabels && <StepButton {...backProps} fontSize={fontSize} isIconOnly />}
         <StepButton
           {...nextProps}
@@ -43,17 +42,17 @@ function MainControlsBase({
           variant="filled"
           style={styles.performNext}
         />
-      </LockableGroup>
+      </View>
     );
   }
   return (
     <View style={styles.column}>
       <ScoreButtons frame={frame} selectedScore={givenScore} onSelect={actions.scoreSong} />
       {hasControlLabels && (
-        <LockableGroup style={styles.row}>
+        <View style={styles.row}>
           <StepButton {...backProps} fontSize={labelSize} variant="plain" />
           <StepButton {...nextProps} fontSize={labelSize} variant="plain" />
-        </LockableGroup>
+        </View>
       )}
     </View>
   );

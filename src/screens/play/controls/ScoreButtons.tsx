@@ -11,7 +11,6 @@ import { getScoreColor } from '../../../theme/palettes';
 import { BodyText } from '../../../theme/typography';
 import { GAP, type PlayFrame } from '../layout/playFrame';
 import { StepTouchable } from './StepTouchable';
-import { LockableGroup } from './TapLock';
 
 interface ScoreButtonProps {
   score: Score;
@@ -72,7 +71,7 @@ export function ScoreButtons({ frame, selectedScore, onSelect }: ScoreButtonsPro
           </BodyText>
         </View>
       )}
-      <LockableGroup aria-label={t('scores.groupLabel')} style={styles.row}>
+      <View role="group" aria-label={t('scores.groupLabel')} style={styles.row}>
         {SCORES.map(score => (
           <ScoreButton
             key={score}
@@ -82,7 +81,7 @@ export function ScoreButtons({ frame, selectedScore, onSelect }: ScoreButtonsPro
             onSelect={onSelect}
           />
         ))}
-      </LockableGroup>
+      </View>
     </>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { CORNER_RADIUS, MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { LockablePressable } from './TapLock';
 
 const PRESSED_OPACITY = 0.6;
 
@@ -32,7 +33,7 @@ export function StepTouchable({
   const pressedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Pressable
+    <LockablePressable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -42,7 +43,7 @@ export function StepTouchable({
       style={[styles.target, style, disabled && styles.disabled]}
     >
       <Animated.View style={[styles.content, contentStyle, pressedStyle]}>{children}</Animated.View>
-    </Pressable>
+    </LockablePressable>
   );
 }
 

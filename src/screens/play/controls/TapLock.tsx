@@ -1,11 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 
 import { useTapLock } from '../../../hooks/useTapLock';
 
 const TapLockContext = createContext(false);
 
-/** Locks every LockableGroup below it for a moment after `contentKey` changes. */
+/** Disables every LockablePressable below it for a moment after `contentKey` changes. */
 export function TapLockProvider({
   contentKey,
   children,
@@ -13,20 +13,8 @@ export function TapLockProvider({
   return <TapLockContext value={useTapLock(contentKey)}>{children}</TapLockContext>;
 }
 
-/** Disables its buttons as a group, so that locking and unlocking renders none of them. */
-export function LockableGroup({ style, ...props }: ViewProps): ReactNode {
+/** Reads the lock itself, so that locking and unlocking renders neither its parent nor `children`. */
+export function LockablePressable(props: PressableProps): ReactNode {
   const isLocked = useContext(TapLockContext);
-  return (
-    <View
-      {...props}
-      role="group"
-      collapsable={false}
-      aria-disabled={isLocked}
-      // Takes a touch that the platform had already routed to a button when the lock began.
-      onStartShouldSetResponderCapture={() => isLocked}
-      style={[style, isLocked && styles.locked]}
-    />
-  );
+  return <Pressable {...props} disabled={props.disabled || isLocked} />;
 }
-
-const styles = StyleSheet.create({ locked: { pointerEvents: 'box-only' } });

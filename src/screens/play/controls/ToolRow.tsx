@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { GAP, type PlayFrame } from '../layout/playFrame';
 import type { SessionActions } from '../useSessionActions';
 import { StepButton } from './StepButton';
-import { LockableGroup } from './TapLock';
 import { HintTool, MetronomeTool } from './ToolButtons';
 
 interface ToolRowProps {
@@ -37,14 +36,12 @@ function ToolRowBase({
   return (
     <View style={[styles.row, isEmpty && styles.hidden, { height: frame.toolHeight }]}>
       {hasStepButtons && (
-        <LockableGroup style={styles.fill}>
-          <StepButton
-            {...stepProps}
-            direction="back"
-            disabled={!canStepBack}
-            onPress={actions.showPreviousSong}
-          />
-        </LockableGroup>
+        <StepButton
+          {...stepProps}
+          direction="back"
+          disabled={!canStepBack}
+          onPress={actions.showPreviousSong}
+        />
       )}
       <HintTool
         frame={frame}
@@ -59,9 +56,7 @@ function ToolRowBase({
         onPress={onToggleMetronome}
       />
       {hasStepButtons && !frame.isPerform && (
-        <LockableGroup style={styles.fill}>
-          <StepButton {...stepProps} direction="next" onPress={actions.showNextSong} />
-        </LockableGroup>
+        <StepButton {...stepProps} direction="next" onPress={actions.showNextSong} />
       )}
     </View>
   );
@@ -71,6 +66,5 @@ export const ToolRow = memo(ToolRowBase);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP },
-  fill: { flex: 1 },
   hidden: { display: 'none' },
 });
