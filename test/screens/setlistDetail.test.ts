@@ -19,6 +19,12 @@ test('an empty setlist cannot be started', async () => {
   expect(getControl('Start')).toBeDisabled();
 });
 
+test('the only setlist does not offer songs from other sets while it is empty', async () => {
+  await renderApp([{ name: 'Empty', songs: [] }]);
+  await pressButtons(/^Empty/);
+  expect(screen.queryByText('Add from other sets')).toBeNull();
+});
+
 test('unscored songs are not weak', async () => {
   await renderApp();
   await pressButtons(/^Friday Gig/);
@@ -116,6 +122,19 @@ describe('sections', () => {
     await pressButtons(/^Gig/, 'Add section', '2. Low Tide', 'Save');
     expect(getControl('Set 1, 1 song, 3 min')).toBeOnTheScreen();
     expect(getControl('Set 2, 1 song')).toBeOnTheScreen();
+  });
+
+  test('a song that starts a section cannot start another', async () => {
+    await renderApp([SECTIONED_GIG]);
+    await pressButtons(/^Gig/, 'Add section');
+    expect(getControl('2. Low Tide')).toBeOnTheScreen();
+    expect(screen.queryByText('1. Blue Road')).toBeNull();
+  });
+
+  test('a new section is named with the first unused number', async () => {
+    await renderApp([SECTIONED_GIG]);
+    await pressButtons(/^Gig/, 'Add section', 'After the last song');
+    expect(screen.getByDisplayValue('Set 2')).toBeOnTheScreen();
   });
 
   test('renaming requires a name', async () => {

@@ -7,11 +7,13 @@ import { ScoreDot } from '../../components/song/ScoreDot';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { useStackNavigation } from '../../navigation/routes';
+import { useHasSongsInOtherSetlists } from '../../queries/useRepertoire';
 
 export function NoSongs({ setlistId }: { setlistId: string }): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
   const isNarrow = useNarrowLayout();
+  const hasOtherSongs = useHasSongsInOtherSetlists(setlistId);
 
   return (
     <EmptyState
@@ -27,11 +29,13 @@ export function NoSongs({ setlistId }: { setlistId: string }): ReactNode {
         )
       }
     >
-      <Button
-        icon="playlist-plus"
-        label={t('setlistMenu.actions.addFromOtherSets')}
-        onPress={() => navigation.navigate('AddSongs', { setlistId })}
-      />
+      {hasOtherSongs && (
+        <Button
+          icon="playlist-plus"
+          label={t('setlistMenu.actions.addFromOtherSets')}
+          onPress={() => navigation.navigate('AddSongs', { setlistId })}
+        />
+      )}
     </EmptyState>
   );
 }

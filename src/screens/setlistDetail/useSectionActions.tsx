@@ -5,6 +5,7 @@ import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
 import type { SetlistSection } from '../../model/section';
 import { useSetlistContentOperations } from '../../queries/useSetlistOperations';
+import { getDefaultSectionName } from './getDefaultSectionName';
 import { SectionNameDialog } from './SectionNameDialog';
 
 export interface SectionActions {
@@ -27,16 +28,18 @@ export function useSectionActions(setlistId: string): SectionActions {
   }
 
   async function askStartPosition(): Promise<number | null> {
+    const usedPositions = listSections(setlistId).map(section => section.startPosition);
     const songItems = listSongItems(setlistId).map((song, position) => ({
       value: position,
       label: `${position + 1}. ${song.title}`,
     }));
-    if (songItems.length === 0) {
-      return 0;
+    const freeItems = songItems.filter(item => !usedPositions.includes(item.value));
+    if (freeItems.length === 0) {
+      return songItems.length;
     }
     return showMenu({
       title: t('sectionEditor.startTitle'),
-      items: [...songItems, { value: songItems.length, label: t('sectionEditor.atEnd') }],
+      items: [...freeItems, { value: songItems.length, label: t('sectionEditor.atEnd') }],
     });
   }
 
@@ -45,12 +48,8 @@ export function useSectionActions(setlistId: string): SectionActions {
     if (startPosition === null) {
       return;
     }
-    const sectionsAbove = listSections(setlistId).filter(
-      section => section.startPosition <= startPosition,
-    );
-    const hasUnnamedFirstSet = (sectionsAbove[0]?.startPosition ?? startPosition) > 0;
-    const number = sectionsAbove.length + (hasUnnamedFirstSet ? 2 : 1);
-    const name = await askName(t('sectionEditor.add'), t('sectionEditor.defaultName', { number }));
+    const defaultName = getDefaultSectionName(t, listSections(setlistId), startPosition);
+    const name = await askName(t('sectionEditor.add'), defaultName);
     if (name !== null) {
       await runAction(() => createSection(setlistId, { name, startPosition }));
     }
