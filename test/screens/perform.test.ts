@@ -75,3 +75,18 @@ test('a failed write shows the error and the next song', async () => {
   expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
   expectCurrentSong('Low Tide');
 });
+
+test('Exit after a performed song shows the summary', async () => {
+  await startPerformance();
+  await pressButtons('Next', 'Exit', 'Exit');
+  expect(getControl('Done')).toBeOnTheScreen();
+  expect(screen.getByText('Blue Road')).toBeOnTheScreen();
+});
+
+test.each(['Exit', 'Pause'])('%s leaves with an error when no write succeeds', async answer => {
+  const { services } = await startPerformance();
+  services.sqlDriver.failCommits();
+  await pressButtons('Next', 'Next', 'Next', 'Next', 'Exit', answer);
+  expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+  expect(getControl(/^Resume/)).toBeOnTheScreen();
+});

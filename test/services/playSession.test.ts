@@ -113,6 +113,18 @@ describe('a performance', () => {
     expect(await advanceSteps(2)).toEqual(['C', 'finished']);
   });
 
+  test.each([
+    [0, 59_000, []],
+    [0, 60_000, ['A performed in Set 1']],
+    [2, 600_000, ['A performed in Set 1', 'B performed in Set 1']],
+  ])('abandoned at step %i after %i ms records %j', async (stepCount, delayMs, expectedEntries) => {
+    const { session, advanceSteps, listEntries } = await openSession();
+    await advanceSteps(stepCount);
+    jest.advanceTimersByTime(delayMs);
+    expect(await session.abandonSession()).toEqual({ hasSummary: expectedEntries.length > 0 });
+    expect(listEntries()).toEqual(expectedEntries);
+  });
+
   test('steps back from a break to the last song', async () => {
     const { session, advanceSteps } = await openSession();
     await advanceSteps(2);
@@ -150,9 +162,11 @@ describe('a performance whose writes fail', () => {
     expect(getStepAfterRelaunch()).toBe('D');
   });
 
-  test('cannot be paused, which would lose its songs', async () => {
-    const { session } = await performWithoutSaving();
-    await expect(session.pauseSession()).rejects.toThrow('COMMIT');
+  test('saves everything when it is paused', async () => {
+    const { driver, session, listEntries } = await performWithoutSaving();
+    driver.clearFailures();
+    await session.pauseSession();
+    expect(listEntries()).toHaveLength(3);
   });
 });
 

@@ -79,9 +79,16 @@ export function useSessionActions(
 
   async function requestExit(): Promise<void> {
     const answer = await dialogs.confirmExit(session.getState());
-    if (answer !== null) {
-      await (answer === 'exit' ? session.abandonSession() : session.pauseSession());
+    if (answer === 'pause') {
+      await session.pauseSession();
       navigation.goBack();
+    } else if (answer === 'exit') {
+      const { hasSummary } = await session.abandonSession();
+      if (hasSummary) {
+        showSummary();
+      } else {
+        navigation.goBack();
+      }
     }
   }
 

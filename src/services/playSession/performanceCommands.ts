@@ -1,6 +1,6 @@
 import type { PerformanceEntry } from '../../database/sessions/savePerformance';
 import type { Store } from '../../database/store';
-import { getCurrentItem, startsSection } from '../../model/playState';
+import { getCurrentItem, type PlayState, startsSection } from '../../model/playState';
 import {
   advanceRunningOrder,
   insertRequestedSong,
@@ -13,9 +13,13 @@ import type { Session } from '../../model/session';
 import type { PlayStateStore } from './playStateStore';
 import type { SessionCommands } from './sessionCommands';
 
+/** On Exit, the current song counts as performed if it has been on screen for this long. */
+const MIN_PERFORMED_TIME_MS = 60_000;
+
 /**
  * The state changes before the write, so a failed write cannot stop a performance: it is reported
- * to `onSaveError`, and the next write includes its changes. Only leaving the session waits.
+ * to `onSaveError`, and the next write includes its changes. Only finishing rejects, so that it can
+ * be retried; abandoning and pausing always let the screen close.
  */
 export function createPerformanceCommands(
   store: Store,
@@ -43,6 +47,13 @@ export function createPerformanceCommands(
     unsavedEntries.add({ ...values, songId, identity, sectionId, sectionName });
   }
 
+  /** Returns the completed songs, including the current one. */
+  function addPerformedEntry(): PlayState['completedScores'] {
+    const { completedScores, song } = getState();
+    addEntry({ outcome: 'performed', hintShown: false });
+    return new Map(completedScores).set(song.id, null);
+  }
+
   async function changeOrder(order: RunningOrder, isAtBreak = false): Promise<void> {
     updateState({ order, isAtBreak });
     await saveChanges().catch(onSaveError);
@@ -55,8 +66,7 @@ export function createPerformanceCommands(
         await changeOrder(state.order);
         return { kind: 'advanced' };
       }
-      addEntry({ outcome: 'performed', hintShown: false });
-      const completedScores = new Map(state.completedScores).set(state.song.id, null);
+      const completedScores = addPerformedEntry();
       const { order, result } = advanceRunningOrder(state.order, completedScores);
       const isAtBreak = startsSection(state.items[order.currentIndex]!, getCurrentItem(state));
       updateState({ order, completedScores, isAtBreak });
@@ -77,13 +87,21 @@ export function createPerformanceCommands(
     },
     recordHintShown() {
       addEntry({ outcome: 'pending', hintShown: true });
-      return saveChanges();
+      return saveChanges().catch(onSaveError);
     },
     finishSession: () => saveChanges('finished'),
-    abandonSession: () => saveChanges('abandoned'),
+    async abandonSession() {
+      const state = getState();
+      const songTimeMs =
+        clock.getSectionTimeMs(getCurrentItem(state).sectionId) - state.songStartMs;
+      const completedScores =
+        songTimeMs >= MIN_PERFORMED_TIME_MS ? addPerformedEntry() : state.completedScores;
+      await saveChanges('abandoned').catch(onSaveError);
+      return { hasSummary: !isActive && completedScores.size > 0 };
+    },
     async pauseSession() {
       if (unsavedEntries.size > 0 || savedOrder !== getState().order) {
-        await saveChanges();
+        await saveChanges().catch(onSaveError);
       }
     },
     flushChanges: () => (isActive ? saveChanges() : Promise.resolve()),

@@ -1,7 +1,7 @@
 import type { Store } from '../../database/store';
 import { getCurrentItem, type PlayState, startsSection } from '../../model/playState';
 import type { RunningOrder } from '../../model/runningOrder';
-import { type Session } from '../../model/session';
+import type { Session } from '../../model/session';
 import { SET_ORDER_MODES } from '../../model/sessionModes';
 import { createPlayClock, type PlayClock } from './playClock';
 

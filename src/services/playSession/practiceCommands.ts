@@ -48,7 +48,10 @@ export function createPracticeCommands(
       unsavedHintSongIds.delete(songId);
     },
     finishSession: () => store.finishSession(sessionId),
-    abandonSession: () => store.abandonSession(sessionId),
+    async abandonSession() {
+      await store.abandonSession(sessionId);
+      return { hasSummary: false };
+    },
     pauseSession: () => Promise.resolve(),
     flushChanges: () =>
       clock.saveTimes(times => store.recordPlayTime(sessionId, sumTimesMs(times))),

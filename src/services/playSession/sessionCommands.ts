@@ -11,8 +11,7 @@ export interface SessionCommands {
   playIncompleteSongs(): Promise<void>;
   recordHintShown(): Promise<void>;
   finishSession(): Promise<void>;
-  abandonSession(): Promise<void>;
-  /** Rejects if closing the screen now would lose more than play time. */
+  abandonSession(): Promise<{ hasSummary: boolean }>;
   pauseSession(): Promise<void>;
   /** Writes the play time, and anything else that is not yet saved. */
   flushChanges(): Promise<void>;
