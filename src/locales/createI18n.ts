@@ -43,9 +43,8 @@ export function createI18n(language: Language, localeTag: string = language): I1
     // React Native does not interpret text as markup.
     interpolation: { escapeValue: false },
   });
-  i18n.services.formatter!.addCached('number', () => {
-    const numberFormat = new Intl.NumberFormat(localeTag);
-    return value => numberFormat.format(value);
-  });
+  // Not addCached: its key includes the values, so each new number would construct a NumberFormat.
+  const numberFormat = new Intl.NumberFormat(localeTag);
+  i18n.services.formatter!.add('number', value => numberFormat.format(value));
   return i18n;
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { sectionSchema } from './section';
 import { playTimeSchema, sessionEntrySchema, sessionSchema } from './session';
 import { setlistSchema } from './setlist';
-import { songSchema } from './song';
+import { songSchema } from './songSchemas';
 
 /** Describes single rows. See `findIntegrityViolations` for the rules between them. */
 export const libraryTablesSchema = z.object({

@@ -8,7 +8,7 @@ import {
   timestampSchema,
 } from './commonSchemas';
 import { scoreSchema } from './fieldSchemas';
-import { songFieldsSchema } from './song';
+import { songFieldsSchema } from './songSchemas';
 
 export const sessionSchema = z.object({
   id: idSchema,

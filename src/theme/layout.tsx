@@ -2,14 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import styled, { css } from 'styled-components/native';
 
-import {
-  CORNER_RADIUS,
-  MAX_CONTENT_WIDTH,
-  PAGE_PADDING,
-  PANEL_RADIUS,
-  type Spacing,
-} from './metrics';
-import type { ColorToken } from './palettes';
+import { MAX_CONTENT_WIDTH, PAGE_PADDING, PANEL_RADIUS, type Spacing } from './metrics';
 
 interface StackProps extends ViewProps {
   ref?: Ref<View>;
@@ -53,13 +46,6 @@ export const Card = styled(Column)`
   padding: 12px 14px;
   border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme }) => theme.surface};
-`;
-
-export const OutlinedBox = styled.View<{ $color: ColorToken }>`
-  padding: 8px 12px;
-  border: 2px solid ${({ theme, $color }) => theme[$color]};
-  border-radius: ${CORNER_RADIUS}px;
-  background-color: ${({ theme }) => theme.page};
 `;
 
 export const listRowStyle = css`

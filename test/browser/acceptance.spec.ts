@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { buildLibrary } from '../../dev/library/buildLibrary';
-import { songFieldsSchema } from '../../src/model/song';
+import { songFieldsSchema } from '../../src/model/songSchemas';
 import { FRIDAY_GIG, SCORED_GIG } from '../support/sampleSetlists';
 import { readClickTimesMs, recordAudio } from './support/audio';
 import { expect, test } from './support/fixtures';

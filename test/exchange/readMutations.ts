@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 
 import { setlistFieldsSchema } from '../../src/model/setlist';
-import { songFieldsSchema } from '../../src/model/song';
+import { songFieldsSchema } from '../../src/model/songSchemas';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import importCases from '../fixtures/spreadsheets/expected.json';
 import gigCases from '../fixtures/spreadsheets/gigs/expected.json';

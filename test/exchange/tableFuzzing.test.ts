@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createTablePreview } from '../../src/exchange/parse/preview';
 import { sectionFieldsSchema } from '../../src/model/section';
 import { setlistFieldsSchema } from '../../src/model/setlist';
-import { songFieldsSchema } from '../../src/model/song';
+import { songFieldsSchema } from '../../src/model/songSchemas';
 import { listSets } from './helpers';
 
 const SEED = 18;

@@ -1,12 +1,8 @@
 import { createI18n } from '../../src/locales/createI18n';
 import { formatMeter } from '../../src/locales/formatMeter';
 import { LANGUAGES } from '../../src/model/settings';
-import {
-  bpmTextSchema,
-  SONG_TEXT_MAX_LENGTHS,
-  songFieldsSchema,
-  songInputSchema,
-} from '../../src/model/song';
+import { SONG_TEXT_MAX_LENGTHS } from '../../src/model/song';
+import { bpmTextSchema, songFieldsSchema, songInputSchema } from '../../src/model/songSchemas';
 import { createSongFields } from '../support/storeFixtures';
 
 test.each([

@@ -4,7 +4,8 @@ import {
   listChangedFields,
   planCopyEdits,
 } from '../../model/sharedEdit';
-import { type SongFields, songFieldsSchema } from '../../model/song';
+import { type SongFields } from '../../model/song';
+import { songFieldsSchema } from '../../model/songSchemas';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { getUsualSongValues } from '../repertoire/songDetailQueries';
 import { moveSongs } from '../setlists/songPlacement';

@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
 
-import { pickSongFields, type Song, type SongFields, songFieldsSchema } from '../../model/song';
+import { pickSongFields, type Song, type SongFields } from '../../model/song';
 import { getSongIdentity } from '../../model/songIdentity';
+import { songFieldsSchema } from '../../model/songSchemas';
 import { getSongScore } from '../repertoire/practiceState';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { addToActiveSession } from '../sessions/activeSessionSync';

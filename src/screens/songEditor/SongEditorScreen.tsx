@@ -8,12 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { SongHistorySection } from '../../components/song/SongHistorySection';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useDraft } from '../../drafts/useDraft';
-import {
-  EMPTY_SONG_FIELDS,
-  formatSongInput,
-  type SongFields,
-  songInputSchema,
-} from '../../model/song';
+import { EMPTY_SONG_FIELDS, formatSongInput, type SongFields } from '../../model/song';
+import { songInputSchema } from '../../model/songSchemas';
 import type { RouteProps } from '../../navigation/routes';
 import { useSetlist } from '../../queries/useSetlists';
 import { useSongSnapshot } from '../../queries/useSong';

@@ -9,7 +9,8 @@ import { writeSetlistText } from '../../../src/exchange/write/text/writeSetlistT
 import { createFormatters } from '../../../src/locales/formatters';
 import { COMMON_METERS } from '../../../src/model/meter';
 import { sectionFieldsSchema } from '../../../src/model/section';
-import { EMPTY_SONG_FIELDS, songFieldsSchema } from '../../../src/model/song';
+import { EMPTY_SONG_FIELDS } from '../../../src/model/song';
+import { songFieldsSchema } from '../../../src/model/songSchemas';
 import { normalizeText, truncateText } from '../../../src/model/text';
 import { readList, TODAY } from './readList';
 

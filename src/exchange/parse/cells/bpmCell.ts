@@ -1,4 +1,4 @@
-import { bpmTextSchema } from '../../../model/song';
+import { bpmTextSchema } from '../../../model/songSchemas';
 
 const DECIMAL_PATTERN = /^\d+[.,]\d+/;
 
