@@ -25,5 +25,6 @@ function createProject(platform, testDirectory) {
 module.exports = {
   // Every test runs as iOS. The tests in test/phone also run as Android.
   projects: [createProject('ios', 'test'), createProject('android', 'test/phone')],
+  testSequencer: '<rootDir>/test/support/testSequencer.js',
   testTimeout: 60_000,
 };

@@ -15,19 +15,17 @@ declare global {
 }
 
 const IDB_KEYVAL_PATH = 'node_modules/idb-keyval/dist/umd.js';
+// Without an icon, the browser requests one and logs the failure.
+const BLANK_PAGE = '<link rel="icon" href="data:,">';
 
-/** Runs `accessStorage` in a second, blank tab that shares the preview's IndexedDB. */
-async function runInStorageTab<Result>(
-  page: Page,
-  accessStorage: (tab: Page) => Promise<Result>,
-): Promise<Result> {
-  const tab = await page.context().newPage();
-  await tab.route('**/blank', route => route.fulfill({ contentType: 'text/html', body: '' }));
-  await tab.goto('/blank');
-  await tab.addScriptTag({ path: IDB_KEYVAL_PATH });
-  const result = await accessStorage(tab);
-  await tab.close();
-  return result;
+/** Replaces the page with an empty one that shares the preview's IndexedDB. */
+async function openBlankPage(page: Page): Promise<void> {
+  await page.route(
+    '**/blank',
+    route => route.fulfill({ contentType: 'text/html', body: BLANK_PAGE }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
 }
 
 export async function createDatabaseFile(library: Library): Promise<Buffer> {
@@ -38,20 +36,18 @@ export async function createDatabaseFile(library: Library): Promise<Buffer> {
   return Buffer.from(database.export());
 }
 
-/** Sets the database that the preview opens on its next load. */
-export function writeBrowserDatabase(page: Page, fileBytes: Buffer): Promise<void> {
-  return runInStorageTab(page, async tab => {
-    await tab.route('**/database', route => route.fulfill({ body: fileBytes }));
-    await tab.evaluate(async () => {
-      const response = await fetch('/database');
-      await idbKeyval.set('database', new Uint8Array(await response.arrayBuffer()));
-    });
-  });
+/** Closes the preview and sets the database that it opens on its next load. */
+export async function writeBrowserDatabase(page: Page, fileBytes: Buffer): Promise<void> {
+  await openBlankPage(page);
+  await page.addScriptTag({ path: IDB_KEYVAL_PATH });
+  await page.evaluate(bytes => idbKeyval.set('database', bytes), new Uint8Array(fileBytes));
 }
 
 export async function readBrowserLibrary(page: Page): Promise<Library> {
-  const fileBytes = await runInStorageTab(page, tab =>
-    tab.evaluate(() => idbKeyval.get('database')),
-  );
+  if (page.url() === 'about:blank') {
+    await openBlankPage(page);
+  }
+  await page.addScriptTag({ path: IDB_KEYVAL_PATH });
+  const fileBytes = await page.evaluate(() => idbKeyval.get('database'));
   return readLibrary(createSqlJsConnection(new (await initSqlJs()).Database(fileBytes)));
 }

@@ -1,7 +1,7 @@
 import { type BrowserContextOptions, chromium } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
-import { findChromium } from './findChromium';
+import { getLaunchOptions } from './launchOptions';
 
 export interface Preview {
   /** Returns a driver for a new browser profile with a phone's viewport. */
@@ -15,7 +15,7 @@ export async function startPreview(): Promise<Preview> {
   const config = { configFile: 'dev/vite.config.mts', logLevel: 'error' } as const;
   await build(config);
   const server = await preview(config);
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getLaunchOptions());
 
   return {
     async createApp(options) {

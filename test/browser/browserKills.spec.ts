@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { chromium, expect, test } from '@playwright/test';
 
 import { AppDriver } from '../../dev/automation/AppDriver';
-import { findChromium } from '../../dev/automation/findChromium';
+import { getLaunchOptions } from '../../dev/automation/launchOptions';
 import { buildLibrary } from '../../dev/library/buildLibrary';
 import { createSeededRandom } from '../../dev/library/seededRandom';
 
@@ -14,7 +14,7 @@ const MAX_KILL_DELAY_MS = 80;
 const getScore = (songIndex: number) => (songIndex % 5) + 1;
 
 async function launchBrowser(profileDirectory: string, baseURL?: string) {
-  const options = { executablePath: findChromium(), baseURL };
+  const options = { ...getLaunchOptions(), baseURL };
   const context = await chromium.launchPersistentContext(profileDirectory, options);
   const devTools = await context.browser()!.newBrowserCDPSession();
   const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');

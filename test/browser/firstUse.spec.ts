@@ -10,12 +10,12 @@ test('a new user builds a set, plays it across a reload and retries the weak son
   await app.tapButtons('Save', /^First gig/, 'Add song');
 
   await expect(app.getControl('Title', 'textbox')).toBeFocused();
-  await page.keyboard.type('Blue Road\nCopper Lane\nAm7\nG\n96\nBass riff');
+  await page.keyboard.type('Blue Road\nCopper Lane\nAm7\nG\n96\n3/4\n340\nBass riff');
   await app.tapButtons('Save and add another');
   await expect(app.getText('Added “Blue Road”')).toBeVisible();
   await page.keyboard.type('Low Tide');
   await app.tapButtons('Save');
-  await expect(app.getControl('Blue Road, Copper Lane, Key G, 96 BPM, not scored')).toBeVisible();
+  await expect(app.getControl(/^Blue Road, Copper Lane, Key G, 96 BPM, .*3:40/)).toBeVisible();
 
   await app.tapButtons('Start', 'Metronome', 'Show hint');
   await expect(app.getText('Bass riff')).toBeVisible();
@@ -32,7 +32,7 @@ test('a new user builds a set, plays it across a reload and retries the weak son
 test('?demo loads the demo library once', async ({ app, page }) => {
   await app.openApp(undefined, '/?demo');
   await page.reload();
-  await expect(app.getControl(/^Friday Gig, 7 songs/)).toHaveCount(1);
+  await expect(app.getControl(/^Jazz trio, 8 songs/)).toHaveCount(1);
 });
 
 test.describe('in a desktop window', () => {
