@@ -5,14 +5,15 @@ import { useFitsInRow } from '../../components/layout/useFitsInRow';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { isEmptyValue, type SongFields } from '../../model/song';
 import { Card } from '../../theme/layout';
+import { PAGE_PADDING } from '../../theme/metrics';
 import { BodyText, Caption, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
 import { formatFieldValue, getShortFieldLabel } from './fieldText';
 
 const FACT_FIELDS = ['startChord', 'key', 'bpm', 'meter', 'lengthSeconds'] as const;
 const LABEL_FONT = { fontSize: 17, weight: 'regular' } as const;
 const VALUE_FONT = { fontSize: 26, weight: 'semiBold' } as const;
-/** The padding of the page, the panel and five cells. */
-const ROW_SPACING = 60;
+/** A cell's padding and the gap beside it. */
+const CELL_SPACING = 12;
 
 /** Omits the facts that the song does not have. */
 export function FactPanel({ song }: { song: SongFields }): ReactNode {
@@ -21,7 +22,10 @@ export function FactPanel({ song }: { song: SongFields }): ReactNode {
     label: getShortFieldLabel(t, field),
     value: formatFieldValue(t, song, field),
   }));
-  const isSingleRow = useFitsInRow(facts, LABEL_FONT, VALUE_FONT, ROW_SPACING);
+  const spacing = 2 * PAGE_PADDING + facts.length * CELL_SPACING;
+  const isSingleRow = useFitsInRow(facts, LABEL_FONT, VALUE_FONT, spacing);
+  // Too wide for a row to take more than half of the cells.
+  const minWidthPercent = isSingleRow ? 0 : 100 / (Math.ceil(facts.length / 2) + 1);
 
   if (facts.length === 0) {
     return null;
@@ -34,7 +38,7 @@ export function FactPanel({ song }: { song: SongFields }): ReactNode {
           accessible
           role="group"
           aria-label={`${label} ${value}`}
-          $columnCount={isSingleRow ? null : Math.ceil(facts.length / 2)}
+          style={{ minWidth: `${minWidthPercent}%` }}
         >
           <Caption>{label}</Caption>
           <BodyText
@@ -56,9 +60,8 @@ const Panel = styled(Card)`
   padding: 10px 4px;
 `;
 
-const Cell = styled.View<{ $columnCount: number | null }>`
+const Cell = styled.View`
   flex-grow: 1;
-  min-width: ${({ $columnCount }) => ($columnCount ? 99 / $columnCount : 0)}%;
   max-width: 100%;
   align-items: center;
   padding: 0 2px;
