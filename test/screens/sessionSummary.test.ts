@@ -53,6 +53,12 @@ test('a row of a summary that has just opened changes its score', async () => {
   expect(getControl('Retry weak songs (1)')).toBeEnabled();
 });
 
+test('the summary of an exited performance says that it ended early', async () => {
+  await renderApp();
+  await pressButtons(/^Friday Gig/, 'Perform', 'Next', 'Exit', 'Exit');
+  expect(screen.getByText('Friday Gig · Perform · ended early')).toBeOnTheScreen();
+});
+
 describe('after two full runs', () => {
   beforeEach(async () => {
     await renderApp();

@@ -27,6 +27,7 @@ export function SessionSummaryScreen({
     session.setlistName,
     t(`modes.${session.mode}`),
     isFromHistory && formatDateTime(session.startedAt),
+    session.status === 'abandoned' && t('progress.endedEarly'),
   );
 
   return (
