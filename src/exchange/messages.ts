@@ -62,7 +62,9 @@ function formatRowProblem(t: Translate, problem: Problem, mode: ImportMode): str
         text: createExcerpt(problem.text),
       });
     case 'ambiguousDate':
-      return t('problems.ambiguousDate', { row, text: createExcerpt(problem.text) });
+    case 'assumedHeading':
+    case 'possibleHeading':
+      return t(`problems.${problem.code}`, { row, text: createExcerpt(problem.text) });
     case 'hiddenRows':
       return t('problems.hiddenRows', { row, count: problem.count });
     default:

@@ -140,3 +140,19 @@ test('a cell is reported as trimmed when the cut falls in whitespace', () => {
 
   expect(listProblems(preview)).toEqual([[2, 'truncated']]);
 });
+
+test.each(['~120', 'ca. 120'])('the approximate BPM %s is 120', text => {
+  expect(listSongs(previewColumn('BPM', [text]))[0].bpm).toBe(120);
+});
+
+test('a dash is no artist and no key', () => {
+  const preview = previewCsv('Song,Artist,Key,Original key\nFog,Fen,G,G\nHail,Fen,C,C\nRain,-,-,D');
+
+  expect(listSongs(preview)[2]).toMatchObject({ artist: '', key: 'D' });
+});
+
+test('a quoted cell can follow a space', () => {
+  const preview = previewCsv('Artist,Song\nFen, "Ready, Steady"\nFen,"Go, ""Now"", Ana"');
+
+  expect(listSongs(preview).map(song => song.title)).toEqual(['Ready, Steady', 'Go, "Now", Ana']);
+});

@@ -8,6 +8,7 @@ test.each([
   ['Gig.txt', 'Title\nLow Tide - live', 'spreadsheet'],
   ['Gig.txt', 'Songs\n1. Low Tide (G)', 'list'],
   ['Gig.txt', 'Hi all, songs for Friday\n"Low Tide\nReady, Steady', 'list'],
+  ['Gig.txt', 'For each: song, key, tempo\n\n1. Low Tide (G)\n2. Fog (C)', 'list'],
   ['Gig.MD', '| Song | Key |\n|---|---|\n| Low Tide | G |', 'list'],
   ['Gig.md', '# Songs\nLow Tide', 'list'],
   ['', 'Low Tide,G', 'spreadsheet'],

@@ -1,4 +1,4 @@
-import { formatOutline, listSets, listTitlesBySet, previewCsv } from './helpers';
+import { formatOutline, listProblems, listSets, listTitlesBySet, previewCsv } from './helpers';
 
 function readOutlines(text) {
   const preview = previewCsv(text);
@@ -43,6 +43,8 @@ test.each([
   ['Song\n== Ballads ==\nFog', 'Ballads: Fog'],
   ['Song,Key\nAcoustic:,\nFog,G', 'Acoustic: Fog'],
   ['Song,Set\nA1,1\nB1,3\nC1,2\nD1,5\nE1,4', 'A1 B1 C1 D1 E1'],
+  ['Set,Song\nA01,Fog\nA02,Hail\nA03,Rain\nB01,Snow\nB02,Mist', 'Fog Hail Rain Snow Mist'],
+  ['Song,Key\nFOG,G\nTHUNDER,\nRAIN,C', 'FOG THUNDER RAIN'],
   ['Set,Song\nI,Fog\n,Hail\nE,Rain', 'Set I: Fog Hail | Encore: Rain'],
   ['Song,Set\nFog,2\nHail,1\nRain,2', 'Set 1: Hail | Set 2: Fog Rain'],
   ['Gig,Set,Song\nPub,Dinner,Fog\nPub,Party,Rain', 'Dinner: Fog | Party: Rain'],
@@ -55,6 +57,22 @@ test.each([
 ])('%j is "%s"', (text, expected) => {
   expect(readOutlines(text)).toEqual([expected]);
 });
+
+test.each([
+  ['BALLADS,', 'Fog Hail | BALLADS: Rain', [[4, 'assumedHeading']]],
+  ['\nROCK,', 'Fog Hail | ROCK: Rain', [[5, 'assumedHeading']]],
+  ['SOS,', 'Fog Hail SOS Rain', [[4, 'possibleHeading']]],
+  ['\nBallads,', 'Fog Hail Ballads Rain', [[5, 'possibleHeading']]],
+  ['Snow,', 'Fog Hail Snow Rain', []],
+])(
+  'the lone cell %j among songs with keys gives "%s"',
+  (row, expectedOutline, expectedProblems) => {
+    const preview = previewCsv(`Song,Key\nFog,G\nHail,D\n${row}\nRain,C`);
+
+    expect(listSets(preview).map(formatOutline)).toEqual([expectedOutline]);
+    expect(listProblems(preview)).toEqual(expectedProblems);
+  },
+);
 
 test('numbers under Setlist name setlists', () => {
   expect(previewCsv('Setlist,Song\n1,Fog\n2,Rain').sets.map(set => set.name)).toEqual(['1', '2']);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createTablePreview } from '../../src/exchange/parse/preview';
+import { detectLayouts } from '../../src/exchange/parse/layout';
+import { createPreview } from '../../src/exchange/parse/preview';
 import { sectionFieldsSchema } from '../../src/model/section';
 import { setlistFieldsSchema } from '../../src/model/setlist';
 import { songFieldsSchema } from '../../src/model/songSchemas';
@@ -32,7 +33,8 @@ test('any table gives only sets that can be stored as they are', () => {
   fc.assert(
     fc.property(headerArbitrary, bodyArbitrary, (header, body) => {
       const rows = [header, ...body].map(createRow).filter(row => row.cells.length > 0);
-      const preview = createTablePreview({ sheetName: null, isHidden: false, rows }, 'Gig');
+      const tables = [{ sheetName: null, isHidden: false, rows }];
+      const preview = createPreview({ fileName: '', tables }, detectLayouts(tables), 'Gig');
 
       for (const { songs, sections, ...setlist } of listSets(preview)) {
         expect(setlistFieldsSchema.omit({ color: true }).parse(setlist)).toEqual(setlist);

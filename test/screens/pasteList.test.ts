@@ -86,3 +86,12 @@ test('a text file names the setlist, and Back from the new set leads home', asyn
   expect(store.listSetlists()[1].name).toBe('Wedding');
   expect(getControl(/^Friday Gig/)).toBeOnTheScreen();
 });
+
+test('one tap rounds the decimal BPMs of copied cells', async () => {
+  const { listSongs } = await pasteList('Song\tBPM\nFog\t96.5');
+  await pressControl(/^Round decimal BPMs/, 'checkbox');
+  await settleScreen();
+  await pressButtons('Import 1 song');
+
+  expect(listSongs()).toMatchObject([{ title: 'Fog', bpm: 97 }]);
+});

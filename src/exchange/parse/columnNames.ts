@@ -70,7 +70,7 @@ export const COLUMN_NAMES: readonly ColumnNames[] = [
       titre, titres, chanson, chansons, morceau, morceaux, titre de la chanson, titre du morceau,
       música, músicas, canção, canções, título da música`,
     ambiguous: `name, track, piece, chart, work, Werk, nombre, tema, temas, pieza, obra, nom,
-      chant, nome, faixa, peça, hino`,
+      chant, œuvre, oeuvre, nome, faixa, peça, hino`,
   },
   {
     field: 'setlist',

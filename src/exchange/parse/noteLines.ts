@@ -1,15 +1,13 @@
 import { SONG_TEXT_MAX_LENGTHS } from '../../model/song';
 import { isWithinLength, normalizeText } from '../../model/text';
 import type { TableRow } from '../table';
-import { createTextParser, getShortText } from './cells/textCell';
+import { createTextParser, getShortText, isPlaceholder } from './cells/textCell';
 
 /** A cell that goes into the notes. `label` is empty for a column with no header. */
 export interface NoteLine {
   label: string;
   value: string;
 }
-
-const PLACEHOLDER_PATTERN = /^[-–—]*$/;
 
 export function formatNoteLine({ label, value }: NoteLine): string {
   return label ? `${label}: ${value}` : value;
@@ -32,7 +30,7 @@ export function createNoteLineReader(
         label: labels[index]!,
         value: parseValue(row.cells[columnIndex] ?? '').text,
       }))
-      .filter(({ value }) => !PLACEHOLDER_PATTERN.test(value));
+      .filter(({ value }) => !isPlaceholder(value));
 }
 
 /** Replaces the lines of `notes` that have the same labels, and appends the others that fit. */

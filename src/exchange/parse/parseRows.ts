@@ -4,8 +4,9 @@ import { listIndexes, type TableRow } from '../table';
 import { createCellReader } from './cells/cellReader';
 import { expandSectionName } from './cells/sectionCell';
 import { getShortText } from './cells/textCell';
-import { createRowClassifier } from './classifyRow';
+import { createHeading, createRowClassifier, type RowKind } from './classifyRow';
 import type { Layout } from './layout';
+import { createHeadingGuesser } from './loneRows';
 import { createSongParser, type ParsedSong } from './parseSong';
 import type { ProblemDetail, ProblemReporter } from './problems';
 import { createRepeatedHeaderTest, hasTooManyCells, listRowWarnings } from './rowChecks';
@@ -35,6 +36,7 @@ export function parseRows(
   const reader = createCellReader(rows, headerRow, layout);
   const parseSong = createSongParser(headerRow, layout, reader);
   const classifyRow = createRowClassifier(headerRow, layout);
+  const guessHeading = createHeadingGuesser(rows, layout);
   const { setlist: setIndex = -1, title: titleIndex = 0, section, date } = layout.columnIndexes;
   const items: TableItem[] = [];
   const omittedLabels: string[] = [];
@@ -52,6 +54,17 @@ export function parseRows(
         reportProblem(rowNumber, { code: 'truncated', field: 'setlist', maxLength });
       }
     }
+  }
+
+  function getRowKind(row: TableRow, rowIndex: number): RowKind {
+    const rowKind = classifyRow(row);
+    const code = rowKind.kind === 'song' && guessHeading(rowIndex);
+    if (!code) {
+      return rowKind;
+    }
+    const text = getShortText(row.cells[titleIndex]);
+    reportProblem(row.rowNumber, { code, text });
+    return code === 'assumedHeading' ? createHeading(text) : rowKind;
   }
 
   function readSongRow(row: TableRow, nextRow: TableRow | undefined): void {
@@ -86,7 +99,7 @@ export function parseRows(
       reportProblem(row.rowNumber, { code: 'tooManyCells' });
       return;
     }
-    const rowKind = classifyRow(row);
+    const rowKind = getRowKind(row, index);
     if (rowKind.kind === 'totals' || rowKind.kind === 'break') {
       omittedLabels.push(getShortText(row.cells[titleIndex] ?? Object.values(row.cells)[0]));
     }

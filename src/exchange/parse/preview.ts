@@ -3,10 +3,10 @@ import type { LocalDate } from '../../model/localDate';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
 import { normalizeText, truncateText } from '../../model/text';
 import { deduplicateNames, getNameKey, removeExtension } from '../names';
-import type { Spreadsheet, Table } from '../table';
+import type { Spreadsheet } from '../table';
 import { buildSetContents, findCommonDate, joinSections, type SetContents } from './buildSet';
 import { getShortText } from './cells/textCell';
-import { detectLayouts, type Layout } from './layout';
+import type { Layout } from './layout';
 import type { TableItem } from './parseRows';
 import { createProblem, type Problem } from './problems';
 import { readSheet, type SheetSummary } from './readSheet';
@@ -94,9 +94,4 @@ export function createPreview(
     problems: results.flatMap(result => result.problems.sort((a, b) => a.rowNumber - b.rowNumber)),
     sheets: results.map(result => result.summary),
   };
-}
-
-/** Reads one table with its detected layout. `setName` names the set unless a column does. */
-export function createTablePreview(table: Table, setName: string): Preview {
-  return createPreview({ fileName: '', tables: [table] }, detectLayouts([table]), setName);
 }

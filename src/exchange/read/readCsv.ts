@@ -1,13 +1,10 @@
-import { groupBy } from '../../model/groupBy';
 import { SpreadsheetError } from '../errors';
-import { findHeader } from '../parse/findHeader';
 import type { Table, TableRow } from '../table';
 import { decodeText } from './decodeText';
+import { detectDelimiter } from './detectDelimiter';
 import { FILLED_LINE_PATTERN, parseDelimitedText } from './parseDelimitedText';
 import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
 
-/** The earliest wins a tie. A one-column list thus gets the tab, and its commas stay text. */
-const DELIMITERS = ['\t', ';', ','];
 const SAMPLE_LENGTH = 16_384;
 /** Excel's way to declare the delimiter. Excel does not show that line as a row. */
 const DECLARATION_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*\n/i;
@@ -32,34 +29,6 @@ function enforceSizeLimits(text: string, delimiter: string): void {
   );
   enforceRowLimit([singleLineRows.match(FILLED_LINE_PATTERN)?.length ?? 0]);
   enforceCellLimit([singleLineRows], new RegExp(`[^\\n\\${delimiter}]+`, 'g'));
-}
-
-/** Returns the largest share of `rows` that are split into the same number of cells. */
-function getUniformity(rows: readonly TableRow[]): number {
-  const splitRows = rows.filter(row => (row.lineCellCount ?? 0) > 1);
-  const groups = [...groupBy(splitRows, row => String(row.lineCellCount)).values()];
-  return Math.max(0, ...groups.map(group => group.length / rows.length));
-}
-
-/** Prefers the delimiter that gives the best header, then one that splits most rows evenly. */
-function scoreDelimiter(sample: string, delimiter: string): number {
-  const rows = parseDelimitedText(sample, delimiter);
-  const header = findHeader(rows);
-  if (header?.row.lineCellCount === 1) {
-    // With the wrong delimiter, the line "Track,Name" would pass for the one header "Track Name".
-    return DELIMITERS.some(other => header.row.cells[0]!.includes(other)) ? 0 : header.score;
-  }
-  const uniformity = getUniformity(rows);
-  // Header scores are integers, so half of the uniformity only breaks ties between them.
-  return (header?.score ?? 0) + (uniformity > 0.5 ? uniformity / 2 : 0);
-}
-
-function detectDelimiter(sample: string): string {
-  const candidates = DELIMITERS.map(delimiter => ({
-    delimiter,
-    score: scoreDelimiter(sample, delimiter),
-  }));
-  return candidates.reduce((left, right) => (right.score > left.score ? right : left)).delimiter;
 }
 
 /**
@@ -89,12 +58,19 @@ export function decodePlainText(bytes: Uint8Array): string {
   return text;
 }
 
+/** SheetJS takes a quotation mark after a space, as in `Fen, "Low Tide"`, for text. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const boundary = `[\\n\\${delimiter}]`;
+  const quotedCellPattern = new RegExp(`(^|${boundary}) *((?:"[^"]*")+)(?=${boundary}|$)`, 'g');
+  return text.includes(`${delimiter} "`) ? text.replace(quotedCellPattern, '$1$2') : text;
+}
+
 function prepareText(csvText: string): { text: string; delimiter: string } {
   const fileText = csvText.replaceAll('\0', '').replace(/\r\n?/g, '\n');
   const text = fileText.replace(DECLARATION_PATTERN, '');
   const delimiter =
     DECLARATION_PATTERN.exec(fileText)?.[1] ?? detectDelimiter(text.slice(0, SAMPLE_LENGTH));
-  return { text, delimiter };
+  return { text: removeSpacesBeforeQuotes(text, delimiter), delimiter };
 }
 
 /** Returns the first rows, unchecked. */

@@ -2,14 +2,13 @@ import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { removeExtension } from '../names';
 import { findHeader } from '../parse/findHeader';
+import { isListItem } from '../parse/text/listMarker';
 import type { Spreadsheet } from '../table';
 import { decodePlainText, readCsvSample } from './readCsv';
 import { isZipFile, readSpreadsheet } from './readSpreadsheet';
 
 export type ImportFile =
   { kind: 'spreadsheet'; spreadsheet: Spreadsheet } | { kind: 'list'; text: string; name: string };
-
-const LIST_ITEM_PATTERN = /^\s*(?:\d+[.)]|[-*•])\s/;
 
 /** A single column counts only below a plain header, and not as "Songs:" above a numbered list. */
 function isDelimitedTable(text: string): boolean {
@@ -18,11 +17,16 @@ function isDelimitedTable(text: string): boolean {
   if (!header?.matches.some(match => match.field === 'title')) {
     return false;
   }
+  if (header.row.cells.length > 1) {
+    // A sentence such as "New songs, keys, notes to follow" has no rows of the same width below it.
+    const tableRows = rows.slice(rows.indexOf(header.row));
+    return (
+      tableRows.filter(row => row.lineCellCount === header.row.lineCellCount).length >
+      tableRows.length / 2
+    );
+  }
   const isPlainHeader = header.row === rows[0] && /^[\p{L} ]+$/u.test(header.row.cells[0] ?? '');
-  return (
-    header.row.cells.length > 1 ||
-    (isPlainHeader && !rows.some(row => LIST_ITEM_PATTERN.test(row.cells[0] ?? '')))
-  );
+  return isPlainHeader && !rows.some(row => isListItem(row.cells[0] ?? ''));
 }
 
 /**

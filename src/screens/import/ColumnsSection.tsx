@@ -8,7 +8,8 @@ import type { Table } from '../../exchange/table';
 import { PagedItems } from './PagedItems';
 import { SheetColumns } from './SheetColumns';
 
-export interface LayoutsProps {
+interface ColumnsSectionProps {
+  tables: readonly Table[];
   /** `layouts` and `sheets` have one element per table, in the same order. */
   layouts: readonly Layout[];
   sheets: readonly SheetSummary[];
@@ -20,7 +21,7 @@ export function ColumnsSection({
   layouts,
   sheets,
   onChangeLayouts,
-}: LayoutsProps & { tables: readonly Table[] }): ReactNode {
+}: ColumnsSectionProps): ReactNode {
   const t = useTranslate();
   const filledSheets = [...sheets.entries()].filter(([, sheet]) => sheet.ignoredReason !== 'empty');
   if (filledSheets.length === 0) {

@@ -42,7 +42,6 @@ export function ImportPreview({ spreadsheet, otherFile }: ImportPreviewProps): R
   const planState = useImportPlan(sets);
   const { plan, options } = planState;
   const emptyNotice = songCount === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
-  const layoutProps = { sheets, layouts, onChangeLayouts: setLayouts };
 
   const totals = joinLabels(
     t('import.setCount', { count: sets.length }),
@@ -88,8 +87,17 @@ export function ImportPreview({ spreadsheet, otherFile }: ImportPreviewProps): R
               <BodyText color="muted">{emptyNotice.detail}</BodyText>
             </Column>
           )}
-          <ColumnsSection tables={spreadsheet.tables} {...layoutProps} />
-          <RoundingChoice {...layoutProps} />
+          <ColumnsSection
+            tables={spreadsheet.tables}
+            sheets={sheets}
+            layouts={layouts}
+            onChangeLayouts={setLayouts}
+          />
+          <RoundingChoice
+            count={sheets.reduce((sum, sheet) => sum + sheet.decimalBpmCount, 0)}
+            isChecked={layouts.some(layout => layout.roundsBpm)}
+            onChange={roundsBpm => setLayouts(layouts.map(layout => ({ ...layout, roundsBpm })))}
+          />
           <ProblemsSection problems={problems} mode={options.mode} />
           {!emptyNotice && <ModeSection {...planState} />}
           {!emptyNotice && <UpdateSection {...planState} />}

@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { LayoutsProps } from './ColumnsSection';
 
-export function RoundingChoice({ sheets, layouts, onChangeLayouts }: LayoutsProps): ReactNode {
+interface RoundingChoiceProps {
+  /** The number of decimal BPMs. With none, nothing renders. */
+  count: number;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+}
+
+export function RoundingChoice({ count, isChecked, onChange }: RoundingChoiceProps): ReactNode {
   const t = useTranslate();
-  const count = sheets.reduce((sum, sheet) => sum + sheet.decimalBpmCount, 0);
-  const isChecked = layouts.some(layout => layout.roundsBpm);
 
   return (
     count > 0 && (
@@ -16,9 +20,7 @@ export function RoundingChoice({ sheets, layouts, onChangeLayouts }: LayoutsProp
         label={t('import.roundBpm')}
         description={t('import.affectedValueCount', { count })}
         isChecked={isChecked}
-        onPress={() =>
-          onChangeLayouts(layouts.map(layout => ({ ...layout, roundsBpm: !isChecked })))
-        }
+        onPress={() => onChange(!isChecked)}
       />
     )
   );

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { PrimaryButton } from '../../components/controls/Button';
-import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { Header } from '../../components/layout/Header';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { Screen } from '../../components/layout/Screen';
@@ -21,6 +20,7 @@ import { ListNotices } from './ListNotices';
 import { NameField } from './NameField';
 import { PasteField } from './PasteField';
 import { PasteIntro } from './PasteIntro';
+import { ReadingChoices } from './ReadingChoices';
 import { useImportPastedSet } from './useImportPastedSet';
 import { useLineMenu } from './useLineMenu';
 import { usePastedList } from './usePastedList';
@@ -34,9 +34,9 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
   const showLineMenu = useLineMenu();
   const initialText = params?.text ?? '';
   const [text, setText] = useState(initialText);
-  const [isSwapped, setIsSwapped] = useState(false);
+  const [options, setOptions] = useState({ isSwapped: false, roundsBpm: false });
   const [choices, setChoices] = useState<ReadonlyMap<string, LineChoice>>(new Map());
-  const { list, refusal, isPending } = usePastedList(text, isSwapped);
+  const { list, refusal, isPending } = usePastedList(text, options);
   const hasText = text.trim() !== '';
 
   const lines = applyChoices(list.lines, choices);
@@ -58,14 +58,7 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
       <PasteField text={text} onChangeText={setText} />
       {!hasText && <PasteIntro />}
       {lines.length > 0 && <NameField name={name} />}
-      {lines.some(line => line.role === 'song' && line.song.artist !== '') && (
-        <ChoiceRow
-          role="checkbox"
-          label={t('paste.swap')}
-          isChecked={isSwapped}
-          onPress={() => setIsSwapped(!isSwapped)}
-        />
-      )}
+      <ReadingChoices list={{ ...list, lines }} options={options} onChange={setOptions} />
       <ListNotices list={list} lines={lines} refusal={refusal} />
     </PaddedColumn>
   );

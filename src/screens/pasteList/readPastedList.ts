@@ -21,13 +21,18 @@ export interface PastedList extends TextList {
   lines: PastedLine[];
 }
 
-export type ListReader = (text: string, isSwapped: boolean) => Steps<PastedList>;
+export interface ReadingOptions {
+  isSwapped: boolean;
+  roundsBpm: boolean;
+}
+
+export type ListReader = (text: string, options: ReadingOptions) => Steps<PastedList>;
 
 export function createListReader(knownSongs: readonly KnownSong[]): ListReader {
   const matcher = createRepertoireMatcher(knownSongs);
 
-  return function* readPastedList(text, isSwapped) {
-    const list = yield* parseTextListInSteps(text, getToday());
+  return function* readPastedList(text, { isSwapped, roundsBpm }) {
+    const list = yield* parseTextListInSteps(text, getToday(), roundsBpm);
     const countByText = new Map<string, number>();
     const lines = yield* mapInSteps(list.lines, line => {
       const count = (countByText.get(line.text) ?? 0) + 1;

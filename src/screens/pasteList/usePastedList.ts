@@ -5,7 +5,7 @@ import { runStepsInSlices } from '../../exchange/steps';
 import { waitForPaint } from '../../hooks/waitForPaint';
 import { useKnownSongsReader } from '../../queries/usePastedSetlist';
 import type * as ReaderModule from './readPastedList';
-import type { ListReader, PastedList } from './readPastedList';
+import type { ListReader, PastedList, ReadingOptions } from './readPastedList';
 
 interface Reading {
   list: PastedList;
@@ -13,7 +13,7 @@ interface Reading {
 }
 
 const EMPTY_READING: Reading = {
-  list: { lines: [], problems: [], ignoredColumns: [] },
+  list: { lines: [], problems: [], ignoredColumns: [], decimalBpmCount: 0 },
   refusal: null,
 };
 
@@ -21,10 +21,13 @@ const EMPTY_READING: Reading = {
 const loadReaderModule = (): Promise<typeof ReaderModule> => import('./readPastedList');
 
 /** Reads `text` without blocking the screen. While `isPending`, the result is of an earlier text. */
-export function usePastedList(text: string, isSwapped: boolean): Reading & { isPending: boolean } {
+export function usePastedList(
+  text: string,
+  options: ReadingOptions,
+): Reading & { isPending: boolean } {
   const listKnownSongs = useKnownSongsReader();
   const readerRef = useRef<ListReader | null>(null);
-  const [state, setState] = useState({ ...EMPTY_READING, text: '', isSwapped });
+  const [state, setState] = useState({ ...EMPTY_READING, text: '', options });
 
   useEffect(() => {
     const controller = new AbortController();
@@ -32,11 +35,11 @@ export function usePastedList(text: string, isSwapped: boolean): Reading & { isP
       await waitForPaint();
       const { createListReader } = await loadReaderModule();
       readerRef.current = readerRef.current ?? createListReader(listKnownSongs());
-      return runStepsInSlices(readerRef.current(text, isSwapped), controller.signal);
+      return runStepsInSlices(readerRef.current(text, options), controller.signal);
     }
     function publishReading(reading: Partial<Reading>): void {
       if (!controller.signal.aborted) {
-        setState({ ...EMPTY_READING, ...reading, text, isSwapped });
+        setState({ ...EMPTY_READING, ...reading, text, options });
       }
     }
     readList().then(
@@ -50,7 +53,7 @@ export function usePastedList(text: string, isSwapped: boolean): Reading & { isP
         }),
     );
     return () => controller.abort();
-  }, [text, isSwapped, listKnownSongs]);
+  }, [text, options, listKnownSongs]);
 
-  return { ...state, isPending: state.text !== text || state.isSwapped !== isSwapped };
+  return { ...state, isPending: state.text !== text || state.options !== options };
 }

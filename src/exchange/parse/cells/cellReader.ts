@@ -6,10 +6,13 @@ import type { TableRow } from '../../table';
 import type { Layout } from '../layout';
 import type { ProblemDetail } from '../problems';
 import { listPossibleDates } from './dateCell';
-import { createTextParser, getShortText } from './textCell';
+import { createTextParser, getShortText, isPlaceholder } from './textCell';
 import { createValueParsers, type ValueParsers } from './valueParsers';
 
 const MAX_LENGTHS = { ...SONG_TEXT_MAX_LENGTHS, section: SECTION_NAME_MAX_LENGTH };
+
+/** In these, a dash means "none". */
+const PLACEHOLDER_FIELDS: readonly ColumnField[] = ['artist', 'startChord', 'key', 'originalKey'];
 
 type TextField = keyof typeof MAX_LENGTHS;
 
@@ -50,7 +53,9 @@ export function createCellReader(
       warnings.push({ code: 'invalidCell', field, text: row.cells[columnIndex]! });
       return '';
     }
-    return row.cells[columnIndex] ?? '';
+    const text = row.cells[columnIndex] ?? '';
+    const mayBePlaceholder = !layout.isExport && PLACEHOLDER_FIELDS.includes(field);
+    return mayBePlaceholder && isPlaceholder(getShortText(text)) ? '' : text;
   };
 
   return {

@@ -44,3 +44,12 @@ export const MAX_VALUE_LENGTH = 150;
 export function getShortText(cellText = ''): string {
   return cellText.slice(0, MAX_VALUE_LENGTH).trim();
 }
+
+export function isUpperCase(text: string): boolean {
+  return text === text.toUpperCase() && text !== text.toLowerCase();
+}
+
+/** True for empty text and for a dash, which people type to mean "none". */
+export function isPlaceholder(text: string): boolean {
+  return /^[-–—]*$/.test(text);
+}

@@ -37,6 +37,11 @@ function holdsTitles(column: NamedColumn): boolean {
   return holdsNames(column) && !isNumbering;
 }
 
+/** "7", or "B07" for the seventh song of the second set. */
+function isPosition(text: string): boolean {
+  return isOrdinal(text.replace(/^[A-Z](?=\d\d)/, ''));
+}
+
 function checkSetColumn(column: NamedColumn): ColumnField | null {
   const { field, rank, headerText } = column;
   const values = column.values.filter(value => !isTotalsLabel(value));
@@ -46,7 +51,7 @@ function checkSetColumn(column: NamedColumn): ColumnField | null {
   }
   const isFlag = values.every(value => /^[01]$/.test(value));
   const isRunningOrder =
-    values.length > MAX_SET_COUNT && new Set(values.filter(isOrdinal)).size === values.length;
+    values.length > MAX_SET_COUNT && new Set(values.filter(isPosition)).size === values.length;
   if (isRunningOrder || (isFlag && (rank === MATCH_RANKS.partial || values.includes('0')))) {
     return null;
   }

@@ -2,7 +2,8 @@ import { parseSectionMarker } from '../sectionHeadings';
 import type { SourceLine } from './sourceLine';
 
 const BARE_NUMBER_PATTERN = /^#?(\d{1,3})(?:\s?[-–—:/|,]\s?(?!\d{1,3}\b)|\s[-–—]\s|\s+)(?=\S)/;
-const START_TIME_PATTERN = /^[([]?\d{1,2}[:h]\d\d(?::\d\d)?[)\]]?\s+(?:[-–—]\s)?(?=\S)/;
+/** "20:15", or "12.3" for the third song of the twelfth group. */
+const POSITION_PATTERN = /^[([]?\d{1,2}(?:[:h]\d\d(?::\d\d)?|\.\d{1,2})[)\]]?\s+(?:[-–—]\s)?(?=\S)/;
 const MIN_NUMBERED_SHARE = 0.4;
 
 function matchBareNumber({ text, number, role }: SourceLine): RegExpExecArray | null {
@@ -40,11 +41,11 @@ export function stripBareNumbers(lines: readonly SourceLine[]): void {
   }
 
   const timedLines = lines.filter(
-    line => !line.role && !line.marker && START_TIME_PATTERN.test(line.text),
+    line => !line.role && !line.marker && POSITION_PATTERN.test(line.text),
   );
   if (timedLines.length > Math.max(2, lines.length / 2)) {
     for (const line of timedLines) {
-      Object.assign(line, { text: line.text.replace(START_TIME_PATTERN, ''), marker: 'bullet' });
+      Object.assign(line, { text: line.text.replace(POSITION_PATTERN, ''), marker: 'bullet' });
     }
   }
 }

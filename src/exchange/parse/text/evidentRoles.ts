@@ -3,7 +3,6 @@ import { parseSectionMarker, stripDecoration } from '../sectionHeadings';
 import { isProse } from './prose';
 import { parseValues } from './songValues';
 import type { SourceLine } from './sourceLine';
-import { hasLetterOrDigit } from './trimming';
 
 /** "Key: G" and "capo 2", but not "A" or "99", which can be titles. */
 function isValueLine({ text, marker }: SourceLine): boolean {
@@ -26,23 +25,6 @@ export function assignEvidentRole(line: SourceLine): void {
   } else if (isValueLine(line)) {
     line.role = 'note';
   }
-}
-
-/** Turns a line that starts a paragraph and is underlined with "===" or "---" into a heading. */
-export function applyUnderlines(lines: readonly SourceLine[]): SourceLine[] {
-  return lines.filter((line, index) => {
-    const previous = lines[index - 1];
-    const isUnderline =
-      /^(?:={3,}|-{3,})$/.test(line.text) &&
-      !line.startsParagraph &&
-      previous?.startsParagraph &&
-      previous.marker === null &&
-      hasLetterOrDigit(previous.text);
-    if (isUnderline) {
-      previous.headingLevel = line.text.startsWith('=') ? 1 : 2;
-    }
-    return !isUnderline;
-  });
 }
 
 /** Removes "Ana: " from every line when one of her lines shows that she is a sender, not an artist. */
@@ -71,7 +53,7 @@ export function omitReplies(lines: readonly SourceLine[]): void {
 }
 
 const REMARKS_HEADING_PATTERN =
-  /^(?:notes?|gear|equipment|to ?do|reminders?|schedule|logistics|line-?up|infos?|details|notas|notizen|hinweise|besetzung|remarques|materiel|observacoes|avisos)$/;
+  /^(?:note|(?:.+ )?notes|(?:legend[ae]?|leyenda)(?: \S+)?|gear|equipment|to ?do|reminders?|schedule|logistics|line-?up|infos?|details|notas|notizen|hinweise|besetzung|remarques|materiel|observacoes|avisos)$/;
 
 /** True for a heading such as "Notes" or "Gear", whose items are not songs. */
 export function isRemarksHeading(text: string): boolean {

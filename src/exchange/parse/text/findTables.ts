@@ -1,6 +1,7 @@
 import { readCsvText } from '../../read/readCsv';
 import type { Table } from '../../table';
 import { findHeader } from '../findHeader';
+import { isListItem } from './listMarker';
 import { stripMarkup } from './markup';
 
 /** Consecutive lines of the text. `readTable` is set when they look like a table. */
@@ -9,7 +10,6 @@ export interface TextBlock {
   readTable?(): Table;
 }
 
-const LIST_ITEM_PATTERN = /^\s*(?:\d+[.)]|[-*•]) /;
 /** A word processor puts a tab after a list marker, which makes no table. */
 const TABBED_ITEM_PATTERN = /^(?:\d+[.)]?|\W)\t[^\t]*$/;
 const DELIMITER_ROW_PATTERN = /^[\s|:]*-[\s|:+-]*$/;
@@ -38,8 +38,19 @@ function convertMarkdownRow(line: string): string {
     .join('\t');
 }
 
+function isRow(line = ''): boolean {
+  return line.includes('|') && !isListItem(line);
+}
+
+/** A table continues below one blank line, unless a new header follows it. */
+function continuesTable([line, nextLine = '', thirdLine = '']: readonly string[]): boolean {
+  return (
+    isRow(line) ||
+    (line === '' && nextLine.startsWith('|') && !DELIMITER_ROW_PATTERN.test(thirdLine))
+  );
+}
+
 function splitMarkdownTables(rawLines: readonly string[]): TextBlock[] {
-  const isRow = (line = ''): boolean => line.includes('|') && !LIST_ITEM_PATTERN.test(line);
   const blocks: TextBlock[] = [];
   let start = 0;
   for (let index = 0; index < rawLines.length; index += 1) {
@@ -52,7 +63,7 @@ function splitMarkdownTables(rawLines: readonly string[]): TextBlock[] {
     if (isTableStart) {
       blocks.push({ rawLines: rawLines.slice(start, index) });
       start = index;
-      while (isRow(rawLines[index])) {
+      while (continuesTable(rawLines.slice(index, index + 3))) {
         index += 1;
       }
       const rows = rawLines.slice(start, index);
@@ -65,7 +76,7 @@ function splitMarkdownTables(rawLines: readonly string[]): TextBlock[] {
 
 function hasCopiedCells(rawLine: string): boolean {
   const line = rawLine.trim();
-  return line.includes('\t') && !LIST_ITEM_PATTERN.test(line) && !TABBED_ITEM_PATTERN.test(line);
+  return line.includes('\t') && !isListItem(line) && !TABBED_ITEM_PATTERN.test(line);
 }
 
 /** A spreadsheet copies as many tabs on each line. A typist adds them until the columns align. */
@@ -82,7 +93,7 @@ function isAlignedWithTabs(rawLines: readonly string[]): boolean {
 export function splitIntoBlocks(rawLines: string[]): TextBlock[] {
   const [firstLine = '', secondLine = '', thirdLine] = rawLines;
   // A name and a date above a list can both have a comma.
-  const isTitledList = thirdLine === '' && rawLines.some(line => LIST_ITEM_PATTERN.test(line));
+  const isTitledList = thirdLine === '' && rawLines.some(isListItem);
   const csvDelimiter = [';', ','].find(
     delimiter => secondLine.includes(delimiter) && isHeaderLine(firstLine, delimiter),
   );

@@ -25,6 +25,11 @@ function expandKeycaps(text: string): string {
   );
 }
 
+/** Tests only for the commonest markers, which no row of a table starts with. */
+export function isListItem(line: string): boolean {
+  return /^\s*(?:\d+[.)]|[-*•]) /.test(line);
+}
+
 export function splitListMarker(text: string): ListItem {
   const expandedText = expandKeycaps(text);
   const item = expandedText.replace(BULLET_PATTERN, '');

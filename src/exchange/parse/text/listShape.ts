@@ -1,3 +1,4 @@
+import { isUpperCase } from '../cells/textCell';
 import type { SourceLine } from './sourceLine';
 
 /** What most lines of a list have in common. A line that differs is probably no song. */
@@ -8,15 +9,11 @@ export interface ListShape {
   hasUpperCaseHeadings: boolean;
 }
 
-function isUpperCase({ text }: SourceLine): boolean {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
-}
-
 export function detectListShape(lines: readonly SourceLine[]): ListShape {
   const items = lines.filter(
     line => line.role === 'song' || (!line.role && !line.headingLevel && !line.text.endsWith(':')),
   );
-  const upperCaseItems = items.filter(isUpperCase);
+  const upperCaseItems = items.filter(line => isUpperCase(line.text));
   return {
     isMarked: items.filter(line => line.marker).length >= items.length * 0.4,
     isEmphasized: items.filter(line => line.isEmphasized).length > items.length / 2,
@@ -31,7 +28,7 @@ export function hasHeadingMarks(line: SourceLine, shape: ListShape): boolean {
     line.headingLevel > 0 ||
     line.text.endsWith(':') ||
     (!line.marker && line.isEmphasized && !shape.isEmphasized) ||
-    (!line.marker && line.startsParagraph && shape.hasUpperCaseHeadings && isUpperCase(line))
+    (!line.marker && line.startsParagraph && shape.hasUpperCaseHeadings && isUpperCase(line.text))
   );
 }
 

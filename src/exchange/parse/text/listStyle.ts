@@ -4,11 +4,17 @@ import { extractBracketedValues, extractTrailingValues } from './songValues';
 export interface ListStyle {
   /** "Blue Road G": only a space precedes the values. */
   hasBareValues: boolean;
+  /** "Blue Road - slow, with brushes": a description follows the dash, not an artist. */
+  hasDescriptions: boolean;
   /** Captures the title and the artist of a line that has no dash between them. */
   artistPattern: RegExp | null;
 }
 
-export const PLAIN_STYLE: ListStyle = { hasBareValues: false, artistPattern: null };
+export const PLAIN_STYLE: ListStyle = {
+  hasBareValues: false,
+  hasDescriptions: false,
+  artistPattern: null,
+};
 
 /** A dash, bar, tab or dot leader that is not inside brackets. */
 export const SEPARATOR_PATTERN =
@@ -30,6 +36,14 @@ const BARE_KEY_PATTERN = /\w [A-G][#♯b♭]?m?$/;
 const SAMPLE_SIZE = 60;
 const MIN_EVIDENCE_COUNT = 2;
 
+/** Several lower-case words with a comma. "Earth, Wind and Fire" has too few. */
+function isDescription(text = ''): boolean {
+  const words = text.split(' ');
+  return (
+    /[,;] /.test(text) && words.filter(word => /^\p{Ll}/u.test(word)).length > words.length / 2
+  );
+}
+
 /** `songTexts` are the lines that were recognised as songs. */
 export function detectListStyle(songTexts: readonly string[]): ListStyle {
   const sample = songTexts.slice(0, SAMPLE_SIZE);
@@ -50,11 +64,12 @@ export function detectListStyle(songTexts: readonly string[]): ListStyle {
         segments.some(text => stripBareValues(text) !== text),
     ).length,
   );
+  const hasDescriptions = isMajority(lines.filter(([, text]) => isDescription(text)).length);
   const titles = lines
     .flatMap(segments => (segments.length === 1 ? segments : []))
     .map(title => (hasBareValues ? stripBareValues(title) : title));
   if (isMajority(titles.filter(title => BYLINE_PATTERN.test(title)).length)) {
-    return { hasBareValues, artistPattern: BYLINE_PATTERN };
+    return { hasBareValues, hasDescriptions, artistPattern: BYLINE_PATTERN };
   }
   const artistPattern = PUNCTUATED_ARTIST_PATTERNS.find(pattern => {
     const artists = titles.flatMap(title => pattern.exec(title)?.[2] ?? []);
@@ -64,5 +79,5 @@ export function detectListStyle(songTexts: readonly string[]): ListStyle {
       new Set(artists).size > artists.length / 2
     );
   });
-  return { hasBareValues, artistPattern: artistPattern ?? null };
+  return { hasBareValues, hasDescriptions, artistPattern: artistPattern ?? null };
 }

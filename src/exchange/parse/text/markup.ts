@@ -17,11 +17,11 @@ const MESSAGE_HEADER_PATTERN = new RegExp(
 );
 
 const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
-const URL_PATTERN = /https?:\/\/[^\s<>()]+/g;
+const URL_PATTERN = /https?:\/\/[^\s<>()"]+/g;
 const BARE_URL_PATTERN = /[(<]https?:\/\/[^\s<>()]+[)>]|https?:\/\/[^\s<>()]+/g;
 const LINK_PATTERN = /!?\[([^[\]]*)\]\((?=[^()./#]*[./#])[^()]*\)|\[\[([^[\]]+)\]\]/g;
 const TAG_PATTERN =
-  /<\/?(?:br|b|i|u|em|strong) ?\/?>|<[^<>]{0,30}(?:edited|editó|bearbeitet|modifié|editada)[^<>]{0,20}>/gi;
+  /<\/?(?:[abipu]|br|em|strong|span|div|img|[ou]l|li|h\d|details|summary)(?: [^<>]*|\/)?>|<[^<>]{0,30}(?:edited|editó|bearbeitet|modifié|editada)[^<>]{0,20}>/gi;
 const EMPHASIS_PATTERN =
   /(?<![\p{L}\d*_~`\\])[*_~`]{1,4}([^\s*_~`][^*_~`]*)[*_~`]{1,4}(?![\p{L}\d])/gu;
 const ESCAPE_PATTERN = /\\([#*_.()[\]|!&-]|$)/g;
@@ -43,12 +43,13 @@ export function listUrls(text: string): string[] {
   return text.match(URL_PATTERN) ?? [];
 }
 
-/** Removes the inline marks of Markdown and chat apps, and URLs. */
+/** Removes the inline marks of Markdown, HTML and chat apps, and URLs. */
 export function stripMarkup(text: string): string {
   return text
+    .replace(/^<li>/, '- ')
+    .replace(TAG_PATTERN, ' ')
     .replace(LINK_PATTERN, '$1$2')
     .replace(BARE_URL_PATTERN, '')
-    .replace(TAG_PATTERN, ' ')
     .replace(EMPHASIS_PATTERN, '$1')
     .replace(ESCAPE_PATTERN, '$1')
     .replaceAll('&amp;', '&')

@@ -5,9 +5,10 @@ import { enforceRowLimit } from '../../read/sizeLimits';
 import { mapInSteps, type Steps } from '../../steps';
 import { stripBareNumbers } from './bareNumbers';
 import { assignContextRoles } from './contextRoles';
-import { applyUnderlines, assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';
+import { assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';
 import { detectListShape } from './listShape';
 import { detectListStyle, type ListStyle } from './listStyle';
+import { applyUnderlines, omitEmptyHeadings, omitFrontMatter } from './markdownRoles';
 import { parseSongLine } from './parseSongLine';
 import { readPreamble } from './preamble';
 import { mergeValues } from './songValues';
@@ -65,6 +66,7 @@ function* splitLines(
 
 /** Gives each line its role and reads its song. */
 export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<ListLine[]> {
+  omitFrontMatter(sourceLines);
   let lines = applyUnderlines(sourceLines);
   stripSenders(lines);
   stripBareNumbers(lines);
@@ -77,6 +79,7 @@ export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<
   const shape = detectListShape(lines);
   lines = readPreamble(lines, shape, today);
   yield* assignContextRoles(lines, shape);
+  omitEmptyHeadings(lines);
   lines = yield* splitLines(lines, splitSegues);
 
   const songLines = lines.filter(line => line.role === 'song' && line.marker !== 'tableRow');

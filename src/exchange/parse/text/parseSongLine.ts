@@ -22,10 +22,10 @@ const REMARK_PATTERN =
 const trimSegment = createTrimmer(`\\s${PICTOGRAPHS}`);
 
 /** Distributes the segments that are not values to the title, the artist and the notes. */
-function assignSegments([first = '', ...others]: string[], hasArtist: boolean): SongValues {
+function assignSegments([first = '', ...others]: string[], expectsArtist: boolean): SongValues {
   let fields: SongValues = { title: first };
   for (const segment of others) {
-    if (hasArtist || fields.artist !== undefined || REMARK_PATTERN.test(segment)) {
+    if (!expectsArtist || fields.artist !== undefined || REMARK_PATTERN.test(segment)) {
       fields = mergeValues(fields, { notes: segment });
     } else if (VERSION_PATTERN.test(segment)) {
       fields.title += segment.startsWith('(') ? ` ${segment}` : ` - ${segment}`;
@@ -66,7 +66,8 @@ export function parseSongLine(text: string, style: ListStyle): SongValues {
   const canSplitTitle = texts.length === 1 && !quotation && !values.artist;
   const match =
     canSplitTitle && (style.artistPattern?.exec(title) ?? EVIDENT_ARTIST_PATTERN.exec(title));
+  const expectsArtist = Boolean(match) || !(values.artist || style.hasDescriptions);
   return title === ''
     ? { title: text }
-    : mergeValues(values, assignSegments(match ? match.slice(1) : texts, Boolean(values.artist)));
+    : mergeValues(values, assignSegments(match ? match.slice(1) : texts, expectsArtist));
 }

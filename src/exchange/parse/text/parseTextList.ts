@@ -2,10 +2,11 @@ import type { LocalDate } from '../../../model/localDate';
 import { SpreadsheetError } from '../../errors';
 import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { enforceRowLimit } from '../../read/sizeLimits';
-import { runSteps, type Steps } from '../../steps';
+import { mapInSteps, runSteps, type Steps } from '../../steps';
 import { splitIntoBlocks } from './findTables';
 import { parseLines, readSourceLines } from './parseLines';
-import { readTableLines } from './tableLines';
+import type { SourceLine } from './sourceLine';
+import { readTableLines, type TableLines } from './tableLines';
 import type { TextList } from './textList';
 
 function splitIntoLines(text: string): string[] {
@@ -24,23 +25,37 @@ function splitIntoLines(text: string): string[] {
   return normalizedText.replace(/\n\s{100,}/g, '\n\n').split('\n');
 }
 
-/** Like `parseTextList`, for a caller that pauses between steps. */
-export function* parseTextListInSteps(text: string, today: LocalDate): Steps<TextList> {
-  const blocks = [];
-  for (const { rawLines, readTable } of splitIntoBlocks(splitIntoLines(text))) {
-    const table = readTable && readTableLines(readTable);
-    blocks.push(
-      table ?? { lines: yield* readSourceLines(rawLines), problems: [], ignoredColumns: [] },
-    );
-    yield;
+/** Like `parseTextList`, for a caller that pauses between steps. `roundsBpm` applies to tables. */
+export function* parseTextListInSteps(
+  text: string,
+  today: LocalDate,
+  roundsBpm = false,
+): Steps<TextList> {
+  const blocks = splitIntoBlocks(splitIntoLines(text));
+  const tables = yield* mapInSteps(
+    blocks,
+    ({ readTable }) => readTable && readTableLines(readTable, roundsBpm),
+  );
+  const hasSongTable = tables.some(table => table?.isSongTable);
+  const usedTables: TableLines[] = [];
+  const lineGroups: SourceLine[][] = [];
+  for (const [index, { rawLines, readTable }] of blocks.entries()) {
+    const table = tables[index];
+    // Beside a table of songs, another one is a legend, a schedule or a line-up.
+    const isOmitted = readTable && hasSongTable && !table?.isSongTable;
+    if (table && !isOmitted) {
+      usedTables.push(table);
+      lineGroups.push(table.lines);
+    } else {
+      const lines = yield* readSourceLines(rawLines);
+      lineGroups.push(isOmitted ? lines.map(line => ({ ...line, role: 'omitted' })) : lines);
+    }
   }
   return {
-    lines: yield* parseLines(
-      blocks.flatMap(block => block.lines),
-      today,
-    ),
-    problems: blocks.flatMap(block => block.problems),
-    ignoredColumns: [...new Set(blocks.flatMap(block => block.ignoredColumns))],
+    lines: yield* parseLines(lineGroups.flat(), today),
+    problems: usedTables.flatMap(table => table.problems),
+    ignoredColumns: [...new Set(usedTables.flatMap(table => table.ignoredColumns))],
+    decimalBpmCount: usedTables.reduce((sum, table) => sum + table.decimalBpmCount, 0),
   };
 }
 

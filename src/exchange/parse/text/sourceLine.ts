@@ -35,6 +35,7 @@ const MAX_LINE_LENGTH = 640;
 
 /** "== Opening ==" and "--- Opening". */
 const FRAME_PATTERN = /^([-–—=*~#]|\p{So})[^]*\1\uFE0F?$|^(?:---|===)/u;
+const EMPHASIZED_LINE_PATTERN = /^(?:[*_]{1,3}[^*_]+[*_]{1,3}:?|\[[^[\]]+\])$|^<(?:h\d|summary)\b/;
 const MAIL_QUOTE_PATTERN = /^(?:> ?){1,5}/;
 /** "Ana: " before the first item of a list. */
 const SENDER_PATTERN = /^(?!set)\p{L}{2,20}(?: \p{L}{1,20})?: (?=1[.)] |[-•] |set 1\b)/iu;
@@ -100,7 +101,7 @@ export function readSourceLine(rawLine: string): SourceLine | null {
     role: plainText === '' || (isStruckOut && !parseSectionMarker(item.text)) ? 'omitted' : null,
     indent: line.search(/\S/) * (line.startsWith('\t') ? 4 : 1),
     headingLevel: hashes.length,
-    isEmphasized: isFramed || /^(?:[*_]{1,3}[^*_]+[*_]{1,3}:?|\[[^[\]]+\])$/.test(markedText),
+    isEmphasized: isFramed || EMPHASIZED_LINE_PATTERN.test(markedText),
     startsMessage: line !== prefixedLine,
     isTruncated: rawLine.trimEnd().length > MAX_LINE_LENGTH,
     notes: listUrls(markedText),

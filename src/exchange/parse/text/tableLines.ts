@@ -1,12 +1,15 @@
 import { groupBySection } from '../../../model/songGroups';
 import { SpreadsheetError } from '../../errors';
 import type { Table, TableRow } from '../../table';
-import { createTablePreview, type ParsedSet } from '../preview';
+import { detectLayouts } from '../layout';
+import { createPreview, type ParsedSet } from '../preview';
 import { createSourceLine, type SourceLine } from './sourceLine';
 import type { TextList } from './textList';
 
-interface TableLines extends Omit<TextList, 'lines'> {
+export interface TableLines extends Omit<TextList, 'lines'> {
   lines: SourceLine[];
+  /** A header names the title, or a column has keys. */
+  isSongTable: boolean;
 }
 
 /** Stands for "the table has no setlist column". A cell cannot hold it. */
@@ -45,14 +48,18 @@ function readWellFormedTable(readTable: () => Table): Table | null {
 }
 
 /** Reads a table as the importer does. Returns null when that finds no song. */
-export function readTableLines(readTable: () => Table): TableLines | null {
+export function readTableLines(readTable: () => Table, roundsBpm: boolean): TableLines | null {
   const table = readWellFormedTable(readTable);
-  const preview = table && createTablePreview(table, UNNAMED_SET);
-  if (!table || !preview || preview.songCount === 0) {
+  if (!table) {
     return null;
   }
-  const { sets, problems, sheets } = preview;
-  const { leadingRowCount, ignoredColumns } = sheets[0]!;
+  const tables = [table];
+  const layout = { ...detectLayouts(tables)[0]!, roundsBpm };
+  const { sets, problems, sheets } = createPreview({ fileName: '', tables }, [layout], UNNAMED_SET);
+  if (sets.length === 0) {
+    return null;
+  }
+  const { leadingRowCount, ignoredColumns, decimalBpmCount } = sheets[0]!;
   const skippedRowNumbers = new Set(
     problems.filter(problem => problem.level === 'error').map(problem => problem.rowNumber),
   );
@@ -63,7 +70,9 @@ export function readTableLines(readTable: () => Table): TableLines | null {
       ...sets.flatMap(set => convertSet(set, sets.length === 1)),
       ...skippedRows.map(row => createRowLine(row, 'omitted')),
     ],
+    isSongTable: !layout.isInferred || layout.columnIndexes.key !== undefined,
     problems,
+    decimalBpmCount,
     ignoredColumns: ignoredColumns
       .filter(column => !/^1\.?$/.test(column.sampleText))
       .map(column => column.headerText || column.sampleText),

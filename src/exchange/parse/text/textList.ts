@@ -24,4 +24,6 @@ export interface TextList {
   problems: Problem[];
   /** The headers of the table columns that were not read. */
   ignoredColumns: string[];
+  /** The BPM cells that are valid only when rounded. */
+  decimalBpmCount: number;
 }

@@ -1,7 +1,8 @@
 import { parseMeter } from '../../../model/meter';
 import { formatKey, parseKey } from '../../../model/musicalKey';
-import { MAX_BPM, MIN_BPM, SONG_TEXT_MAX_LENGTHS, type SongFields } from '../../../model/song';
+import { SONG_TEXT_MAX_LENGTHS, type SongFields } from '../../../model/song';
 import { MAX_LENGTH_SECONDS } from '../../../model/songLength';
+import { parseBpmCell } from '../cells/bpmCell';
 
 export type SongValues = Partial<SongFields>;
 
@@ -21,7 +22,8 @@ const SOLFEGE_KEY =
   '(?:d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si)(?: ?[#♯b♭]| (?:b[eé]mol|s[ou]stenido|di[eè]se))?' +
   '(?: ?m| (?:ma[yi]or|menor|maj(?:eur)?|min(?:eur)?))?';
 const KEY = `(?:${LETTER_KEY}|${SOLFEGE_KEY})`;
-const KEY_CHANGE = `${KEY}(?:(?:/| ?(?:-?>|→) ?)${KEY})?`;
+const KEY_JOINER = '(?:/| or | ?(?:-?>|→) ?)';
+const KEY_CHANGE = `${KEY}(?:${KEY_JOINER}${KEY})?`;
 const KEY_LABEL = '(?:key|tonart|tono|tonalidade?|tonalit[eé]|tom|ton)';
 const NUMBER = '(?:~|ca?\\. ?)?(\\d{1,4}(?:[.,]\\d{1,2})?)';
 const CAPO = '(?:capo|kapo|cejilla|capotraste|capodastre)';
@@ -39,8 +41,8 @@ function readKey([text, key = text]: RegExpExecArray): SongValues | null {
 
 /** An invalid BPM is kept as a note. */
 function readBpm([text, ...numbers]: RegExpExecArray): SongValues {
-  const bpm = Number(numbers.find(Boolean)!.replace(',', '.'));
-  return Number.isInteger(bpm) && bpm >= MIN_BPM && bpm <= MAX_BPM ? { bpm } : { notes: text };
+  const bpm = parseBpmCell(numbers.find(Boolean)!, false);
+  return bpm === null ? { notes: text } : { bpm };
 }
 
 function readLength([, hours, minutes, seconds]: RegExpExecArray): SongValues | null {
@@ -89,7 +91,7 @@ export const VALUE_RULES: readonly ValueRule[] = [
   ),
   createRule(`(?:in|(?:time|meter|takt|compás|mesure|compasso) ?:?) ${METER}`, readMeter),
   createRule('(?:artiste?|artista|interpret) ?: ?([^,;:]{1,60})', ([, artist]) => ({ artist })),
-  createAmbiguousRule(`${KEY}(?:/| ?(?:-?>|→) ?)${KEY}`, readKey),
+  createAmbiguousRule(`${KEY}${KEY_JOINER}${KEY}`, readKey),
   createRule('[A-G][#♯b♭]m?|[BCDFG]m|[A-Ha-h](?:is|e?s)?-(?:[Dd]ur|[Mm]oll)', readKey, ''),
   createAmbiguousRule(`(?:to[mn] )?(${KEY})`, readKey),
   createAmbiguousRule(LENGTH, readLength),
