@@ -163,3 +163,12 @@ describe('setlists that share a name', () => {
     expect(planChoices({ Gig: 'deleted', 'Gig (2)': 'gig' }).isComplete).toBe(false);
   });
 });
+
+test('no song moves out of a setlist that the file lists only in part', () => {
+  const songs = ['Fog', 'Hail', 'Rain', 'Snow', 'Mist'].map(id => createSong(id, { id }));
+  const plan = planCsv('Setlist,Song\nGig,Fog\nPub,Hail', 'update', {
+    setlists: [{ ...GIG, songs }],
+  });
+
+  expect(plan.imports[1].updates).toMatchObject([{ songId: null }]);
+});

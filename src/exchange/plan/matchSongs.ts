@@ -50,6 +50,17 @@ function rankPairs(lists: SongLists): (readonly [ParsedSong, StoredSong | undefi
     .map(({ song, stored }) => [song, stored]);
 }
 
+/** A file that lacks most of a setlist says nothing by lacking one more song, so none moves out. */
+function listMovableSongs(setlists: readonly SongLists[]): StoredSong[] {
+  const titleKeys = new Set(
+    setlists.flatMap(({ songs }) => songs.map(song => getTitleKey(song.fields))),
+  );
+  return setlists.flatMap(({ storedSongs }) => {
+    const listedCount = storedSongs.filter(song => titleKeys.has(getTitleKey(song))).length;
+    return listedCount >= storedSongs.length / 2 ? storedSongs : [];
+  });
+}
+
 /**
  * Pairs rows and stored songs one to one: first the same song in the same setlist, then a song that
  * another of `setlists` no longer lists, then the same title with another artist.
@@ -76,7 +87,7 @@ export function matchSongs(setlists: readonly SongLists[]): Map<ParsedSong, Stor
   }
 
   const songs = setlists.flatMap(lists => lists.songs);
-  const storedSongs = setlists.flatMap(lists => lists.storedSongs);
+  const storedSongs = listMovableSongs(setlists);
   for (const lists of setlists) {
     const songsWithArtistCell = lists.songs.filter(song => !song.missingFields.includes('artist'));
     matchByKey({ ...lists, songs: songsWithArtistCell }, getSongIdentity);
