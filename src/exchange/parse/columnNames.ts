@@ -96,7 +96,8 @@ export const COLUMN_NAMES: readonly ColumnNames[] = [
     field: 'meter',
     common: `meter, metre, time signature, time sig, Takt, Taktart, compás, métrica, mesure,
       signature rythmique, métrique, compasso, fórmula de compasso`,
-    ambiguous: 'signature, sig, TS, beat, beats per bar, Metrum, chiffrage',
+    ambiguous: `signature, sig, TS, beat, beats per bar, rhythm, Metrum, Rhythmus, ritmo, chiffrage,
+      rythme, rythmique`,
   },
   {
     field: 'date',

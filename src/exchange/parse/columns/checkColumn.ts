@@ -112,7 +112,9 @@ function fitsField(column: NamedColumn): boolean {
     case 'keyMode':
       return isMajority(values, isKeyMode);
     case 'meter':
-      return values.some(value => parseMeterCell(value));
+      return rank < MATCH_RANKS.common
+        ? isMajority(values, parseMeterCell)
+        : values.some(parseMeterCell);
     case 'date':
       return values.some(value => splitDate(value).monthDays.length > 0);
     default:

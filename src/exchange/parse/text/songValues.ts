@@ -114,10 +114,14 @@ export function addValues(values: SongValues, added: SongValues, text: string): 
 /** Removes the brackets that hold values. Others stay, as in "Home (Is a Long Road)". */
 export function extractBracketedValues(text: string): Extraction {
   let values: SongValues = {};
-  const rest = text.replace(BRACKET_PATTERN, (bracket, content: string) => {
+  const rest = text.replace(BRACKET_PATTERN, (bracket, content: string, index: number) => {
     const added = parseBracket(content);
-    values = added ? addValues(values, added, content) : values;
-    return added ? '' : bracket;
+    if (!added) {
+      return bracket;
+    }
+    values = addValues(values, added, content);
+    // In "Blue Road (G) 3:40", the bracket separates the values after it from the title.
+    return index > 0 && parseValues(text.slice(index + bracket.length)) ? ',' : '';
   });
   return { rest: rest.trim(), values };
 }
