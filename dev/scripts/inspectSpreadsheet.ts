@@ -17,6 +17,7 @@ import type { Problem } from '../../src/exchange/parse/problems';
 import { buildTextSet } from '../../src/exchange/parse/text/buildTextSet';
 import { parseTextList } from '../../src/exchange/parse/text/parseTextList';
 import { readImportFile } from '../../src/exchange/read/readImportFile';
+import { runSteps } from '../../src/exchange/steps';
 import type { Spreadsheet } from '../../src/exchange/table';
 import type { ExportSet } from '../../src/exchange/write/exportRows';
 import { createI18n } from '../../src/locales/createI18n';
@@ -85,7 +86,7 @@ function inspectFile(path: string): void {
     if (statSync(path).size > MAX_FILE_BYTE_COUNT) {
       throw new SpreadsheetError('fileTooLarge');
     }
-    const file = readImportFile(basename(path), readFileSync(path));
+    const file = runSteps(readImportFile(basename(path), readFileSync(path)));
     if (file.kind === 'list') {
       inspectList(file.text, file.name);
     } else {

@@ -1,5 +1,10 @@
-/** A long computation that yields between short steps, so that its caller can pause or cancel it. */
-export type Steps<Result> = Generator<void, Result, void>;
+import { ignoreProgress, type ProgressListener } from '../model/taskProgress';
+
+/**
+ * A long computation that yields between steps, so that its caller can run it synchronously, pause
+ * it or cancel it. A step can yield the fraction of the work that is complete.
+ */
+export type Steps<Result> = Generator<number | void, Result, void>;
 
 const ITEMS_PER_STEP = 25;
 const SLICE_DURATION_MS = 25;
@@ -31,6 +36,7 @@ export function runSteps<Result>(steps: Steps<Result>): Result {
 export async function runStepsInSlices<Result>(
   steps: Steps<Result>,
   signal: AbortSignal,
+  onProgress: ProgressListener = ignoreProgress,
 ): Promise<Result | null> {
   let sliceStartMs = Date.now();
   while (!signal.aborted) {
@@ -38,7 +44,9 @@ export async function runStepsInSlices<Result>(
     if (step.done) {
       return step.value;
     }
-    if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
+    if (typeof step.value === 'number') {
+      await onProgress(step.value);
+    } else if (Date.now() - sliceStartMs >= SLICE_DURATION_MS) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
       sliceStartMs = Date.now();
     }

@@ -3,13 +3,14 @@ import { strToU8 } from 'fflate';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { runSteps } from '../../src/exchange/steps';
 import { listProblems, listSongs, previewCsv } from './helpers';
 
 function previewColumn(header, values, layoutChanges = {}) {
   const text = [`Setlist\tSong\t${header}`, ...values.map(value => `Gig\tLow Tide\t${value}`)].join(
     '\n',
   );
-  const spreadsheet = readSpreadsheet('Band.csv', strToU8(text));
+  const spreadsheet = runSteps(readSpreadsheet('Band.csv', strToU8(text)));
   const [layout] = detectLayouts(spreadsheet.tables);
   return createPreview(spreadsheet, [{ ...layout, ...layoutChanges }], '');
 }
@@ -155,4 +156,17 @@ test('a quoted cell can follow a space', () => {
   const preview = previewCsv('Artist,Song\nFen, "Ready, Steady"\nFen,"Go, ""Now"", Ana"');
 
   expect(listSongs(preview).map(song => song.title)).toEqual(['Ready, Steady', 'Go, "Now", Ana']);
+});
+
+test.each([
+  [
+    ['12/8', '3/4'],
+    ['12/8', '3/4'],
+  ],
+  [
+    ['Waltz', 'Reel', '6/8'],
+    ['', '', ''],
+  ],
+])('a Rhythm column of %j gives the meters %j', (values, expected) => {
+  expect(listSongs(previewColumn('Rhythm', values)).map(song => song.meter)).toEqual(expected);
 });

@@ -8,6 +8,7 @@ import { SpreadsheetError } from '../../src/exchange/errors';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { runSteps } from '../../src/exchange/steps';
 import { groupBySection } from '../../src/model/songGroups';
 import { EMPTY_SONG_FIELDS } from '../../src/model/song';
 
@@ -42,7 +43,7 @@ export function editSheetXml(bytes, editXml) {
 }
 
 export function previewFile(bytes, fileName = 'Band.xlsx') {
-  const spreadsheet = readSpreadsheet(fileName, bytes);
+  const spreadsheet = runSteps(readSpreadsheet(fileName, bytes));
   return createPreview(spreadsheet, detectLayouts(spreadsheet.tables), 'Imported songs');
 }
 

@@ -7,10 +7,11 @@ import { createLayout, detectLayouts } from '../../src/exchange/parse/layout';
 import { matchHeader } from '../../src/exchange/parse/matchHeader';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
+import { runSteps } from '../../src/exchange/steps';
 import { createSong, listSongs } from './helpers';
 
 function readTable(text) {
-  return readSpreadsheet('Band.csv', strToU8(text)).tables[0];
+  return runSteps(readSpreadsheet('Band.csv', strToU8(text))).tables[0];
 }
 
 function detectLayout(table) {

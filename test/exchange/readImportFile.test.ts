@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { readImportFile } from '../../src/exchange/read/readImportFile';
+import { runSteps } from '../../src/exchange/steps';
 
 test.each([
   ['Gig.txt', 'Title\tKey\nLow Tide\tG', 'spreadsheet'],
@@ -13,5 +14,5 @@ test.each([
   ['Gig.md', '# Songs\nLow Tide', 'list'],
   ['', 'Low Tide,G', 'spreadsheet'],
 ])('%j with %j is a %s', (fileName, text, expected) => {
-  expect(readImportFile(fileName, strToU8(text)).kind).toBe(expected);
+  expect(runSteps(readImportFile(fileName, strToU8(text))).kind).toBe(expected);
 });

@@ -4,6 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 
 import { setlistFieldsSchema } from '../../src/model/setlist';
 import { songFieldsSchema } from '../../src/model/songSchemas';
+import { runSteps } from '../../src/exchange/steps';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import importCases from '../fixtures/spreadsheets/expected.json';
 import gigCases from '../fixtures/spreadsheets/gigs/expected.json';
@@ -13,9 +14,8 @@ import { catchRefusal, listSets, previewFile, readFixture } from './helpers';
 const [seed, numRuns] = process.argv.slice(2).map(Number);
 const TOKENS = ['"', '\n', ',', '<', '>', '</row>', '<![CDATA[', '&#9999999;', '999999999', 'XFD'];
 
-const exportedFile = writeSetlists(
-  listSets(previewFile(readFixture('two-sets.xlsx'))),
-  new Date(0),
+const exportedFile = runSteps(
+  writeSetlists(listSets(previewFile(readFixture('two-sets.xlsx'))), new Date(0)),
 );
 const files = Object.keys(importCases)
   .filter(name => importCases[name].sets)

@@ -7,6 +7,7 @@ import { COMMON_METERS } from '../../src/model/meter';
 import { MAX_LENGTH_SECONDS } from '../../src/model/songLength';
 import { MAX_FILE_BYTE_COUNT } from '../../src/exchange/limits';
 import { getNameKey } from '../../src/exchange/names';
+import { runSteps } from '../../src/exchange/steps';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import { catchRefusal, createSet, createSong, listSets, previewFile } from './helpers';
 
@@ -71,7 +72,7 @@ const libraryArbitrary = fc.uniqueArray(setArbitrary, {
 });
 
 function exportAndImport(sets) {
-  return listSets(previewFile(writeSetlists(sets, new Date(0)).bytes));
+  return listSets(previewFile(runSteps(writeSetlists(sets, new Date(0))).bytes));
 }
 
 test('any valid library is imported as it was exported', () => {
@@ -141,7 +142,7 @@ test.each([
 test('an export with one changed bit gives the same songs or is refused', () => {
   const songs = Array.from({ length: 28 }, (_, index) => createSong(`Song ${index}`, { bpm: 99 }));
   const sets = [createSet('Gig', songs)];
-  const { bytes } = writeSetlists(sets, new Date(0));
+  const { bytes } = runSteps(writeSetlists(sets, new Date(0)));
 
   fc.assert(
     fc.property(fc.noBias(fc.nat(bytes.length - 1)), fc.nat(7), (offset, bit) => {

@@ -2,6 +2,7 @@ import { read, utils } from 'xlsx';
 
 import { MAX_ROW_COUNT } from '../../src/exchange/limits';
 import { deduplicateNames } from '../../src/exchange/names';
+import { runSteps } from '../../src/exchange/steps';
 import { writeSetlists, writeTemplate } from '../../src/exchange/write/writeSpreadsheet';
 import { catchRefusal, createSet, createSong } from './helpers';
 
@@ -15,7 +16,7 @@ function readSheets(file) {
 }
 
 describe('an exported workbook', () => {
-  const sheets = readSheets(writeSetlists([GIG], NOW));
+  const sheets = readSheets(runSteps(writeSetlists([GIG], NOW)));
 
   test('has one sheet, "Setlists", with the eight columns', () => {
     expect(Object.keys(sheets)).toEqual(['Setlists']);
@@ -39,13 +40,13 @@ describe('an exported workbook', () => {
 });
 
 test.each([0, 23])('the file name has the local date at hour %i', hour => {
-  expect(writeSetlists([GIG], new Date(2026, 2, 4, hour, 30)).name).toBe(
+  expect(runSteps(writeSetlists([GIG], new Date(2026, 2, 4, hour, 30))).name).toBe(
     'setlists-2026-03-04.xlsx',
   );
 });
 
 test('an empty set is left out', () => {
-  const sheets = readSheets(writeSetlists([EMPTY_SET, GIG], NOW));
+  const sheets = readSheets(runSteps(writeSetlists([EMPTY_SET, GIG], NOW)));
   expect(utils.sheet_to_json(sheets.Setlists)).toMatchObject([{ Setlist: 'Gig' }]);
 });
 
@@ -82,7 +83,7 @@ test.each([
     }),
   ],
 ])('only the filled optional columns follow the eight: %j', (expected, set) => {
-  const sheet = readSheets(writeSetlists([set], NOW)).Setlists;
+  const sheet = readSheets(runSteps(writeSetlists([set], NOW))).Setlists;
 
   expect(utils.sheet_to_json(sheet, { header: 1 }).map(row => row.slice(HEADER.length))).toEqual([
     Object.keys(expected),
@@ -95,7 +96,7 @@ test('an export is refused when a heading row takes it over the row limit', () =
     sections: [{ name: 'Encore', startPosition: MAX_ROW_COUNT }],
   });
 
-  expect(catchRefusal(() => writeSetlists([set], NOW)).code).toBe('tooManyRows');
+  expect(catchRefusal(() => runSteps(writeSetlists([set], NOW))).code).toBe('tooManyRows');
 });
 
 test('the template has only the header', () => {

@@ -183,6 +183,19 @@ describe('a file from another app', () => {
     expect(screen.getByDisplayValue('Draft')).toBeVisible();
   });
 
+  test('waits until a dialog is closed', async () => {
+    const { services } = await renderApp();
+    await pressButtons(/^Friday Gig/, 'Add section', /^2\. /);
+    enterText('Name', 'Finale');
+    await sendFile(services, EDITED_FILE);
+    expect(screen.getByDisplayValue('Finale')).toBeVisible();
+    await pressButtons('Save');
+    await settleScreen();
+    await settleScreen();
+
+    expect(screen.getByText('Harbour')).toBeVisible();
+  });
+
   test('replaces an open preview only on request', async () => {
     const { services } = await previewFile(EDITED_FILE);
     await sendFile(services, createFile('Gig.csv', 'Song', 'Fog'));

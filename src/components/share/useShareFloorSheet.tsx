@@ -3,7 +3,7 @@ import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import type { SharedSetlist } from '../../exchange/write/sharedSetlist';
 import { BodyText } from '../../theme/typography';
 import { useDialogs } from '../dialogs/useDialogs';
-import { useProgressDialog } from './useProgressDialog';
+import { useCancellableTask } from './useCancellableTask';
 
 const MAX_LISTED_TEXT_COUNT = 100;
 
@@ -12,7 +12,7 @@ export function useShareFloorSheet(): (setlist: SharedSetlist) => Promise<void> 
   const { formatDay } = useFormatters();
   const { fileExchange, device, readFontFile } = useServices();
   const { askQuestion } = useDialogs();
-  const runWithProgress = useProgressDialog();
+  const runCancellableTask = useCancellableTask();
 
   function confirmBlanks(texts: readonly string[]): Promise<true | null> {
     const lines = texts
@@ -27,7 +27,7 @@ export function useShareFloorSheet(): (setlist: SharedSetlist) => Promise<void> 
   }
 
   return async function shareFloorSheet(setlist) {
-    const sheet = await runWithProgress(t('share.preparing'), async signal => {
+    const sheet = await runCancellableTask(t('share.preparing'), async signal => {
       const { writeFloorSheet } = await import('../../exchange/write/pdf/writeFloorSheet');
       const regionCode = device.getRegionCode();
       return writeFloorSheet(setlist, { t, formatDay, readFontFile, regionCode, signal });

@@ -1,25 +1,20 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { runSteps, runStepsInSlices } from '../../exchange/steps';
 import type { SharedSetlist } from '../../exchange/write/sharedSetlist';
-import { useProgressDialog } from './useProgressDialog';
+import { useStepRunner } from './useStepRunner';
 
-/** Up to this many songs, a progress dialog would only flicker. */
 const MAX_IMMEDIATE_SONG_COUNT = 300;
 
 export function useShareText(): (setlist: SharedSetlist) => Promise<void> {
   const t = useTranslate();
   const { formatDay } = useFormatters();
   const { fileExchange } = useServices();
-  const runWithProgress = useProgressDialog();
+  const runWriteSteps = useStepRunner(t('share.preparing'));
 
   return async function shareText(setlist) {
     const { writeSetlistText } = await import('../../exchange/write/text/writeSetlistText');
     const steps = writeSetlistText(setlist, date => formatDay(date, 'fullDate'));
-    const text =
-      setlist.songs.length <= MAX_IMMEDIATE_SONG_COUNT
-        ? runSteps(steps)
-        : await runWithProgress(t('share.preparing'), signal => runStepsInSlices(steps, signal));
+    const text = await runWriteSteps(steps, setlist.songs.length > MAX_IMMEDIATE_SONG_COUNT);
     if (text !== null) {
       await fileExchange.shareText(setlist.name, text);
     }

@@ -3,6 +3,7 @@ import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { removeExtension } from '../names';
 import { findHeader } from '../parse/findHeader';
 import { isListItem } from '../parse/text/listMarker';
+import type { Steps } from '../steps';
 import type { Spreadsheet } from '../table';
 import { decodePlainText, readCsvSample } from './readCsv';
 import { isZipFile, readSpreadsheet } from './readSpreadsheet';
@@ -33,7 +34,7 @@ function isDelimitedTable(text: string): boolean {
  * Reads a spreadsheet, or the text of a .txt or .md file.
  * This module evaluates SheetJS, so the app loads it with `import()`.
  */
-export function readImportFile(fileName: string, bytes: Uint8Array): ImportFile {
+export function* readImportFile(fileName: string, bytes: Uint8Array): Steps<ImportFile> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
     throw new SpreadsheetError('fileTooLarge');
   }
@@ -43,5 +44,5 @@ export function readImportFile(fileName: string, bytes: Uint8Array): ImportFile 
       return { kind: 'list', text, name: removeExtension(fileName) };
     }
   }
-  return { kind: 'spreadsheet', spreadsheet: readSpreadsheet(fileName, bytes) };
+  return { kind: 'spreadsheet', spreadsheet: yield* readSpreadsheet(fileName, bytes) };
 }

@@ -1,6 +1,7 @@
 import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { findHeader } from '../parse/findHeader';
+import type { Steps } from '../steps';
 import type { Spreadsheet, Table } from '../table';
 import { decodePlainText, readCsvText } from './readCsv';
 import { readWorkbook } from './readWorkbook';
@@ -11,11 +12,14 @@ export function isZipFile(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-function readTables(fileName: string, bytes: Uint8Array): Table[] {
+function* readTables(fileName: string, bytes: Uint8Array): Steps<Table[]> {
   if (isZipFile(bytes)) {
-    return readWorkbook(bytes);
+    return yield* readWorkbook(bytes);
   }
-  const table = readCsvText(decodePlainText(bytes));
+  const text = decodePlainText(bytes);
+  yield 0.2;
+  const table = readCsvText(text);
+  yield 0.8;
   // Text with a workbook's name is a renamed CSV file only if it has a header.
   if (/\.xlsx?$/i.test(fileName) && !findHeader(table.rows)) {
     throw new SpreadsheetError('unreadable');
@@ -23,16 +27,13 @@ function readTables(fileName: string, bytes: Uint8Array): Table[] {
   return [table];
 }
 
-/**
- * Reads an .xlsx or CSV file into cell text. Throws only SpreadsheetError.
- * This module evaluates SheetJS, so the app loads it with `import()`.
- */
-export function readSpreadsheet(fileName: string, bytes: Uint8Array): Spreadsheet {
+/** Reads an .xlsx or CSV file into cell text. Throws only SpreadsheetError. */
+export function* readSpreadsheet(fileName: string, bytes: Uint8Array): Steps<Spreadsheet> {
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
     throw new SpreadsheetError('fileTooLarge');
   }
   try {
-    return { fileName, tables: readTables(fileName, bytes) };
+    return { fileName, tables: yield* readTables(fileName, bytes) };
   } catch (error) {
     throw error instanceof SpreadsheetError
       ? error

@@ -2,6 +2,7 @@ import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.
 import { zipSync } from 'fflate';
 import { read } from 'xlsx';
 
+import type { Steps } from '../steps';
 import type { Table } from '../table';
 import { readHiddenRowNumbers } from './hiddenRows';
 import { readSheetRows } from './sheetRows';
@@ -33,9 +34,11 @@ function repackWorkbook(bytes: Uint8Array): {
   return { archive: zipSync(Object.fromEntries(parts), { level: 0 }), xmlByPath };
 }
 
-export function readWorkbook(bytes: Uint8Array): Table[] {
+/** SheetJS parses the whole workbook in one call, which is the longest step. */
+export function* readWorkbook(bytes: Uint8Array): Steps<Table[]> {
   const { archive, xmlByPath } = repackWorkbook(bytes);
   const hiddenRowNumbers = readHiddenRowNumbers(xmlByPath);
+  yield 0.25;
   const workbook = read(archive, {
     type: 'array',
     dense: true,
@@ -45,6 +48,7 @@ export function readWorkbook(bytes: Uint8Array): Table[] {
     cellText: false,
     cellNF: true,
   });
+  yield 0.8;
   const date1904 = workbook.Workbook?.WBProps?.date1904;
   return workbook.SheetNames.map((sheetName, index) => {
     const sheet = workbook.Sheets[sheetName];

@@ -5,6 +5,7 @@ import { formatLocalDate } from '../../model/localDate';
 import { SpreadsheetError } from '../errors';
 import { BASE_FIELDS, EXPORT_HEADERS, type ExportField, OPTIONAL_FIELDS } from '../fields';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT } from '../limits';
+import { runSteps, type Steps } from '../steps';
 import { type ExportRow, type ExportSet, listExportRows } from './exportRows';
 
 // This module evaluates SheetJS, so the app loads it with `import()`.
@@ -46,7 +47,8 @@ function createCell(value: ExportRow[ExportField], field?: ExportField): CellObj
   return { t: 's', v: value.replace(/_(?=x[\da-f]{4})/gi, '_x005F_'), z: TEXT_FORMAT };
 }
 
-function writeWorkbook(rows: readonly ExportRow[]): Uint8Array {
+/** SheetJS writes the whole workbook in one call, which is the longest step. */
+function* writeWorkbook(rows: readonly ExportRow[]): Steps<Uint8Array> {
   if (rows.length > MAX_ROW_COUNT) {
     throw new SpreadsheetError('tooManyRows');
   }
@@ -59,6 +61,7 @@ function writeWorkbook(rows: readonly ExportRow[]): Uint8Array {
     '!ref': utils.encode_range({ r: 0, c: 0 }, { r: rows.length, c: fields.length - 1 }),
     '!cols': fields.map(field => ({ wch: COLUMN_WIDTHS[field] })),
   };
+  yield 0.2;
   const uncompressedBytes: Uint8Array = write(utils.book_new(sheet, SHEET_NAME), {
     type: 'buffer',
     bookType: 'xlsx',
@@ -68,6 +71,7 @@ function writeWorkbook(rows: readonly ExportRow[]): Uint8Array {
   if (uncompressedBytes.length > MAX_UNPACKED_BYTE_COUNT) {
     throw new SpreadsheetError('unpackedTooLarge');
   }
+  yield 0.7;
   // SheetJS's own `compression` writes a damaged file when non-Latin text does not compress.
   const bytes = zipSync(unzipSync(uncompressedBytes), { level: 1 });
   if (bytes.length > MAX_FILE_BYTE_COUNT) {
@@ -77,11 +81,11 @@ function writeWorkbook(rows: readonly ExportRow[]): Uint8Array {
 }
 
 /** Throws SpreadsheetError for a file that would exceed a limit of the import. */
-export function writeSetlists(sets: readonly ExportSet[], now: Date): WorkbookFile {
+export function* writeSetlists(sets: readonly ExportSet[], now: Date): Steps<WorkbookFile> {
   const name = `setlists-${formatLocalDate(now)}.xlsx`;
-  return { name, bytes: writeWorkbook(listExportRows(sets)) };
+  return { name, bytes: yield* writeWorkbook(listExportRows(sets)) };
 }
 
 export function writeTemplate(): WorkbookFile {
-  return { name: TEMPLATE_FILE_NAME, bytes: writeWorkbook([]) };
+  return { name: TEMPLATE_FILE_NAME, bytes: runSteps(writeWorkbook([])) };
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { PrimaryButton } from '../../components/controls/Button';
 import { Notice } from '../../components/layout/Notice';
+import { type StepRunner, useStepRunner } from '../../components/share/useStepRunner';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { SpreadsheetError } from '../../exchange/errors';
@@ -18,15 +19,24 @@ interface ExportFooterProps {
   onSelect(setlistId: string): void;
 }
 
-/** Resolves to null when the file would be too large to import. */
-async function createExportFile(sets: readonly ExportSet[]): Promise<NamedFile | null> {
+const MAX_IMMEDIATE_SONG_COUNT = 2000;
+
+/** Resolves to 'tooLarge' for a file that could not be imported, and to null when the user cancels. */
+async function createExportFile(
+  sets: readonly ExportSet[],
+  runWriteSteps: StepRunner,
+): Promise<NamedFile | 'tooLarge' | null> {
   // The dynamic import keeps SheetJS out of start-up.
   const { writeSetlists } = await import('../../exchange/write/writeSpreadsheet');
+  const songCount = sets.reduce((sum, set) => sum + set.songs.length, 0);
   try {
-    return writeSetlists(sets, new Date());
+    return await runWriteSteps(
+      writeSetlists(sets, new Date()),
+      songCount > MAX_IMMEDIATE_SONG_COUNT,
+    );
   } catch (error) {
     if (error instanceof SpreadsheetError) {
-      return null;
+      return 'tooLarge';
     }
     throw error;
   }
@@ -38,17 +48,18 @@ export function ExportFooter({ selection, onSelect }: ExportFooterProps): ReactN
   const { fileExchange } = useServices();
   const readExportSet = useExportSetReader();
   const runAction = useAction();
+  const runWriteSteps = useStepRunner(t('export.writing'));
   const { isBusy, runWhileBusy } = useBusyState();
   const [isTooLarge, setIsTooLarge] = useState(sumSongCounts(selection) > MAX_ROW_COUNT);
   const filledSetlists = selection.filter(setlist => setlist.songCount > 0);
   const emptySetlists = selection.filter(setlist => setlist.songCount === 0);
 
   async function exportSelection(): Promise<void> {
-    const file = await createExportFile(filledSetlists.map(readExportSet));
-    if (file) {
-      await fileExchange.shareFile('spreadsheet', file);
-    } else {
+    const result = await createExportFile(filledSetlists.map(readExportSet), runWriteSteps);
+    if (result === 'tooLarge') {
       setIsTooLarge(true);
+    } else if (result) {
+      await fileExchange.shareFile('spreadsheet', result);
     }
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useLibraryRestore } from '../../components/backup/useLibraryRestore';
+import { type StepRunner, useStepRunner } from '../../components/share/useStepRunner';
 import { SpreadsheetError } from '../../exchange/errors';
 import { type Explanation, formatRefusal } from '../../exchange/messages';
 import type { ImportFile } from '../../exchange/read/readImportFile';
@@ -30,7 +31,9 @@ interface FileOpener {
   openFile(getFile: FileSource): void;
 }
 
-async function readFile(getFile: FileSource): Promise<ReadResult> {
+const MAX_IMMEDIATE_BYTE_COUNT = 200_000;
+
+async function readFile(getFile: FileSource, runReadSteps: StepRunner): Promise<ReadResult> {
   try {
     const file = await getFile();
     if (!file) {
@@ -41,7 +44,9 @@ async function readFile(getFile: FileSource): Promise<ReadResult> {
     }
     // The dynamic import keeps SheetJS out of start-up.
     const { readImportFile } = await import('../../exchange/read/readImportFile');
-    return readImportFile(file.name, file.bytes);
+    const steps = readImportFile(file.name, file.bytes);
+    const result = await runReadSteps(steps, file.bytes.length > MAX_IMMEDIATE_BYTE_COUNT);
+    return result ?? { kind: 'cancelled' };
   } catch (cause) {
     const code = cause instanceof FileTooLargeError ? 'fileTooLarge' : 'unreadable';
     const error = cause instanceof SpreadsheetError ? cause : new SpreadsheetError(code, { cause });
@@ -55,6 +60,7 @@ export function useFileOpener(): FileOpener {
   const navigation = useStackNavigation();
   const runAction = useAction();
   const { restoreBytes } = useLibraryRestore();
+  const runReadSteps = useStepRunner(t('reading'));
   const { isBusy, runWhileBusy } = useBusyState();
   const [openedFile, setOpenedFile] = useState<FileOpener['openedFile']>(null);
   const [refusal, setRefusal] = useState<Explanation | null>(null);
@@ -78,6 +84,7 @@ export function useFileOpener(): FileOpener {
     openedFile,
     refusal,
     isBusy,
-    openFile: getFile => runAction(() => runWhileBusy(() => readFile(getFile).then(showResult))),
+    openFile: getFile =>
+      runAction(() => runWhileBusy(() => readFile(getFile, runReadSteps).then(showResult))),
   };
 }
