@@ -1,4 +1,4 @@
-// Validated without zod, because evaluating that library would add a sixth to the launch time.
+// Validated without zod, because evaluating that library would delay the first screen.
 export const LANGUAGES = ['en', 'es', 'de', 'fr', 'pt'] as const;
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const MIN_BEATS_PER_BAR = 1;

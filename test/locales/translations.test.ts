@@ -134,3 +134,12 @@ describe.each([
     expect(createFormatters(language, 'UTC').formatDate(noonMs)).toBe(expected.date);
   });
 });
+
+test('interpolating a new number constructs no NumberFormat, which is slow on Hermes', () => {
+  const { t } = createI18n('en');
+  t('common.songCount', { count: 2 });
+  const numberFormat = jest.spyOn(Intl, 'NumberFormat');
+  expect(t('common.songCount', { count: 3 })).toBe('3 songs');
+  expect(numberFormat).not.toHaveBeenCalled();
+  numberFormat.mockRestore();
+});
