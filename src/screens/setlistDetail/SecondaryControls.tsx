@@ -103,7 +103,8 @@ export function SecondaryControls({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP },
   column: { gap: GAP },
-  pair: { flexDirection: 'row', flexGrow: 1, gap: PAIR_GAP },
+  // Without a height, Yoga measures a row of growing buttons at its parent's full width.
+  pair: { flexDirection: 'row', flexGrow: 1, gap: PAIR_GAP, height: MIN_TARGET_SIZE },
   button: { flexGrow: 1, paddingHorizontal: 6 },
   shrinking: { flexShrink: 1 },
   leftHalf: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },

@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   },
   column: { width: '100%', maxWidth: 376 },
   landscapeContent: { flexDirection: 'row', gap: 32, paddingHorizontal: 16 },
-  landscapeColumn: { flex: 1 },
+  // Not `flex: 1`: after a rotation, Yoga keeps the portrait heights as the flex bases.
+  landscapeColumn: { flexGrow: 1, width: 0 },
 });

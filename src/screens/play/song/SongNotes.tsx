@@ -96,4 +96,7 @@ export function SongNotes({ ref, songId, notes, size, onExpand }: SongNotesProps
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  // With `flex: 1`, Yoga would ignore the text's height. The notes must shrink before the hint.
+  container: { flexGrow: 1, flexShrink: 1000 },
+});
