@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { Button } from '../../components/controls/Button';
-import { ItemLabel } from '../../components/layout/GroupedList';
 import { useTranslate } from '../../contexts/TranslationContext';
-import { Row, WrappingRow } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
+import { SettingRow } from './SettingRow';
 
 interface StepperProps {
   label: string;
@@ -20,30 +19,27 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
   const accessibilityValue = { text: String(value) };
 
   return (
-    <WrappingRow role="group" aria-label={label}>
-      <ItemLabel label={label} />
-      <Row>
-        <Button
-          icon="minus"
-          isIconOnly
-          label={t('settings.decrease', { label })}
-          accessibilityValue={accessibilityValue}
-          disabled={value <= min}
-          onPress={() => onChange(value - 1)}
-        />
-        <ValueText size={24} weight="semiBold" align="center">
-          {value}
-        </ValueText>
-        <Button
-          icon="plus"
-          isIconOnly
-          label={t('settings.increase', { label })}
-          accessibilityValue={accessibilityValue}
-          disabled={value >= max}
-          onPress={() => onChange(value + 1)}
-        />
-      </Row>
-    </WrappingRow>
+    <SettingRow role="group" aria-label={label} label={label}>
+      <Button
+        icon="minus"
+        isIconOnly
+        label={t('settings.decrease', { label })}
+        accessibilityValue={accessibilityValue}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <ValueText size={24} weight="semiBold" align="center">
+        {value}
+      </ValueText>
+      <Button
+        icon="plus"
+        isIconOnly
+        label={t('settings.increase', { label })}
+        accessibilityValue={accessibilityValue}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </SettingRow>
   );
 }
 

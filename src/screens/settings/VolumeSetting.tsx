@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
 import { Button } from '../../components/controls/Button';
-import { GroupedListItem, ItemLabel } from '../../components/layout/GroupedList';
+import { GroupedListItem } from '../../components/layout/GroupedList';
 import { useMetronome } from '../../components/metronome/useMetronome';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { WrappingRow } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { SettingRow } from './SettingRow';
 import { useSettingsForm } from './useSettingsForm';
 
 /** Long enough to move the slider while it plays. */
@@ -25,8 +25,7 @@ export function VolumeSetting(): ReactNode {
 
   return (
     <GroupedListItem>
-      <WrappingRow>
-        <ItemLabel label={label} description={formatPercent(settings.metronomeVolume)} />
+      <SettingRow label={label} description={formatPercent(settings.metronomeVolume)}>
         <Button
           variant={isRunning ? 'selected' : 'neutral'}
           icon={isRunning ? 'stop' : 'play'}
@@ -34,7 +33,7 @@ export function VolumeSetting(): ReactNode {
           accessibilityState={{ selected: isRunning }}
           onPress={() => toggleMetronome(PREVIEW_OPTIONS)}
         />
-      </WrappingRow>
+      </SettingRow>
       <Slider
         accessibilityLabel={label}
         aria-valuenow={volumePercent}

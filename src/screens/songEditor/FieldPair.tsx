@@ -18,6 +18,9 @@ const TopAlignedRow = styled(WrappingRow)`
   align-items: flex-start;
 `;
 
+// Not flex-basis: Yoga keeps a view's first flex basis when the font scale changes.
 const Cell = styled.View`
-  flex: 1 1 ${({ theme }) => 136 * theme.fontScale}px;
+  flex-grow: 1;
+  flex-shrink: 1;
+  width: ${({ theme }) => 136 * theme.fontScale}px;
 `;
