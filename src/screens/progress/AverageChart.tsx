@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 
 import { Icon } from '../../components/controls/Icon';
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { formatLocalDate } from '../../model/localDate';
+import { getLocalDate } from '../../model/localDate';
 import { isFullRun, type SessionOverview } from '../../model/sessionOverview';
 import { usePracticeCalendar } from '../../queries/usePracticeCalendar';
 import { Card, Row, WrappingRow } from '../../theme/layout';
@@ -40,7 +40,7 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
         });
   // A session dated after tomorrow was recorded under a wrong clock.
   const axisLabels = [scoredSessions.at(0)!, scoredSessions.at(-1)!].map(({ startedAt }) =>
-    formatLocalDate(new Date(startedAt)) > tomorrow ? '' : formatDate(startedAt),
+    getLocalDate(new Date(startedAt)) > tomorrow ? '' : formatDate(startedAt),
   );
   const dates = [...new Set(axisLabels)];
 
