@@ -6,7 +6,7 @@ export function listSongs(db: SqlConnection, setlistId: string): Song[] {
   return db.execute('SELECT * FROM songs WHERE setlistId = ? ORDER BY position', [setlistId]);
 }
 
-export const SONG_ITEM_COLUMNS =
+const SONG_ITEM_COLUMNS =
   'id, setlistId, identity, title, artist, key, bpm, meter, lengthSeconds, lastScore';
 
 export function listSongItems(db: SqlConnection, setlistId: string): SongListItem[] {

@@ -8,7 +8,7 @@ import { StatPanelFrame } from '../../components/layout/StatPanel';
 import { Readiness } from '../../components/setlist/Readiness';
 import { Swatch } from '../../components/setlist/Swatch';
 import { ScoreDot } from '../../components/song/ScoreDot';
-import { SongFacts } from '../../components/song/SongFacts';
+import { SongFact } from '../../components/song/SongFact';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { joinLabels } from '../../locales/formatters';
 import { SCORES_DESCENDING } from '../../model/score';
@@ -18,7 +18,14 @@ import { BodyText, Caption, RowTitle } from '../../theme/typography';
 import { SAMPLE_SONGS } from './sampleSongs';
 
 export function PlayIllustration(): ReactNode {
-  return <SongFacts song={{ startChord: 'Am7', key: 'Em', bpm: 124 }} isCompact={false} />;
+  const sizes = { valueSize: 40, labelSize: 20 };
+  return (
+    <StatPanelFrame>
+      <SongFact field="startChord" value="Am7" {...sizes} />
+      <SongFact field="key" value="Em" {...sizes} />
+      <SongFact field="bpm" value={124} {...sizes} />
+    </StatPanelFrame>
+  );
 }
 
 export function ScoreLegend(): ReactNode {

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { Icon } from '../../../components/controls/Icon';
 import { Touchable } from '../../../components/controls/Touchable';
 import { BeatBar, type BeatBarProps } from '../../../components/metronome/BeatBar';
-import { SongFact } from '../../../components/song/SongFacts';
+import { SongFact } from '../../../components/song/SongFact';
 import { useTranslate } from '../../../contexts/TranslationContext';
 import type { Song } from '../../../model/song';
 import { MIN_TARGET_SIZE, PANEL_RADIUS } from '../../../theme/metrics';

@@ -2,18 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
-import type { SongFields } from '../../model/song';
 import type { ColorToken } from '../../theme/palettes';
 import { BodyText } from '../../theme/typography';
 import { Icon } from '../controls/Icon';
-import { StatPanelFrame } from '../layout/StatPanel';
-import {
-  FACT_FIELDS,
-  FACT_ICON_SIZE,
-  FACT_ICON_WIDTH,
-  type FactField,
-  listFactFields,
-} from './factFields';
+import { FACT_FIELDS, FACT_ICON_SIZE, FACT_ICON_WIDTH, type FactField } from './factFields';
 
 interface SongFactProps {
   field: FactField;
@@ -65,32 +57,6 @@ export function SongFact({
         {trailing}
       </View>
     </View>
-  );
-}
-
-interface SongFactsProps {
-  song: Pick<SongFields, FactField>;
-  /** Replaces the labels with icons. */
-  isCompact: boolean;
-}
-
-/** The chord, key and BPM of a song. Omits the empty ones. */
-export function SongFacts({ song, isCompact }: SongFactsProps): ReactNode {
-  const fields = listFactFields(song);
-  return (
-    fields.length > 0 && (
-      <StatPanelFrame>
-        {fields.map(field => (
-          <SongFact
-            key={field}
-            field={field}
-            value={song[field]}
-            valueSize={isCompact ? 28 : 40}
-            labelSize={isCompact ? null : 20}
-          />
-        ))}
-      </StatPanelFrame>
-    )
   );
 }
 
