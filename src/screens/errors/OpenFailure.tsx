@@ -12,6 +12,7 @@ import { type FailureStatus, useLibrary } from '../../contexts/LibraryContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { StatusIllustration } from './StatusIllustration';
 
 const ILLUSTRATIONS = {
@@ -22,6 +23,7 @@ const ILLUSTRATIONS = {
 
 export function OpenFailure({ status }: { status: FailureStatus }): ReactNode {
   const t = useTranslate();
+  const isNarrow = useNarrowLayout();
   const { hasRetried, retryOpen, recreateLibrary } = useLibrary();
   const { isBusy, runWhileBusy } = useBusyState();
   const runAction = useAction();
@@ -54,7 +56,7 @@ export function OpenFailure({ status }: { status: FailureStatus }): ReactNode {
   return (
     <Screen header={<Header title={t('common.appName')} leadingButton="none" />} footer={footer}>
       <EmptyState
-        illustration={<StatusIllustration {...ILLUSTRATIONS[status]} />}
+        illustration={!isNarrow && <StatusIllustration {...ILLUSTRATIONS[status]} />}
         title={t(`libraryError.${status}.title`)}
         message={t(`libraryError.${status}.message`)}
       >

@@ -5,15 +5,17 @@ import styled from 'styled-components/native';
 import { PrimaryButton } from '../../components/controls/Button';
 import { EmptyState } from '../../components/layout/EmptyState';
 import { useTranslate } from '../../contexts/TranslationContext';
+import { useNarrowLayout } from '../../hooks/useNarrowLayout';
 import { StatusIllustration } from './StatusIllustration';
 
 /** Replaces the navigator, so it cannot use Screen, dialogs or toasts. */
 export function RenderErrorScreen({ onReset }: { onReset(): void }): ReactNode {
   const t = useTranslate();
+  const isNarrow = useNarrowLayout();
   return (
     <Page>
       <EmptyState
-        illustration={<StatusIllustration icon="music-rest-quarter" />}
+        illustration={!isNarrow && <StatusIllustration icon="music-rest-quarter" />}
         title={t('renderError.title')}
         message={t('renderError.message')}
       >
