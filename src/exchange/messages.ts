@@ -64,6 +64,7 @@ function formatRowProblem(t: Translate, problem: Problem, mode: ImportMode): str
     case 'ambiguousDate':
     case 'assumedHeading':
     case 'possibleHeading':
+    case 'repeatedTitles':
       return t(`problems.${problem.code}`, { row, text: createExcerpt(problem.text) });
     case 'hiddenRows':
       return t('problems.hiddenRows', { row, count: problem.count });

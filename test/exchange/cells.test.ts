@@ -7,9 +7,10 @@ import { runSteps } from '../../src/exchange/steps';
 import { listProblems, listSongs, previewCsv } from './helpers';
 
 function previewColumn(header, values, layoutChanges = {}) {
-  const text = [`Setlist\tSong\t${header}`, ...values.map(value => `Gig\tLow Tide\t${value}`)].join(
-    '\n',
-  );
+  const text = [
+    `Setlist\tSong\t${header}`,
+    ...values.map((value, index) => `Gig\tLow Tide ${index + 1}\t${value}`),
+  ].join('\n');
   const spreadsheet = runSteps(readSpreadsheet('Band.csv', strToU8(text)));
   const [layout] = detectLayouts(spreadsheet.tables);
   return createPreview(spreadsheet, [{ ...layout, ...layoutChanges }], '');

@@ -69,6 +69,20 @@ describe('rows', () => {
     ]);
   });
 
+  test('the labels of a calendar grid give a warning', () => {
+    const weeks = ['Blue Road', 'Low Tide', 'Moth Waltz', 'Kite Season'].map(
+      title => `Midweek,\nSongs,${title}\nClosing,`,
+    );
+
+    expect(previewCsv(weeks.join('\n')).problems).toContainEqual(
+      expect.objectContaining({ code: 'repeatedTitles', text: 'Closing' }),
+    );
+  });
+
+  test('a song in every set gives no warning', () => {
+    expect(previewCsv('Setlist,Song\nPub,A\nFair,A\nClub,A').problems).toEqual([]);
+  });
+
   test('a second column with the same header gives a warning', () => {
     expect(previewCsv('Song,Key,,Key\nA,G,,B').problems).toMatchObject([
       { code: 'duplicateColumn', letter: 'D' },

@@ -8,7 +8,7 @@ export type ProblemDetail =
   | { code: 'conflictingDate' }
   | { code: 'possiblySplitCell' }
   | { code: 'possibleHeader' }
-  | { code: 'assumedHeading' | 'possibleHeading'; text: string }
+  | { code: 'assumedHeading' | 'possibleHeading' | 'repeatedTitles'; text: string }
   | { code: 'duplicateColumn'; letter: string; text: string }
   | { code: 'invalidCell' | 'ambiguousDate'; field: ColumnField; text: string }
   | { code: 'undecodableText' }

@@ -9,6 +9,7 @@ import { type Layout, splitRows } from './layout';
 import type { TableItem } from './parseRows';
 import { parseTable } from './parseTable';
 import { createProblem, type Problem, type ProblemReporter } from './problems';
+import { reportRepeatedTitles } from './repeatedTitles';
 
 export type IgnoredReason = 'empty' | 'hidden' | 'noTitleColumn' | 'noSongs';
 
@@ -91,6 +92,9 @@ export function readSheet(
   const hasSongs = items.some(item => 'fields' in item.content);
   if (hasSongs) {
     reportLayoutProblems(table, layout, columns, reportProblem);
+  }
+  if (!layout.isExport) {
+    reportRepeatedTitles(items, reportProblem);
   }
   const summary: SheetSummary = {
     sheetName: table.sheetName,
