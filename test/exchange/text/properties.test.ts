@@ -165,6 +165,7 @@ test.each([
   ['tooManyRows', 'Song\n'.repeat(MAX_ROW_COUNT + 2)],
   ['tooManyRows', `1. ${'x > '.repeat(100)}\n`.repeat(MAX_ROW_COUNT / 100 + 1)],
   ['fileTooLarge', 'x'.repeat(MAX_FILE_BYTE_COUNT + 1)],
+  ['fileTooLarge', 'é'.repeat(MAX_FILE_BYTE_COUNT / 2 + 1)],
 ])('refuses text with the code %s', (code, text) => {
   expect(() => parseTextList(text, TODAY)).toThrow(expect.objectContaining({ code }));
 });

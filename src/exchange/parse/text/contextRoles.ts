@@ -17,7 +17,7 @@ export function hasSongValues({ text }: SourceLine): boolean {
   return key !== undefined || bpm !== undefined;
 }
 
-function isNested(line: SourceLine | undefined, parent: SourceLine): boolean {
+export function isNested(line: SourceLine | undefined, parent: SourceLine): boolean {
   return line !== undefined && line.indent >= parent.indent + MIN_NESTING_INDENT;
 }
 

@@ -1,12 +1,21 @@
 import { foldText } from '../../../model/text';
 import { parseSectionMarker, stripDecoration } from '../sectionHeadings';
-import { isProse } from './prose';
+import { isProse, isSentence } from './prose';
 import { parseValues } from './songValues';
 import type { SourceLine } from './sourceLine';
 
 /** "Key: G" and "capo 2", but not "A" or "99", which can be titles. */
 function isValueLine({ text, marker }: SourceLine): boolean {
   return marker !== 'number' && /[:,] |[ck]apo|bpm|^key /i.test(text) && parseValues(text) !== null;
+}
+
+/** Moves the sentence of "Blue Road: a quiet start that lets the room settle." to the notes. */
+function extractDescription(line: SourceLine): void {
+  const [, title, description = ''] = /^([^:]{1,80}): (.+)$/.exec(line.text) ?? [];
+  if (title && !/[([][^)\]]*$/.test(title) && isSentence(description)) {
+    line.text = title;
+    line.notes.unshift(description);
+  }
 }
 
 /** Decides the role of a line that shows it without its context. */
@@ -20,6 +29,7 @@ export function assignEvidentRole(line: SourceLine): void {
     line.text = marker.kind === 'heading' ? marker.name : line.text;
   } else if (line.marker === 'number') {
     line.role = 'song';
+    extractDescription(line);
   } else if (isProse(line.text)) {
     line.role = 'omitted';
   } else if (isValueLine(line)) {
@@ -53,7 +63,7 @@ export function omitReplies(lines: readonly SourceLine[]): void {
 }
 
 const REMARKS_HEADING_PATTERN =
-  /^(?:note|(?:.+ )?notes|(?:legend[ae]?|leyenda)(?: \S+)?|gear|equipment|to ?do|reminders?|schedule|logistics|line-?up|infos?|details|notas|notizen|hinweise|besetzung|remarques|materiel|observacoes|avisos)$/;
+  /^(?:note|(?:.+ )?notes|(?:legend[ae]?|leyenda)(?: \S+)?|gear|equipment|to ?do|reminders?|schedule|logistics|line-?up|infos?|details|summary|resumen|resumo|zusammenfassung|notas|notizen|hinweise|besetzung|remarques|materiel|observacoes|avisos)$/;
 
 /** True for a heading such as "Notes" or "Gear", whose items are not songs. */
 export function isRemarksHeading(text: string): boolean {

@@ -8,7 +8,7 @@ interface ListItem {
 }
 
 const BULLET_PATTERN = new RegExp(
-  `^(?:[a-z]\\)\\s+|\\d\\.\\d{1,2}\\.?\\s+(?=\\p{L})|(?:-{1,2}>|[-–—*+•·‣⁃∙→\\uF0A7\\uF0B7${PICTOGRAPHS}]{1,8})\\s*(?:\\[[ xX✓]?\\]\\s*)?|\\[[ xX✓]?\\]\\s*)`,
+  `^(?:[a-z]\\)\\s+|\\d\\.\\d{1,2}\\.?\\s+(?=\\p{L})|(?:-{1,2}>|[-–—*+•·‣⁃∙→\\uF0A7\\uF0B7${PICTOGRAPHS}]{1,8})\\s*(?:\\[[ xX✓/-]?\\]\\s*)?|\\[[ xX✓/-]?\\]\\s*)`,
   'u',
 );
 const NUMBER_PATTERN =

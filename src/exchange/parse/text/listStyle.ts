@@ -24,6 +24,8 @@ const BYLINE_PATTERN =
   /^(.+) (?:by|von|par|por) (?!(?:me|you|your|my|mir|dir|moi|toi|ti|m[ií]m?|você)(?: |$))(.+)$/i;
 /** Titles contain these marks too, so they need more evidence than a byline. */
 const PUNCTUATED_ARTIST_PATTERNS = [
+  // In `Fen 'Blue Road'` the title comes second.
+  /^(?=.+? ['"‘“](.+)['"’”]$)(.+?) ['"‘“]/,
   /^([^/]+) \/ (.+)$/,
   /^([^;]+); ?(.+)$/,
   /^(.+), ?([^,]+)$/,

@@ -9,8 +9,11 @@ import { assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';
 import { detectListShape } from './listShape';
 import { detectListStyle, type ListStyle } from './listStyle';
 import { applyUnderlines, omitEmptyHeadings, omitFrontMatter } from './markdownRoles';
+import { assignNestedNotes } from './nestedNotes';
+import { applyNumberedGroups } from './numberedGroups';
 import { parseSongLine } from './parseSongLine';
 import { readPreamble } from './preamble';
+import { omitProseBlocks } from './proseBlocks';
 import { mergeValues } from './songValues';
 import { readSourceLine, type SourceLine } from './sourceLine';
 import { splitInlineHeading, splitLoneEnumeration, splitSegues } from './splitLine';
@@ -69,11 +72,14 @@ export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<
   omitFrontMatter(sourceLines);
   let lines = applyUnderlines(sourceLines);
   stripSenders(lines);
+  applyNumberedGroups(lines);
   stripBareNumbers(lines);
   restoreFirstIndent(lines);
   lines = yield* splitLines(lines, splitInlineHeading);
   yield* mapInSteps(lines, assignEvidentRole);
   omitReplies(lines);
+  yield* omitProseBlocks(lines);
+  yield* assignNestedNotes(lines);
   lines = yield* splitLines(lines, splitLoneEnumeration);
 
   const shape = detectListShape(lines);

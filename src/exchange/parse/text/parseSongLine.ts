@@ -16,8 +16,10 @@ const EVIDENT_ARTIST_PATTERN = /^(\S+ .+) by (?!(?:Me|You|Your|My|An?) )(\p{Lu}\
 const VERSION_PATTERN =
   /^(?:(?:\d{4} )?remaster(?:ed)?\b.*|(?:part|pt\.?|teil|partie|parte) [\div]+|live (?:at|in|from) .*|reprise|medley|instrumental|acoustic|unplugged|ao vivo|en vivo|.{1,20} (?:version|edit|remix)|\([^()]*\))$/i;
 /** Lower case only, because "Solo Dancing" can be a title that follows its artist. */
-const REMARK_PATTERN =
+export const REMARK_PATTERN =
   /\b(?:intro|outro|ending|solo|sings?|leads?|singt|canta|chante|starts|count[ -]in|vocals?|vox|tacet|segue|chorus|verse|tuning)\b|^(?:slow|fast|new|maybe|optional|langsam|schnell|lent[oa]?|r[aá]pid[oae])\??$/;
+/** "Fen (simple and easy)", but not "Fen (UK)" or "Fen (feat. Copper Lane)". */
+const ANNOTATED_ARTIST_PATTERN = /^(.+) \(([^()]+ \p{Ll}+[.!?]?)\)$/u;
 
 const trimSegment = createTrimmer(`\\s${PICTOGRAPHS}`);
 
@@ -30,7 +32,8 @@ function assignSegments([first = '', ...others]: string[], expectsArtist: boolea
     } else if (VERSION_PATTERN.test(segment)) {
       fields.title += segment.startsWith('(') ? ` ${segment}` : ` - ${segment}`;
     } else {
-      fields.artist = segment.replace(/^by /, '');
+      const [, artist = segment, notes = ''] = ANNOTATED_ARTIST_PATTERN.exec(segment) ?? [];
+      fields = mergeValues(fields, { artist: artist.replace(/^by /, ''), notes });
     }
   }
   return fields;

@@ -10,8 +10,10 @@ import { readTableLines, type TableLines } from './tableLines';
 import type { TextList } from './textList';
 
 function splitIntoLines(text: string): string[] {
-  // A character takes at least one byte.
-  if (text.length > MAX_FILE_BYTE_COUNT) {
+  // A character takes at least one byte, so the text beyond the limit needs no encoding.
+  if (
+    new TextEncoder().encode(text.slice(0, MAX_FILE_BYTE_COUNT + 1)).length > MAX_FILE_BYTE_COUNT
+  ) {
     throw new SpreadsheetError('fileTooLarge');
   }
   const joinedText = text.replaceAll('\0', '').replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');

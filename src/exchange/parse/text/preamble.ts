@@ -2,7 +2,8 @@ import type { LocalDate } from '../../../model/localDate';
 import { isEncoreHeading } from '../sectionHeadings';
 import { hasSongValues } from './contextRoles';
 import { findDate } from './findDate';
-import { hasHeadingMarks, type ListShape, startsMarkedList } from './listShape';
+import { hasSiblingHeading, isFirstHeading } from './firstHeading';
+import { hasHeadingMarks, type ListShape } from './listShape';
 import { isMessageHeader } from './markup';
 import { hasSentenceEnding } from './prose';
 import { GENERIC_NAME_PATTERN, LIST_WORD_PATTERN, readName } from './setlistName';
@@ -63,21 +64,6 @@ function measurePreamble(lines: readonly SourceLine[], shape: ListShape, today: 
   return isName ? index + 1 : index;
 }
 
-/** True when `line`, directly above the first song, is the first of several similar headings. */
-function isFirstHeading(line: SourceLine, body: readonly SourceLine[], shape: ListShape): boolean {
-  if (body[0]?.role === 'heading' || LIST_WORD_PATTERN.test(line.text)) {
-    return false;
-  }
-  return body.some(
-    (other, index) =>
-      (other.role === null || (other.role === 'heading' && line.headingLevel > 0)) &&
-      other.marker === line.marker &&
-      other.headingLevel === line.headingLevel &&
-      hasHeadingMarks(other, shape) === hasHeadingMarks(line, shape) &&
-      (hasHeadingMarks(other, shape) ? index > 0 : startsMarkedList(other, body[index + 1])),
-  );
-}
-
 /** Finds the setlist's name and date above the list. A name that has a date yields two lines. */
 export function readPreamble(
   lines: readonly SourceLine[],
@@ -91,7 +77,7 @@ export function readPreamble(
   );
   const wholeDateIndex = dates.findIndex(match => match?.date && match.isWholeText);
   const dateIndex = wholeDateIndex >= 0 ? wholeDateIndex : dates.findIndex(match => match?.date);
-  let hasName = preamble.some(line => line.role === 'name');
+  let isNameDecided = preamble.some(line => line.role === 'name');
 
   const decidedLines = preamble.flatMap((line, index): SourceLine[] => {
     const dateLines: SourceLine[] =
@@ -103,17 +89,19 @@ export function readPreamble(
       return [line, ...dateLines];
     }
     const name = readName(line);
-    const isLast = preamble.slice(index + 1).every(other => other.role !== null);
-    const isHeading = hasName
-      ? hasHeadingMarks(line, shape) || (isLast && isFirstHeading(line, body, shape))
-      : isLast && isFirstHeading(line, body, shape);
+    const linesBelow = preamble.slice(index + 1);
+    const isHeading =
+      (isNameDecided && hasHeadingMarks(line, shape)) ||
+      hasSiblingHeading(line, linesBelow, body) ||
+      (linesBelow.every(other => other.role !== null) && isFirstHeading(line, body, shape));
     if (name !== null && isHeading) {
+      isNameDecided = true;
       return [line];
     }
-    if (name === null || hasName) {
+    if (name === null || isNameDecided) {
       return [{ ...line, role: 'omitted' }, ...dateLines];
     }
-    hasName = true;
+    isNameDecided = true;
     return [{ ...line, role: 'name', text: name }, ...dateLines];
   });
   return [...decidedLines, ...body];

@@ -27,7 +27,8 @@ const PROSE_PATTERN = new RegExp(
     '^(?:let me know (?:if|what)|any (?:thoughts|changes|questions)|thoughts\\?|p\\.?s\\.?[: ]|n\\.?b\\.?[: ])',
     '\\b(?:sound ?check|load[ -]in|call time|aufbau|treffpunkt|prueba de sonido|passagem de som|balances?)\\b\\D{0,20}\\d',
     '^(?:venue|where|when|date|doors|start|address|dress code|tags|ort|wann|datum|beginn|einlass|lugar|fecha|lieu|local|data|notes?) ?: ?\\S',
-    '^(?:total|gesamt|summe|running time)[a-z ]{0,12}[:=~ -]{1,4}\\d|^\\d{1,3} (?:songs|lieder|canciones|temas|morceaux|musicas)\\b',
+    '^(?:total|gesamt[a-z]*|summe|running time)(?: (?:set|run|running|play|playing|(?:run|play)?time|length|duration|songs|approx|is|de)){0,3}[:=~ -]{1,4}\\d',
+    '^\\d{1,3} (?:songs|lieder|canciones|temas|morceaux|musicas)\\b',
     '^(?:what do you (?:think|reckon)|was meint ihr|que (?:os|les) parece|o que acham|ca vous va)\\W*$|\\b(?:about|around|etwa|unos|environ|uns) \\d+ min',
     '^<[^<>]+>$|^(?:image|video|audio|sticker) omitted$|^this message was deleted|^sent from my ',
   ].join('|'),
@@ -44,14 +45,18 @@ export function hasSentenceEnding(text: string): boolean {
   return /(?:\p{Ll}{2}\.|[!?,]|[:;]-?[)D])$/u.test(text);
 }
 
-function isSentence(text: string): boolean {
+export function isEnumeration(text: string): boolean {
+  const words = text.split(/\s+/);
+  return words.filter(word => word.endsWith(',')).length >= words.length / 4;
+}
+
+export function isSentence(text: string): boolean {
   const words = text.replace(/\([^()]*\)/g, '').split(/\s+/);
   const hasPunctuation = hasSentenceEnding(text) || text.endsWith(':');
   return (
     words.length > (hasPunctuation ? MIN_SENTENCE_WORD_COUNT : MAX_TITLE_WORD_COUNT) &&
     words.filter(word => /^\p{Ll}/u.test(word)).length > words.length * 0.6 &&
-    words.filter(word => word.endsWith(',')).length < words.length / 4 &&
-    !SEPARATOR_PATTERN.test(text)
+    !isEnumeration(words.join(' '))
   );
 }
 
@@ -61,6 +66,6 @@ export function isProse(text: string): boolean {
     !hasLetterOrDigit(text) ||
     isMessageHeader(text) ||
     PROSE_PATTERN.test(foldText(text).replace(/^[¡¿]/, '')) ||
-    isSentence(text)
+    isSentence(text.split(SEPARATOR_PATTERN, 1)[0]!)
   );
 }

@@ -14,8 +14,10 @@ export interface SourceLine {
   marker: 'number' | 'bullet' | 'tableRow' | null;
   /** The value of a 'number' marker. */
   number: number | null;
+  /** The 2 and the "Blue Road" of "2.1 Blue Road". */
+  subitem?: { groupNumber: number; text: string };
   indent: number;
-  /** The number of "#" before a Markdown heading, and otherwise 0. */
+  /** The level of a Markdown or HTML heading, and otherwise 0. */
   headingLevel: number;
   /** The whole line is bold, or framed as in "== Opening ==". */
   isEmphasized: boolean;
@@ -36,6 +38,7 @@ const MAX_LINE_LENGTH = 640;
 /** "== Opening ==" and "--- Opening". */
 const FRAME_PATTERN = /^([-–—=*~#]|\p{So})[^]*\1\uFE0F?$|^(?:---|===)/u;
 const EMPHASIZED_LINE_PATTERN = /^(?:[*_]{1,3}[^*_]+[*_]{1,3}:?|\[[^[\]]+\])$|^<(?:h\d|summary)\b/;
+const SUBITEM_PATTERN = /^(\d{1,2})\.(?:\d{1,2}|[A-Za-z])[.)]?\s+(.+)$/;
 const MAIL_QUOTE_PATTERN = /^(?:> ?){1,5}/;
 /** "Ana: " before the first item of a list. */
 const SENDER_PATTERN = /^(?!set)\p{L}{2,20}(?: \p{L}{1,20})?: (?=1[.)] |[-•] |set 1\b)/iu;
@@ -95,12 +98,14 @@ export function readSourceLine(rawLine: string): SourceLine | null {
   const isFramed = FRAME_PATTERN.test(plainText);
   const item = isFramed ? { text: plainText } : splitListMarker(plainText);
   const isStruckOut = /^[^\p{L}~]{0,12}~{1,2}[^\s~][^~]*~(?!\d)/u.test(markedText);
+  const [, groupNumber, subitemText] = SUBITEM_PATTERN.exec(plainText) ?? [];
   return createSourceLine(item.text, {
     ...item,
     text: item.text || markedText,
     role: plainText === '' || (isStruckOut && !parseSectionMarker(item.text)) ? 'omitted' : null,
     indent: line.search(/\S/) * (line.startsWith('\t') ? 4 : 1),
-    headingLevel: hashes.length,
+    ...(subitemText && { subitem: { groupNumber: Number(groupNumber), text: subitemText } }),
+    headingLevel: Number(/^<h([1-6])\b/.exec(markedText)?.[1] ?? hashes.length),
     isEmphasized: isFramed || EMPHASIZED_LINE_PATTERN.test(markedText),
     startsMessage: line !== prefixedLine,
     isTruncated: rawLine.trimEnd().length > MAX_LINE_LENGTH,
