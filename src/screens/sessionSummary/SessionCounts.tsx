@@ -50,7 +50,9 @@ export function SessionCounts({ session, hintCount }: SessionCountsProps): React
   );
 }
 
+// Not a percentage min-width, which Yoga resolves against the panel's parent.
 const Cell = styled(StatCell)<{ $hasTwoColumns: boolean }>`
-  min-width: ${({ $hasTwoColumns }) => ($hasTwoColumns ? 48 : 0)}%;
+  width: ${({ $hasTwoColumns }) => ($hasTwoColumns ? '40%' : 'auto')};
+  min-width: 0;
   padding: 2px 0;
 `;

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import { Button, ButtonFrame } from '../../../components/controls/Button';
 import { Icon, type IconName } from '../../../components/controls/Icon';
 import { useTranslate } from '../../../contexts/TranslationContext';
-import { CORNER_RADIUS } from '../../../theme/metrics';
+import { CORNER_RADIUS, MIN_TARGET_SIZE } from '../../../theme/metrics';
 import { BodyText } from '../../../theme/typography';
 import { METRONOME_WIDTH_RATIO, type PlayFrame } from '../layout/playFrame';
 
@@ -31,7 +31,7 @@ function ToolSlot({
   const theme = useTheme();
 
   return (
-    <View style={width === undefined ? styles.fill : { width }}>
+    <View style={width === undefined ? styles.flexibleSlot : { width }}>
       <View style={isAvailable ? styles.fill : styles.hidden}>{children}</View>
       <View
         aria-hidden
@@ -103,6 +103,8 @@ export function MetronomeTool({ frame, isAvailable, isActive, onPress }: ToolPro
 }
 
 const styles = StyleSheet.create({
+  // Yoga uses minWidth as the flex basis, so it must equal that of the step buttons beside it.
+  flexibleSlot: { flex: 1, minWidth: MIN_TARGET_SIZE },
   fill: { flex: 1 },
   hidden: { display: 'none' },
   button: { flex: 1, paddingVertical: 0, paddingHorizontal: 2 },
