@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import { type CellObject, utils, type WorkSheet, write } from 'xlsx';
 
-import { formatLocalDate } from '../../model/localDate';
+import { getLocalDate } from '../../model/localDate';
 import { SpreadsheetError } from '../errors';
 import { BASE_FIELDS, EXPORT_HEADERS, type ExportField, OPTIONAL_FIELDS } from '../fields';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT } from '../limits';
@@ -82,7 +82,7 @@ function* writeWorkbook(rows: readonly ExportRow[]): Steps<Uint8Array> {
 
 /** Throws SpreadsheetError for a file that would exceed a limit of the import. */
 export function* writeSetlists(sets: readonly ExportSet[], now: Date): Steps<WorkbookFile> {
-  const name = `setlists-${formatLocalDate(now)}.xlsx`;
+  const name = `setlists-${getLocalDate(now)}.xlsx`;
   return { name, bytes: yield* writeWorkbook(listExportRows(sets)) };
 }
 
