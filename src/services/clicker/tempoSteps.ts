@@ -1,6 +1,6 @@
 import type { ClickPattern } from './clicker';
 
-export const RAMP_STEP_BPM = 4;
+const RAMP_STEP_BPM = 4;
 export const RAMP_STEP_BAR_COUNT = 4;
 
 /** Whole bars at one tempo. */

@@ -38,7 +38,7 @@ export function createTextParser(
 }
 
 /** No header, number, key, length or date is longer. */
-export const MAX_VALUE_LENGTH = 150;
+const MAX_VALUE_LENGTH = 150;
 
 /** Returns the trimmed start of a cell, for parsers and tests that expect a short value. */
 export function getShortText(cellText = ''): string {
