@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import styled, { css } from 'styled-components/native';
+import styled from 'styled-components/native';
 
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, PANEL_RADIUS, type Spacing } from './metrics';
 
@@ -46,18 +46,4 @@ export const Card = styled(Column)`
   padding: 12px 14px;
   border-radius: ${PANEL_RADIUS}px;
   background-color: ${({ theme }) => theme.surface};
-`;
-
-export const listRowStyle = css`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: 56px;
-  padding: 8px 16px;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.line};
-`;
-
-export const ListRow = styled.View`
-  ${listRowStyle}
 `;

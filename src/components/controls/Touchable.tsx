@@ -6,9 +6,8 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import styled from 'styled-components/native';
 
-import { listRowStyle } from '../../theme/layout';
+import { useListRowStyle } from '../layout/useListRowStyle';
 
 export interface TouchableProps extends PressableProps {
   /** Disables the control without dimming it. */
@@ -29,9 +28,9 @@ export function Touchable({ isLocked, disabled, style, ...props }: TouchableProp
   );
 }
 
-export const TouchableRow = styled(Touchable)`
-  ${listRowStyle}
-`;
+export function TouchableRow({ style, ...props }: TouchableProps): ReactNode {
+  return <Touchable {...props} style={[useListRowStyle(), style]} />;
+}
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },

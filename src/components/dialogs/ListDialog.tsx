@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
-import { Fill, ListRow } from '../../theme/layout';
+import { Fill } from '../../theme/layout';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { IconButton } from '../controls/IconButton';
 import { LIST_BATCHING } from '../layout/listBatching';
 import { OverflowIndicator } from '../layout/OverflowIndicator';
+import { useListRowStyle } from '../layout/useListRowStyle';
 import { DialogFrame } from './DialogFrame';
 import { DialogTitle } from './DialogTitle';
 
@@ -23,24 +23,24 @@ export function ListDialog<Item>({
   ...listProps
 }: ListDialogProps<Item>): ReactNode {
   const t = useTranslate();
+  const rowStyle = useListRowStyle();
   const { hasMoreBelow, scrollProps } = useScrollOverflow();
 
   return (
     <DialogFrame title={title} placement="bottom" onCancel={onCancel}>
-      <TitleRow>
+      <View style={[rowStyle, styles.titleRow]}>
         <Fill>
           <DialogTitle title={title} reservedWidth={MIN_TARGET_SIZE} />
         </Fill>
         <IconButton icon="close" label={t('common.close')} onPress={onCancel} />
-      </TitleRow>
+      </View>
       <FlatList {...LIST_BATCHING} style={styles.list} {...listProps} {...scrollProps} />
       {hasMoreBelow && <OverflowIndicator />}
     </DialogFrame>
   );
 }
 
-const TitleRow = styled(ListRow)`
-  padding: 4px 4px 4px 16px;
-`;
-
-const styles = StyleSheet.create({ list: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  titleRow: { paddingVertical: 4, paddingRight: 4 },
+  list: { flexGrow: 0 },
+});

@@ -3,7 +3,7 @@ import { useTheme } from 'styled-components/native';
 
 import { PAGE_PADDING } from '../../theme/metrics';
 
-/** Returns `listRowStyle` as a plain style, because a styled component costs too much per row. */
+/** Returns a plain style, because a styled component costs too much per row. */
 export function useListRowStyle(): StyleProp<ViewStyle> {
   return [styles.row, { borderBottomColor: useTheme().line }];
 }

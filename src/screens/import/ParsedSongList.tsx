@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { useListRowStyle } from '../../components/layout/useListRowStyle';
 import { SectionHeading } from '../../components/setlist/SectionHeading';
 import { SongLines } from '../../components/song/SongLines';
 import { useTranslate } from '../../contexts/TranslationContext';
@@ -10,7 +12,6 @@ import type { SetlistColor } from '../../model/setlist';
 import type { SongFields } from '../../model/song';
 import { groupBySection } from '../../model/songGroups';
 import { formatLength } from '../../model/songLength';
-import { ListRow } from '../../theme/layout';
 import { PagedItems } from './PagedItems';
 
 const INITIAL_SONG_COUNT = 3;
@@ -22,6 +23,7 @@ function formatDetails({ artist, lengthSeconds, meter, notes }: SongFields): str
 
 export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistColor }): ReactNode {
   const t = useTranslate();
+  const rowStyle = useListRowStyle();
   const items = groupBySection(set.songs, set.sections).flatMap(({ section, songs }) => [
     ...(section ? [{ name: section.name, count: songs.length }] : []),
     ...songs,
@@ -35,9 +37,9 @@ export function ParsedSongList({ set, color }: { set: ParsedSet; color: SetlistC
       initialCount={Math.min(initialCount, 2 * INITIAL_SONG_COUNT)}
       renderItem={item =>
         'fields' in item ? (
-          <ListRow accessible>
+          <View accessible style={rowStyle}>
             <SongLines song={item.fields} details={formatDetails(item.fields)} />
-          </ListRow>
+          </View>
         ) : (
           <SectionHeading
             name={item.name}
