@@ -1,5 +1,5 @@
 import { useStore } from '../contexts/LibraryContext';
-import { applyUsualValues, type TextSet } from '../exchange/parse/text/buildTextSet';
+import { mergeWithUsualValues, type TextSet } from '../exchange/parse/text/buildTextSet';
 import type { KnownSong } from '../exchange/parse/text/repertoireMatcher';
 import { groupBy } from '../model/groupBy';
 import { getRotationColor } from '../model/setlist';
@@ -31,7 +31,7 @@ export function usePastedSetlistCreator(): (set: TextSet) => Promise<string> {
     );
     const completedSongs = songs.map((song, index) => {
       const values = usualValues.get(identities[index]!);
-      return values ? applyUsualValues(song, values) : song;
+      return values ? mergeWithUsualValues(song, values) : song;
     });
     const color = getRotationColor(store.countSetlists());
     return store.createSetlistWithSongs({ name, date, color }, completedSongs, sections);

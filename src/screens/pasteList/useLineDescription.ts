@@ -1,5 +1,5 @@
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
-import { applyUsualValues } from '../../exchange/parse/text/buildTextSet';
+import { mergeWithUsualValues } from '../../exchange/parse/text/buildTextSet';
 import { formatMeter } from '../../locales/formatMeter';
 import { joinDetails } from '../../locales/formatters';
 import { getComparisonKey } from '../../model/songIdentity';
@@ -38,7 +38,7 @@ export function useLineDescription(line: ReviewedLine): LineDescription {
     return { kind: 'question', title: song.title, key: song.key, details };
   }
 
-  const { key, bpm } = usualValues ? applyUsualValues(song, usualValues) : song;
+  const { key, bpm } = usualValues ? mergeWithUsualValues(song, usualValues) : song;
   const knownLabel = t(usualValues?.notes ? 'paste.knownWithNotes' : 'paste.known');
   return {
     kind: usualValues ? 'known' : 'song',

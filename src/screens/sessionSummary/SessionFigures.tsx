@@ -7,7 +7,7 @@ import type { CompletedEntry } from '../../model/session';
 import type { SessionOverview } from '../../model/sessionOverview';
 import { Row } from '../../theme/layout';
 import { BodyText, Caption, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
-import { ScoreBars } from './ScoreBars';
+import { ScoreHistogram } from './ScoreHistogram';
 import { SessionCounts } from './SessionCounts';
 
 interface SessionFiguresProps {
@@ -28,7 +28,7 @@ export function SessionFigures({ session, entries }: SessionFiguresProps): React
           </BodyText>
           <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{t('summary.average')}</Caption>
         </AverageColumn>
-        <ScoreBars scoreCounts={countScores(entries.map(entry => entry.score))} />
+        <ScoreHistogram scoreCounts={countScores(entries.map(entry => entry.score))} />
       </Row>
       <SessionCounts
         session={session}

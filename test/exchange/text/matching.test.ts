@@ -1,4 +1,4 @@
-import { applyUsualValues } from '../../../src/exchange/parse/text/buildTextSet';
+import { mergeWithUsualValues } from '../../../src/exchange/parse/text/buildTextSet';
 import { matchLine } from '../../../src/exchange/parse/text/matchLine';
 import { parseTextList } from '../../../src/exchange/parse/text/parseTextList';
 import { createRepertoireMatcher } from '../../../src/exchange/parse/text/repertoireMatcher';
@@ -64,7 +64,7 @@ test('a table row with a known title and another artist is a question', () => {
 test("a line's values win over the usual values, and its new notes are appended", () => {
   const usualValues = { ...EMPTY_SONG_FIELDS, title: 'A', key: 'G', bpm: 96, notes: 'Capo 2' };
   const song = { ...EMPTY_SONG_FIELDS, title: 'A', key: 'D', notes: 'capo 2\nSegue' };
-  expect(applyUsualValues(song, usualValues)).toEqual({
+  expect(mergeWithUsualValues(song, usualValues)).toEqual({
     ...usualValues,
     key: 'D',
     notes: 'Capo 2\nSegue',

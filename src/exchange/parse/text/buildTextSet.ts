@@ -31,7 +31,7 @@ function truncateNotes(song: SongFields): SongFields {
 }
 
 /** The line's values win. Its notes follow the usual notes, which are never replaced. */
-export function applyUsualValues(song: SongFields, usualValues: SongFields): SongFields {
+export function mergeWithUsualValues(song: SongFields, usualValues: SongFields): SongFields {
   const usualNotes = usualValues.notes.toLowerCase().split('\n');
   const addedNotes = song.notes
     .split('\n')

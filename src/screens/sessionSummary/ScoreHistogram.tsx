@@ -34,7 +34,7 @@ function ScoreBar({ score, fraction }: { score: Score; fraction: number }): Reac
 }
 
 /** The number of songs with each score. */
-export function ScoreBars({ scoreCounts }: { scoreCounts: ScoreCounts }): ReactNode {
+export function ScoreHistogram({ scoreCounts }: { scoreCounts: ScoreCounts }): ReactNode {
   const t = useTranslate();
   const { formatInteger } = useFormatters();
   const digitWidth = DIGIT_WIDTH * useTheme().fontScale;
