@@ -14,7 +14,7 @@ import { MigrationError, NewerDatabaseError, type Store } from '../database/stor
 import { throttleProgress } from '../hooks/throttleProgress';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Library } from '../model/library';
-import type { ProgressListener } from '../model/taskProgress';
+import type { ProgressListener } from '../model/runSteps';
 import { useServices } from './ServicesContext';
 
 export type FailureStatus = 'unreadable' | 'newer' | 'upgradeFailed';

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../model/taskProgress';
+import type { ProgressListener } from '../model/runSteps';
 import { migrateDatabase } from './migrations/migrateDatabase';
 import { READ_OPERATIONS, WRITE_OPERATIONS } from './operations';
 import type { SqlConnection, SqlDriver } from './sqlDriver';

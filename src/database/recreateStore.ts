@@ -1,5 +1,5 @@
 import type { Library } from '../model/library';
-import type { ProgressListener } from '../model/taskProgress';
+import type { ProgressListener } from '../model/runSteps';
 import { openStore } from './openStore';
 import type { SqlDriver } from './sqlDriver';
 import type { Store } from './store';

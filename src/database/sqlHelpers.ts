@@ -1,7 +1,7 @@
 import type { Library } from '../model/library';
 import type { SqlConnection, SqlValue } from './sqlDriver';
 
-type TableName = keyof Library | 'repertoire';
+export type TableName = keyof Library | 'repertoire';
 
 /** Keys are column names, which are interpolated into SQL: they must not come from user input. */
 export type ColumnValues = Record<string, SqlValue>;

@@ -1,4 +1,4 @@
-import type { ProgressListener } from '../model/taskProgress';
+import type { ProgressListener } from '../model/runSteps';
 import { waitForPaint } from './waitForPaint';
 
 const UPDATE_INTERVAL_MS = 150;

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { useStore } from '../contexts/LibraryContext';
 import type { StoredLibrary } from '../exchange/plan/storedLibrary';
+import type { ProgressListener } from '../model/runSteps';
 import type { SetlistOverview } from '../model/setlist';
 import type { SetlistImport } from '../model/setlistImport';
-import type { ProgressListener } from '../model/taskProgress';
 import { useSetlists } from './useSetlists';
 
 /** `position` distinguishes setlists that have the same name. */

@@ -1,7 +1,7 @@
 import { useLibrary, useStore } from '../contexts/LibraryContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { DatabaseReadError, type Store } from '../database/store';
-import type { ProgressListener } from '../model/taskProgress';
+import type { ProgressListener } from '../model/runSteps';
 import { createBackupBytes } from '../services/createBackupBytes';
 
 interface LibraryBackup extends Pick<Store, 'replaceLibrary'> {

@@ -1,8 +1,8 @@
 import type { Store } from '../database/store';
 import { checkBackupSize } from '../model/backup';
 import { serializeBackup } from '../model/backupFormat/serializeBackup';
+import type { ProgressListener } from '../model/runSteps';
 import type { Preferences } from '../model/settings';
-import type { ProgressListener } from '../model/taskProgress';
 
 /** Resolves to a backup that restores, or rejects with the BackupError that a restore would give. */
 export async function createBackupBytes(

@@ -3,7 +3,7 @@ import { strToU8 } from 'fflate';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { listProblems, listSongs, previewCsv } from './helpers';
 
 function previewColumn(header, values, layoutChanges = {}) {

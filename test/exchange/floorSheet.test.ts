@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { readNodeFontFile } from '../../dev/standIns/readNodeFontFile';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { layoutSection, PAGE_MARGIN } from '../../src/exchange/write/pdf/layoutSection';
 import { getPaperSize } from '../../src/exchange/write/pdf/paperSize';
 import { createTypeface } from '../../src/exchange/write/pdf/typeface';

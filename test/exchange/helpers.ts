@@ -8,7 +8,7 @@ import { SpreadsheetError } from '../../src/exchange/errors';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { groupBySection } from '../../src/model/songGroups';
 import { EMPTY_SONG_FIELDS } from '../../src/model/song';
 

@@ -7,7 +7,7 @@ import { createLayout, detectLayouts } from '../../src/exchange/parse/layout';
 import { matchHeader } from '../../src/exchange/parse/matchHeader';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { readSpreadsheet } from '../../src/exchange/read/readSpreadsheet';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { createSong, listSongs } from './helpers';
 
 function readTable(text) {

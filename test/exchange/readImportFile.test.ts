@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { readImportFile } from '../../src/exchange/read/readImportFile';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 
 test.each([
   ['Gig.txt', 'Title\tKey\nLow Tide\tG', 'spreadsheet'],

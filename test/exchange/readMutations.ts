@@ -4,7 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 
 import { setlistFieldsSchema } from '../../src/model/setlist';
 import { songFieldsSchema } from '../../src/model/songSchemas';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import importCases from '../fixtures/spreadsheets/expected.json';
 import gigCases from '../fixtures/spreadsheets/gigs/expected.json';

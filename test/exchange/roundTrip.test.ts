@@ -7,7 +7,7 @@ import { COMMON_METERS } from '../../src/model/meter';
 import { MAX_LENGTH_SECONDS } from '../../src/model/songLength';
 import { MAX_FILE_BYTE_COUNT } from '../../src/exchange/limits';
 import { getNameKey } from '../../src/exchange/names';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { writeSetlists } from '../../src/exchange/write/writeSpreadsheet';
 import { catchRefusal, createSet, createSong, listSets, previewFile } from './helpers';
 

@@ -2,7 +2,7 @@ import { read, utils } from 'xlsx';
 
 import { MAX_ROW_COUNT } from '../../src/exchange/limits';
 import { deduplicateNames } from '../../src/exchange/names';
-import { runSteps } from '../../src/exchange/steps';
+import { runSteps } from '../../src/model/runSteps';
 import { writeSetlists, writeTemplate } from '../../src/exchange/write/writeSpreadsheet';
 import { catchRefusal, createSet, createSong } from './helpers';
 

@@ -8,7 +8,7 @@ import {
 } from 'react';
 
 import { throttleProgress } from '../../hooks/throttleProgress';
-import type { ProgressListener } from '../../model/taskProgress';
+import type { ProgressListener } from '../../model/runSteps';
 import { useStackNavigation } from '../../navigation/routes';
 import { PaddedColumn } from '../../theme/layout';
 import { DialogFrame } from '../dialogs/DialogFrame';

@@ -1,7 +1,7 @@
 import { useServices } from '../../contexts/ServicesContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { BackupError } from '../../model/backup';
-import { type ProgressListener, scaleProgress } from '../../model/taskProgress';
+import type { ProgressListener } from '../../model/runSteps';
 import { useLibraryBackup } from '../../queries/useLibraryBackup';
 import { runWithSnapshot, type SnapshotCause } from '../../services/snapshots';
 import { useDialogs } from '../dialogs/useDialogs';
@@ -32,9 +32,9 @@ export function useSnapshotGuard(
 
   async function overwriteAfterSnapshot(overwriteData: OverwriteData): Promise<true> {
     await runWithProgress(title, async onProgress => {
-      const bytes = await createBackup(scaleProgress(onProgress, 0, 0.5));
+      const bytes = await createBackup(fraction => onProgress(fraction / 2));
       await runWithSnapshot(snapshotDirectory, cause, bytes, () =>
-        overwriteData(scaleProgress(onProgress, 0.5, 1)),
+        overwriteData(fraction => onProgress(0.5 + fraction / 2)),
       );
     });
     return true;

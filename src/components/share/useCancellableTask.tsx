@@ -1,7 +1,8 @@
 import { createRef } from 'react';
 
+import { throttleProgress } from '../../hooks/throttleProgress';
 import { waitForPaint } from '../../hooks/waitForPaint';
-import type { ProgressListener } from '../../model/taskProgress';
+import type { ProgressListener } from '../../model/runSteps';
 import { useShowDialog } from '../dialogs/DialogProvider';
 import { TaskDialog, type TaskDialogHandle } from './TaskDialog';
 
@@ -24,12 +25,7 @@ export function useCancellableTask(): RunCancellableTask {
       return <TaskDialog ref={dialogRef} title={title} onCancel={() => close(null)} />;
     }).then(() => controller.abort());
 
-    async function showProgress(fraction: number): Promise<void> {
-      dialogRef.current?.setFraction(fraction);
-      // After a blocking step, the first frame is overdue and precedes React's commit.
-      await waitForPaint();
-      await waitForPaint();
-    }
+    const showProgress = throttleProgress(fraction => dialogRef.current?.setFraction(fraction));
 
     return waitForPaint()
       .then(() => task(controller.signal, showProgress))

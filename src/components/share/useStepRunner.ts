@@ -1,4 +1,5 @@
-import { runSteps, runStepsInSlices, type Steps } from '../../exchange/steps';
+import { runSteps, runStepsInSlices } from '../../model/runSteps';
+import type { Steps } from '../../model/steps';
 import { useCancellableTask } from './useCancellableTask';
 
 /** Resolves to null when the user cancels. */

@@ -1,21 +1,17 @@
 import { groupBy } from '../../model/groupBy';
+import { type ProgressListener, runStepsWithProgress } from '../../model/runSteps';
 import type { SectionFields } from '../../model/section';
 import { getRotationColor } from '../../model/setlist';
 import type { SetlistImport } from '../../model/setlistImport';
 import type { SongFields } from '../../model/song';
-import {
-  createProgressCounter,
-  ignoreProgress,
-  scaleProgress,
-  splitIntoBatches,
-} from '../../model/taskProgress';
-import { refreshRepertoire } from '../repertoire/refreshRepertoire';
+import { mapInPhases, scaleSteps, type Steps } from '../../model/steps';
+import { refreshRepertoireInSteps } from '../repertoire/refreshRepertoire';
 import { listSections, replaceSections } from '../setlists/sectionQueries';
 import { createSetlist, saveSetlist } from '../setlists/setlistMutations';
 import { countSetlists, getSetlist } from '../setlists/setlistQueries';
-import { insertSongs } from '../songs/songMutations';
 import type { SqlConnection } from '../sqlDriver';
 import { requireRow } from '../sqlHelpers';
+import { insertSongsInSteps } from './insertSongsInSteps';
 import { applySongUpdates, type SetlistUpdates } from './songUpdates';
 
 /** Creates the setlist, or writes its new name and date. Returns its id. */
@@ -35,13 +31,13 @@ function writeSetlist(db: SqlConnection, setlistImport: SetlistImport): string {
 }
 
 /** Returns the songs' identities. */
-function appendContents(
+function* appendContents(
   db: SqlConnection,
   setlistId: string,
   songs: readonly SongFields[],
   sections: readonly SectionFields[] = [],
-): string[] {
-  const rows = insertSongs(db, setlistId, songs);
+): Steps<string[]> {
+  const rows = yield* insertSongsInSteps(db, setlistId, songs);
   if (rows[0] && sections.length > 0) {
     const offset = rows[0].position;
     replaceSections(db, setlistId, [
@@ -69,43 +65,38 @@ function updateSections(
   );
 }
 
-/** The transaction stays open while `onProgress` is awaited, so the caller must block the screen. */
-export async function importSetlists(
-  db: SqlConnection,
-  imports: readonly SetlistImport[],
-  onProgress = ignoreProgress,
-): Promise<void> {
+function* writeImports(db: SqlConnection, imports: readonly SetlistImport[]): Steps<void> {
   const identityLists: string[][] = [];
   const updatedTargets: (SetlistUpdates & Pick<SetlistImport, 'sections'>)[] = [];
-  const addSetlistProgress = createProgressCounter(
-    imports.length,
-    scaleProgress(onProgress, 0, 0.5),
-  );
-  for (const item of imports) {
+
+  function* writeImport(item: SetlistImport): Steps<void> {
     const setlistId = writeSetlist(db, item);
     if ('songs' in item) {
-      identityLists.push(appendContents(db, setlistId, item.songs, item.sections));
+      identityLists.push(yield* appendContents(db, setlistId, item.songs, item.sections));
     } else {
       updatedTargets.push({ ...item, setlistId });
     }
-    await addSetlistProgress(1);
   }
 
-  identityLists.push(applySongUpdates(db, updatedTargets));
+  const updateStart = imports.some(item => 'songs' in item) ? 0.5 : 0;
+  yield* scaleSteps(mapInPhases(imports, writeImport), 0, updateStart);
+  identityLists.push(yield* scaleSteps(applySongUpdates(db, updatedTargets), updateStart, 0.5));
   for (const { setlistId, sections } of updatedTargets) {
     if (sections) {
       updateSections(db, setlistId, sections);
+      yield;
     }
   }
 
   // Last, because refreshing after each setlist is quadratic in a song's number of copies.
-  const identities = [...new Set(identityLists.flat())];
-  const addSongProgress = createProgressCounter(
-    identities.length,
-    scaleProgress(onProgress, 0.5, 1),
-  );
-  for (const batch of splitIntoBatches(identities)) {
-    refreshRepertoire(db, batch);
-    await addSongProgress(batch.length);
-  }
+  yield* scaleSteps(refreshRepertoireInSteps(db, identityLists.flat()), 0.5, 1);
+}
+
+/** The transaction stays open while `onProgress` is awaited, so the caller must block the screen. */
+export function importSetlists(
+  db: SqlConnection,
+  imports: readonly SetlistImport[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  return runStepsWithProgress(writeImports(db, imports), onProgress);
 }

@@ -1,28 +1,19 @@
-import { countRows, type Library } from '../../model/library';
-import {
-  createProgressCounter,
-  ignoreProgress,
-  type ProgressListener,
-  scaleProgress,
-  splitIntoBatches,
-} from '../../model/taskProgress';
-import { refreshRepertoire } from '../repertoire/refreshRepertoire';
+import { groupBy } from '../../model/groupBy';
+import { countRows, type Library, LIBRARY_TABLES } from '../../model/library';
+import { type ProgressListener, runStepsWithProgress } from '../../model/runSteps';
+import type { SessionEntry } from '../../model/session';
+import { processBatches, scaleSteps, type Steps } from '../../model/steps';
+import { deferIndexes, truncateTables } from '../bulkWrites';
+import { refreshRepertoireInSteps } from '../repertoire/refreshRepertoire';
 import { encodeEntry } from '../sessions/entryQueries';
 import { encodeSession } from '../sessions/sessionQueries';
 import type { SqlConnection } from '../sqlDriver';
-import { type ColumnValues, IN_JSON_ARRAY, insertRows } from '../sqlHelpers';
+import { type ColumnValues, insertRows } from '../sqlHelpers';
 
-async function deleteAllRows(db: SqlConnection, onProgress: ProgressListener): Promise<void> {
-  // Entries are most of the rows, so they cascade from one batch of sessions at a time.
-  const sessionIds = db.execute<{ id: string }>('SELECT id FROM sessions').map(row => row.id);
-  const addProgress = createProgressCounter(sessionIds.length, onProgress);
-  for (const batch of splitIntoBatches(sessionIds)) {
-    db.execute(`DELETE FROM sessions WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(batch)]);
-    await addProgress(batch.length);
-  }
-  for (const table of ['songs', 'sections', 'setlists', 'excludedSongs', 'repertoire']) {
-    db.execute(`DELETE FROM ${table}`);
-  }
+/** The table is stored in the order of its primary key, which starts with the session's id. */
+function sortBySessionId(entries: readonly SessionEntry[]): SessionEntry[] {
+  const entriesBySession = groupBy(entries, entry => entry.sessionId);
+  return [...entriesBySession.keys()].sort().flatMap(id => entriesBySession.get(id)!);
 }
 
 function resetEventCounter(db: SqlConnection): void {
@@ -32,39 +23,44 @@ function resetEventCounter(db: SqlConnection): void {
     UNION ALL SELECT max(scoreSequence, editSequence) FROM songs))`);
 }
 
+function* insertTables(db: SqlConnection, library: Library): Steps<void> {
+  const rowCount = Math.max(countRows(library), 1);
+  let insertedCount = 0;
+
+  function* insertTable<Row>(
+    table: keyof Library,
+    rows: readonly Row[],
+    encodeRow: (row: Row) => ColumnValues,
+  ): Steps<void> {
+    const steps = processBatches(rows, batch => insertRows(db, table, batch.map(encodeRow)));
+    const start = insertedCount / rowCount;
+    insertedCount += rows.length;
+    yield* scaleSteps(deferIndexes(db, table, steps), start, insertedCount / rowCount);
+  }
+
+  yield* insertTable('setlists', library.setlists, setlist => setlist);
+  yield* insertTable('sections', library.sections, section => section);
+  yield* insertTable('songs', library.songs, song => song);
+  yield* insertTable('sessions', library.sessions, encodeSession);
+  yield* insertTable('sessionEntries', sortBySessionId(library.sessionEntries), encodeEntry);
+  yield* insertTable('playTimes', library.playTimes, playTime => playTime);
+  yield* insertTable('excludedSongs', library.excludedSongs, song => song);
+}
+
+/** Fills a database that has no rows. */
+export function* insertLibrary(db: SqlConnection, library: Library): Steps<void> {
+  yield* scaleSteps(insertTables(db, library), 0, 0.7);
+  resetEventCounter(db);
+  const identities = library.songs.map(song => song.identity);
+  yield* scaleSteps(refreshRepertoireInSteps(db, identities), 0.7, 1);
+}
+
 /** The transaction stays open while `onProgress` is awaited, so the caller must block the screen. */
-export async function replaceLibrary(
+export function replaceLibrary(
   db: SqlConnection,
   library: Library,
-  onProgress = ignoreProgress,
+  onProgress?: ProgressListener,
 ): Promise<void> {
-  const identities = [...new Set(library.songs.map(song => song.identity))];
-  const addProgress = createProgressCounter(
-    countRows(library) + identities.length,
-    scaleProgress(onProgress, 0.15, 1),
-  );
-
-  async function insertTable<Table extends keyof Library>(
-    table: Table,
-    encodeRow: (row: Library[Table][number]) => ColumnValues,
-  ): Promise<void> {
-    for (const batch of splitIntoBatches<Library[Table][number]>(library[table])) {
-      insertRows(db, table, batch.map(encodeRow));
-      await addProgress(batch.length);
-    }
-  }
-
-  await deleteAllRows(db, scaleProgress(onProgress, 0, 0.15));
-  await insertTable('setlists', setlist => setlist);
-  await insertTable('sections', section => section);
-  await insertTable('songs', song => song);
-  await insertTable('sessions', encodeSession);
-  await insertTable('sessionEntries', encodeEntry);
-  await insertTable('playTimes', playTime => playTime);
-  await insertTable('excludedSongs', song => song);
-  resetEventCounter(db);
-  for (const batch of splitIntoBatches(identities)) {
-    refreshRepertoire(db, batch);
-    await addProgress(batch.length);
-  }
+  truncateTables(db, [...LIBRARY_TABLES, 'repertoire']);
+  return runStepsWithProgress(insertLibrary(db, library), onProgress);
 }

@@ -1,4 +1,4 @@
-import { ignoreProgress, type ProgressListener } from '../../model/taskProgress';
+import type { ProgressListener } from '../../model/runSteps';
 import type { SqlConnection } from '../sqlDriver';
 import { runTransaction } from '../sqlHelpers';
 import { MigrationError, NewerDatabaseError } from '../store';
@@ -7,7 +7,7 @@ import { migrateToVersion2 } from './version2';
 
 interface Migration {
   version: number;
-  migrate(db: SqlConnection, onProgress: ProgressListener): Promise<void> | void;
+  migrate(db: SqlConnection, onProgress?: ProgressListener): Promise<void> | void;
 }
 
 /** A released migration never changes, so its limits are literals, not the model's constants. */
@@ -37,7 +37,7 @@ function checkForeignKeys(db: SqlConnection): void {
 async function applyMigrations(
   db: SqlConnection,
   storedVersion: number,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   // A migration that reads rows by their parent would silently drop an orphan.
   checkForeignKeys(db);
@@ -56,7 +56,7 @@ async function applyMigrations(
  */
 export async function migrateDatabase(
   db: SqlConnection,
-  onProgress = ignoreProgress,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const version = db.execute<{ user_version: number }>('PRAGMA user_version')[0]!.user_version;
   if (version > LATEST_VERSION) {

@@ -1,8 +1,10 @@
 import { groupBy } from '../../model/groupBy';
+import { processBatches, type Steps } from '../../model/steps';
 import { findRepresentativeCopy, getUsualValues } from '../../model/usualValues';
+import { deferIndexes } from '../bulkWrites';
 import { listCopies } from '../songs/songQueries';
 import type { SqlConnection } from '../sqlDriver';
-import { IN_JSON_ARRAY, insertRows } from '../sqlHelpers';
+import { IN_JSON_ARRAY, insertRows, selectCount } from '../sqlHelpers';
 import { computeLookupColumns } from './lookupColumns';
 import { computePracticeStates } from './practiceState';
 
@@ -38,4 +40,16 @@ export function refreshRepertoire(db: SqlConnection, identities: readonly string
     JSON.stringify(removedIdentities),
   ]);
   insertRows(db, 'repertoire', rows);
+}
+
+/** Like `refreshRepertoire`, for any number of songs. */
+export function refreshRepertoireInSteps(
+  db: SqlConnection,
+  identities: readonly string[],
+): Steps<void> {
+  // In key order, each batch reads and writes adjacent index pages.
+  const sortedIdentities = [...new Set(identities)].sort();
+  const steps = processBatches(sortedIdentities, batch => refreshRepertoire(db, batch));
+  const rewritesMostRows = sortedIdentities.length > selectCount(db, 'repertoire') / 2;
+  return rewritesMostRows ? deferIndexes(db, 'repertoire', steps) : steps;
 }

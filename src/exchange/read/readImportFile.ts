@@ -1,9 +1,9 @@
+import type { Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { removeExtension } from '../names';
 import { findHeader } from '../parse/findHeader';
 import { isListItem } from '../parse/text/listMarker';
-import type { Steps } from '../steps';
 import type { Spreadsheet } from '../table';
 import { decodePlainText, readCsvSample } from './readCsv';
 import { isZipFile, readSpreadsheet } from './readSpreadsheet';

@@ -1,7 +1,7 @@
+import type { Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { findHeader } from '../parse/findHeader';
-import type { Steps } from '../steps';
 import type { Spreadsheet, Table } from '../table';
 import { decodePlainText, readCsvText } from './readCsv';
 import { readWorkbook } from './readWorkbook';

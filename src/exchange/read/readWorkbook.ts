@@ -2,7 +2,7 @@ import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.
 import { zipSync } from 'fflate';
 import { read } from 'xlsx';
 
-import type { Steps } from '../steps';
+import type { Steps } from '../../model/steps';
 import type { Table } from '../table';
 import { readHiddenRowNumbers } from './hiddenRows';
 import { readSheetRows } from './sheetRows';

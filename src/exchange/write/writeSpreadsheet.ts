@@ -2,10 +2,11 @@ import { unzipSync, zipSync } from 'fflate';
 import { type CellObject, utils, type WorkSheet, write } from 'xlsx';
 
 import { getLocalDate } from '../../model/localDate';
+import { runSteps } from '../../model/runSteps';
+import type { Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import { BASE_FIELDS, EXPORT_HEADERS, type ExportField, OPTIONAL_FIELDS } from '../fields';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTE_COUNT } from '../limits';
-import { runSteps, type Steps } from '../steps';
 import { type ExportRow, type ExportSet, listExportRows } from './exportRows';
 
 // This module evaluates SheetJS, so the app loads it with `import()`.

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Library, libraryTablesSchema } from '../library';
 import type { Session, SessionEntry } from '../session';
 import type { Song } from '../song';
-import { mapWithProgress, type ProgressListener } from '../taskProgress';
+import { mapInSteps, type Steps } from '../steps';
 import { decodeEntries, type EncodedEntry, encodeEntries } from './entryCodec';
 import { createSongResolver, type SongReference } from './songResolver';
 import type { UnvalidatedTables } from './validateLibrary';
@@ -46,11 +46,9 @@ export function countEncodedRows({ sessionEntries, ...tables }: EncodedLibrary):
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
-export async function encodeLibrary(
-  source: LibrarySource,
-  onProgress: ProgressListener,
-): Promise<EncodedLibrary> {
+export function* encodeLibrary(source: LibrarySource): Steps<EncodedLibrary> {
   const library = source.readLibraryWithoutEntries();
+  yield;
   const songResolver = createSongResolver(library.songs);
   const sessions = library.sessions.map(session => ({
     ...session,
@@ -61,10 +59,8 @@ export async function encodeLibrary(
     sections: encodeTable(library.sections),
     songs: encodeTable(library.songs),
     sessions: encodeTable(sessions),
-    sessionEntries: await mapWithProgress(
-      library.sessions,
-      session => encodeEntries(source.readSessionEntries(session.id), session, songResolver),
-      onProgress,
+    sessionEntries: yield* mapInSteps(library.sessions, session =>
+      encodeEntries(source.readSessionEntries(session.id), session, songResolver),
     ),
     playTimes: encodeTable(library.playTimes),
     excludedSongs: encodeTable(library.excludedSongs),
@@ -72,20 +68,15 @@ export async function encodeLibrary(
 }
 
 /** Does not validate the rows. Malformed input throws, or gives rows that fail validation. */
-export async function decodeLibrary(
-  encoded: EncodedLibrary,
-  onProgress: ProgressListener,
-): Promise<UnvalidatedTables> {
+export function* decodeLibrary(encoded: EncodedLibrary): Steps<UnvalidatedTables> {
   const songs = decodeTable<Song>(encoded.songs);
   const songResolver = createSongResolver(songs);
   const sessions = decodeTable<EncodedSession>(encoded.sessions).map(session => ({
     ...session,
     songOrder: session.songOrder.map(songResolver.getSongId),
   }));
-  const entryLists = await mapWithProgress(
-    [...encoded.sessionEntries.entries()],
-    ([index, entries]) => decodeEntries(entries as EncodedEntry[], sessions[index]!, songResolver),
-    onProgress,
+  const entryLists = yield* mapInSteps(encoded.sessionEntries, (entries, index) =>
+    decodeEntries(entries as EncodedEntry[], sessions[index]!, songResolver),
   );
   return {
     setlists: decodeTable(encoded.setlists),

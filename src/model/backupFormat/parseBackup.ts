@@ -11,7 +11,8 @@ import {
   MAX_BACKUP_BYTES,
 } from '../backup';
 import { timestampSchema } from '../commonSchemas';
-import { ignoreProgress, type ProgressListener, scaleProgress } from '../taskProgress';
+import { type ProgressListener, runStepsWithProgress } from '../runSteps';
+import { scaleSteps, type Steps } from '../steps';
 import { version1LibrarySchema } from '../version1/librarySchema';
 import { upgradeVersion1Library } from '../version1/upgradeLibrary';
 import { computeChecksum } from './computeChecksum';
@@ -47,37 +48,37 @@ function parseFile(bytes: Uint8Array): BackupFile {
   return fileSchema.parse(json);
 }
 
-async function readVersion1Tables(
-  file: BackupFile,
-  onProgress: ProgressListener,
-): Promise<UnvalidatedTables> {
-  return upgradeVersion1Library(
-    await parseTables(version1LibrarySchema, file.library, scaleProgress(onProgress, 0, 0.3)),
-    scaleProgress(onProgress, 0.3, 1),
-  );
+function* readVersion1Tables(file: BackupFile): Steps<UnvalidatedTables> {
+  const library = yield* scaleSteps(parseTables(version1LibrarySchema, file.library), 0, 0.3);
+  return yield* scaleSteps(upgradeVersion1Library(library), 0.3, 1);
 }
 
-async function readVersion2Tables(
-  file: BackupFile,
-  onProgress: ProgressListener,
-): Promise<UnvalidatedTables> {
+function* readVersion2Tables(file: BackupFile): Steps<UnvalidatedTables> {
   const library = encodedLibrarySchema.parse(file.library);
   checkBackupSize({ rowCount: countEncodedRows(library) });
-  const checksum = await computeChecksum({ ...file, library }, scaleProgress(onProgress, 0, 0.4));
+  const checksum = yield* scaleSteps(computeChecksum({ ...file, library }), 0, 0.4);
   if (checksum !== file.checksum) {
     throw new Error(`Computed checksum ${checksum} differs from stored checksum ${file.checksum}`);
   }
-  return decodeLibrary(library, scaleProgress(onProgress, 0.4, 1));
+  return yield* scaleSteps(decodeLibrary(library), 0.4, 1);
+}
+
+function* readBackup(bytes: Uint8Array): Steps<Backup> {
+  const file = parseFile(bytes);
+  yield;
+  const readTables = file.version === 1 ? readVersion1Tables : readVersion2Tables;
+  const tables = yield* scaleSteps(readTables(file), 0, 0.6);
+  const library = yield* scaleSteps(validateLibrary(tables), 0.6, 1);
+  return { createdAt: file.createdAt, ...parseBackupSettings(file.settings), library };
 }
 
 /** Reads a backup of any released version, and validates all of it. Rejects with BackupError. */
-export async function parseBackup(bytes: Uint8Array, onProgress = ignoreProgress): Promise<Backup> {
+export async function parseBackup(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
   try {
-    const file = parseFile(bytes);
-    const readTables = file.version === 1 ? readVersion1Tables : readVersion2Tables;
-    const tables = await readTables(file, scaleProgress(onProgress, 0, 0.6));
-    const library = await validateLibrary(tables, scaleProgress(onProgress, 0.6, 1));
-    return { createdAt: file.createdAt, ...parseBackupSettings(file.settings), library };
+    return await runStepsWithProgress(readBackup(bytes), onProgress);
   } catch (error) {
     throw error instanceof BackupError
       ? error

@@ -4,11 +4,11 @@ import { formatLocalDate } from '../localDate';
 import type { Session, SessionEntry } from '../session';
 import type { Song } from '../song';
 import { getSongIdentity } from '../songIdentity';
-import { mapWithProgress, type ProgressListener, scaleProgress } from '../taskProgress';
+import { mapInSteps, scaleSteps, type Steps } from '../steps';
 import type { Version1Entry, Version1Library } from './librarySchema';
 import { resolveIdentities } from './resolveIdentities';
 
-function upgradeSongs({ songs }: Version1Library, onProgress: ProgressListener): Promise<Song[]> {
+function upgradeSongs({ songs }: Version1Library): Steps<Song[]> {
   const timestamps = [...new Set(songs.map(song => song.updatedAt))].sort();
   const timestampRanks = new Map(timestamps.map((timestamp, rank) => [timestamp, rank]));
   const upgradeSong = (song: Version1Library['songs'][number]): Song => ({
@@ -19,7 +19,7 @@ function upgradeSongs({ songs }: Version1Library, onProgress: ProgressListener):
     scoreSequence: 0,
     editSequence: timestampRanks.get(song.updatedAt)!,
   });
-  return mapWithProgress(songs, upgradeSong, onProgress);
+  return mapInSteps(songs, upgradeSong);
 }
 
 /**
@@ -39,8 +39,7 @@ function upgradeSessions({ sessions, sessionEntries }: Version1Library): Session
 function upgradeEntries(
   entries: readonly Version1Entry[],
   { songs, sessions }: Pick<Library, 'songs' | 'sessions'>,
-  onProgress: ProgressListener,
-): Promise<SessionEntry[]> {
+): Steps<SessionEntry[]> {
   const sessionSequences = new Map(sessions.map(session => [session.id, session.sequence]));
   // An entry without a session fails the validation that follows the upgrade.
   const getSequence = (entry: Version1Entry): number =>
@@ -54,7 +53,7 @@ function upgradeEntries(
     sequence: getSequence(entry),
     date: formatLocalDate(new Date(entry.at)),
   });
-  return mapWithProgress(entries, upgradeEntry, onProgress);
+  return mapInSteps(entries, upgradeEntry);
 }
 
 /** A copied score has no entry, and keeps the sequence 0. */
@@ -72,18 +71,12 @@ function assignScoreSequences(songs: readonly Song[], entries: readonly SessionE
  * Upgrades the rows of a version 1 database or backup. Its sessions get no play times: their start
  * and end times include pauses.
  */
-export async function upgradeVersion1Library(
-  library: Version1Library,
-  onProgress: ProgressListener,
-): Promise<Library> {
+export function* upgradeVersion1Library(library: Version1Library): Steps<Library> {
   const setlists = library.setlists.map(setlist => ({ ...setlist, date: null }));
-  const songs = await upgradeSongs(library, scaleProgress(onProgress, 0, 0.2));
+  const songs = yield* scaleSteps(upgradeSongs(library), 0, 0.2);
   const sessions = upgradeSessions(library);
-  const sessionEntries = await upgradeEntries(
-    library.sessionEntries,
-    { songs, sessions },
-    scaleProgress(onProgress, 0.2, 1),
-  );
+  const entrySteps = upgradeEntries(library.sessionEntries, { songs, sessions });
+  const sessionEntries = yield* scaleSteps(entrySteps, 0.2, 1);
   assignScoreSequences(songs, sessionEntries);
   return { ...createEmptyLibrary(), setlists, songs, sessions, sessionEntries };
 }

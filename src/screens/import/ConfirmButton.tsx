@@ -7,7 +7,7 @@ import { useSetToast } from '../../contexts/ToastContext';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
-import type { ProgressListener } from '../../model/taskProgress';
+import type { ProgressListener } from '../../model/runSteps';
 import { useStackNavigation } from '../../navigation/routes';
 import { useImportWriter } from '../../queries/useImportLibrary';
 import type { ImportPlanState } from './useImportPlan';

@@ -9,8 +9,8 @@ import {
   type KnownSong,
 } from '../../exchange/parse/text/repertoireMatcher';
 import type { TextList } from '../../exchange/parse/text/textList';
-import { mapInSteps, type Steps } from '../../exchange/steps';
 import { getToday } from '../../model/localDate';
+import { mapInSteps, type Steps } from '../../model/steps';
 
 export interface PastedLine extends MatchedLine {
   /** Stays the same while other lines are edited. */

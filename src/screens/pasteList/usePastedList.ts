@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { SpreadsheetError } from '../../exchange/errors';
-import { runStepsInSlices } from '../../exchange/steps';
 import { waitForPaint } from '../../hooks/waitForPaint';
+import { runStepsInSlices } from '../../model/runSteps';
 import { useKnownSongsReader } from '../../queries/usePastedSetlist';
 import type * as ReaderModule from './readPastedList';
 import type { ListReader, PastedList, ReadingOptions } from './readPastedList';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT } from '../../../src/exchange/limits';
 import { buildTextSet } from '../../../src/exchange/parse/text/buildTextSet';
 import { parseTextList } from '../../../src/exchange/parse/text/parseTextList';
-import { runSteps } from '../../../src/exchange/steps';
+import { runSteps } from '../../../src/model/runSteps';
 import { joinLines } from '../../../src/exchange/write/sharedSetlist';
 import { writeSetlistText } from '../../../src/exchange/write/text/writeSetlistText';
 import { createFormatters } from '../../../src/locales/formatters';

@@ -1,5 +1,5 @@
 import { SONG_TEXT_MAX_LENGTHS } from '../../../model/song';
-import { mapInSteps, type Steps } from '../../steps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import { stripDecoration } from '../sectionHeadings';
 import { isRemarksHeading } from './evidentRoles';
 import { hasHeadingMarks, type ListShape, startsMarkedList } from './listShape';

@@ -1,4 +1,4 @@
-import { mapInSteps, type Steps } from '../../steps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import { hasSongValues, isNested } from './contextRoles';
 import { SEPARATOR_PATTERN } from './listStyle';
 import { REMARK_PATTERN } from './parseSongLine';

@@ -1,8 +1,8 @@
 import type { LocalDate } from '../../../model/localDate';
 import { EMPTY_SONG_FIELDS, SONG_TEXT_MAX_LENGTHS, type SongFields } from '../../../model/song';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import { truncateText } from '../../../model/text';
 import { enforceRowLimit } from '../../read/sizeLimits';
-import { mapInSteps, type Steps } from '../../steps';
 import { stripBareNumbers } from './bareNumbers';
 import { assignContextRoles } from './contextRoles';
 import { assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';

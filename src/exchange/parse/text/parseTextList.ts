@@ -1,8 +1,9 @@
 import type { LocalDate } from '../../../model/localDate';
+import { runSteps } from '../../../model/runSteps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import { SpreadsheetError } from '../../errors';
 import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { enforceRowLimit } from '../../read/sizeLimits';
-import { mapInSteps, runSteps, type Steps } from '../../steps';
 import { splitIntoBlocks } from './findTables';
 import { parseLines, readSourceLines } from './parseLines';
 import type { SourceLine } from './sourceLine';

@@ -1,4 +1,4 @@
-import { mapInSteps, type Steps } from '../../steps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import { type Columns, layoutColumns, MIN_SIZE, type SheetRow, wrapTitle } from './columns';
 import type { Typeface } from './typeface';
 

@@ -1,4 +1,4 @@
-import { mapInSteps, type Steps } from '../../steps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import type { Column, Columns, SheetRow } from './columns';
 import { layoutRows, LINE_HEIGHT_RATIO, type WrappedRow } from './layoutRows';
 import type { PaperSize } from './paperSize';

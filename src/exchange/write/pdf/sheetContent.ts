@@ -5,7 +5,7 @@ import { formatMeter } from '../../../locales/formatMeter';
 import { type Formatters, joinDetails } from '../../../locales/formatters';
 import { groupBySection } from '../../../model/songGroups';
 import { getRunningTime } from '../../../model/songLength';
-import { mapInSteps, type Steps } from '../../steps';
+import { mapInSteps, type Steps } from '../../../model/steps';
 import type { SharedSetlist } from '../sharedSetlist';
 import type { SheetSection } from './layoutSection';
 import type { Typeface } from './typeface';

@@ -3,7 +3,8 @@ import './textDecoderPolyfill';
 import * as fontkit from '@cantoo/fontkit';
 import { PDFDocument, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
 
-import { runStepsInSlices, type Steps } from '../../steps';
+import { runStepsInSlices } from '../../../model/runSteps';
+import type { Steps } from '../../../model/steps';
 import type { SharedSetlist } from '../sharedSetlist';
 import { layoutSection, PAGE_MARGIN, type SheetPage } from './layoutSection';
 import { getPaperSize } from './paperSize';

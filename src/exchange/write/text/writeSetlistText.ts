@@ -1,10 +1,11 @@
 // Each line is written in its plainest form that the parser reads back unchanged.
 import type { LocalDate } from '../../../model/localDate';
+import { runSteps } from '../../../model/runSteps';
 import { groupBySection } from '../../../model/songGroups';
+import type { Steps } from '../../../model/steps';
 import { parseLines, readSourceLines } from '../../parse/text/parseLines';
 import { quoteText } from '../../parse/text/quotedText';
 import type { ListLine } from '../../parse/text/textList';
-import { runSteps, type Steps } from '../../steps';
 import { joinLines, type SharedSetlist } from '../sharedSetlist';
 import { writeSongLines } from './writeSongLines';
 

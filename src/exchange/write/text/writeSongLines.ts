@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal/es6';
 
 import { formatLength } from '../../../model/songLength';
+import { mapInSteps, scaleSteps, type Steps } from '../../../model/steps';
 import { detectListStyle, type ListStyle, PLAIN_STYLE } from '../../parse/text/listStyle';
 import { parseNumberedLine } from '../../parse/text/parseLines';
 import { quoteText } from '../../parse/text/quotedText';
-import { mapInSteps, type Steps } from '../../steps';
 import { joinLines, type SharedSong } from '../sharedSetlist';
 
 const SHARED_FIELDS = ['title', 'artist', 'key', 'bpm', 'meter', 'lengthSeconds'] as const;
@@ -41,13 +41,15 @@ export function* writeSongLines(storedSongs: readonly SharedSong[]): Steps<strin
     artist: joinLines(song.artist),
     key: joinLines(song.key),
   }));
-  let texts = yield* mapInSteps(songs, song => writeSong(song, [PLAIN_STYLE]));
+  const writeSongs = (styles: readonly ListStyle[]): Steps<string[]> =>
+    mapInSteps(songs, song => writeSong(song, styles));
+  let texts = yield* scaleSteps(writeSongs([PLAIN_STYLE]), 0, 0.9);
   // Together, titles such as "Hello, Dolly" and "Oh, Boy" can resemble "Title, Artist".
   const styles = [PLAIN_STYLE];
   let style = detectListStyle(texts);
   while (!styles.some(known => isEqual(known, style))) {
     styles.push(style);
-    texts = yield* mapInSteps(songs, song => writeSong(song, styles));
+    texts = yield* scaleSteps(writeSongs(styles), 0.9, 1);
     style = detectListStyle(texts);
   }
   return texts.map((text, index) => `${index + 1}. ${text}`);
