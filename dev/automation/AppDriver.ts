@@ -60,9 +60,9 @@ export class AppDriver {
   /** Taps each score, or Next for null, and waits for the song to change. Requires English. */
   async tapScores(...scores: (number | null)[]): Promise<void> {
     for (const score of scores) {
-      const progressText = await this.getControl(/Running order$/).getAttribute('aria-label');
+      const progressText = await this.getText(/^(Song )?\d+ \/ \d+$/).innerText();
       await this.tapControl(score === null ? 'Next' : new RegExp(`^${score}, `));
-      await this.getControl(progressText!).waitFor({ state: 'hidden' });
+      await this.getText(progressText).waitFor({ state: 'hidden' });
     }
   }
 

@@ -153,5 +153,5 @@ test('Resume opens the same song after a relaunch', async ({ app, page }) => {
   await app.tapScores(4);
   await page.reload();
   await app.tapButtons('Resume');
-  await expect(app.getControl('Song 2 / 3, Running order')).toBeVisible();
+  await expect(app.getText('Song 2 / 3')).toBeVisible();
 });

@@ -78,7 +78,7 @@ if (Platform.OS === 'android') {
 
     test('closes a dialog first', async () => {
       await createAndStartSetlist();
-      await pressButtons(/^Song 1/);
+      await pressButtons('Running order');
       await pressHardwareBack();
       expect(getControl('Next')).toBeOnTheScreen();
     });

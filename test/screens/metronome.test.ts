@@ -67,7 +67,7 @@ test('an audio failure is reported and play goes on', async () => {
 
 test('it stops behind the dialog about songs passed over', async () => {
   const { services } = await startSession();
-  await pressButtons(/Running order$/, /^3\. /, 'Metronome', 'Next');
+  await pressButtons('Running order', /^3\. /, 'Metronome', 'Next');
   expect(getControl('Play them')).toBeOnTheScreen();
   expect(services.clicker.playback).toBeNull();
 });

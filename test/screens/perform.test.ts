@@ -48,7 +48,7 @@ test('a section without lengths counts the songs left', async () => {
 
 test('the running order has sections and tempos', async () => {
   await startPerformance();
-  await pressButtons(/Running order$/);
+  await pressButtons('Running order');
   expect(getControl('Set 2', 'heading')).toBeOnTheScreen();
   expect(getControl('1. Blue Road, 96 BPM, current song')).toBeOnTheScreen();
 });

@@ -103,7 +103,7 @@ test('a hint tap while a score is being written shows no error', async () => {
 describe('after a jump to the last song and its score', () => {
   async function scoreLastSong() {
     const app = await startSession();
-    await pressButtons(/Running order$/, /^3\. Last Orders/, '5, Gig-ready');
+    await pressButtons('Running order', /^3\. Last Orders/, '5, Gig-ready');
     return app;
   }
 
@@ -123,7 +123,7 @@ describe('after a jump to the last song and its score', () => {
 
 test('a request plays next and leaves the setlist unchanged', async () => {
   const { listSongs } = await startSession([FRIDAY_GIG, SCORED_GIG]);
-  await pressButtons(/Running order$/, 'Add a request');
+  await pressButtons('Running order', 'Add a request');
   enterText('Search songs', 'cafe');
   await pressButtons(/^Café Lights/, 'Next');
   expectCurrentSong('Café Lights');
@@ -138,7 +138,7 @@ test('an unlocked control reports disabled as false, which Android needs to re-e
 
 test('the running order lists songs that share a key', async () => {
   await startSession([{ name: 'Friday Gig', songs: Array(3).fill({ title: 'Blues', key: 'G' }) }]);
-  await pressButtons(/Running order$/);
+  await pressButtons('Running order');
   expect(screen.getAllByText(/^\d\. Blues/)).toHaveLength(3);
 });
 

@@ -63,7 +63,7 @@ test('forward pages through long notes before it changes the song', async () => 
 
 test.each([
   ['Exit', 'Cancel'],
-  [/Running order$/, 'Close'],
+  ['Running order', 'Close'],
   [/Practice tempo$/, 'Close'],
   ['Edit song', 'Back'],
 ])('keys are released between %s and %s', async (openingButton, closingButton) => {

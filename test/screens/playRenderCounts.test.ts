@@ -23,8 +23,8 @@ const sessionView = jest.spyOn(sessionViewModule, 'SessionView');
 const createPlayLayout = jest.spyOn(playLayoutModule, 'createPlayLayout');
 
 test.each([
-  ['inOrder', '4, Solid', ['Song 3 / 4, Running order', 'BPM 102, Practice tempo'], 13],
-  ['perform', 'Next', ['Song 3 / 4, Running order'], 10],
+  ['inOrder', '4, Solid', ['BPM 102, Practice tempo'], 13],
+  ['perform', 'Next', [], 10],
 ])(
   'a song change in mode %s does only the work for the new song',
   async (mode, buttonName, expectedControlNames, maxStatementCount) => {

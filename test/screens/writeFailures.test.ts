@@ -62,7 +62,7 @@ const ACTIONS: [string, Step[], Step[]][] = [
   ['starting', [FRIDAY], ['Start']],
   ['scoring', [FRIDAY, 'Start'], [/^4, /]],
   ['going back', [FRIDAY, 'Start', 'Next'], ['Back']],
-  ['jumping', [FRIDAY, 'Start'], [/^Song 1/, /^3\. /]],
+  ['jumping', [FRIDAY, 'Start'], ['Running order', /^3\. /]],
   ['exiting', [FRIDAY, 'Start'], ['Exit', 'Exit']],
   ['correcting a score', [FRIDAY, 'Start', 'Next', 'Next', 'Next'], [/^Last Orders/, 'Solid']],
   ['pasting', ['Import', 'Paste a list', enterList], ['Import 2 songs']],

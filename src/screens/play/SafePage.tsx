@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
-
-import { Fill } from '../../theme/layout';
 
 /** An opaque page whose content avoids the system bars. */
 export function SafePage({ style, ...props }: ViewProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const pageStyle = {
+    flex: 1,
     backgroundColor: theme.page,
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
-  return <Fill {...props} style={[pageStyle, style]} />;
+  return <View {...props} style={[pageStyle, style]} />;
 }

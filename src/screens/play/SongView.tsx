@@ -13,7 +13,7 @@ import { SongHint } from './song/SongHint';
 import { type NotesPager, SongNotes } from './song/SongNotes';
 import { SongTransition } from './song/SongTransition';
 import { UpNext } from './song/UpNext';
-import { useSongState } from './useSongState';
+import { useStepFlag } from './useStepFlag';
 
 interface SongViewProps extends Pick<BeatBarProps, 'beatClock'> {
   session: PlaySession;
@@ -42,7 +42,7 @@ export function SongView({
 }: SongViewProps): ReactNode {
   const { song } = state;
   const { frame, layOutSong } = playLayout;
-  const [isExpanded, setIsExpanded] = useSongState(state.stepCount, false);
+  const [isExpanded, setIsExpanded] = useStepFlag(session, state.stepCount);
   const hint = isHintVisible ? song.hint : '';
   const nextItem = getUpNextItem(state);
   const layout = layOutSong({ ...song, hint, hasUpNext: nextItem !== null });

@@ -1,41 +1,36 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type Ref, type RefObject, useCallback, useImperativeHandle, useRef } from 'react';
+import { type RefObject, useCallback, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../../contexts/ServicesContext';
 import type { PageDirection } from './song/notesPaging';
 import type { NotesPager } from './song/SongNotes';
 import type { SessionActions } from './useSessionActions';
 
-export interface SwipeTarget {
+interface HandsFreeControls {
+  /** For the notes that pedals page. */
+  notesRef: RefObject<NotesPager | null>;
   handleSwipe(direction: PageDirection): void;
 }
 
-/** Connects swipes and pedals while `isEnabled`. Returns the ref for the notes that pedals page. */
+/** Connects swipes and pedals while `isEnabled`. */
 export function useHandsFreeControls(
-  swipeRef: Ref<SwipeTarget>,
   isEnabled: boolean,
   actions: SessionActions,
   toggleMetronome: () => void,
-): RefObject<NotesPager | null> {
+): HandsFreeControls {
   const { pedals } = useServices();
   const notesRef = useRef<NotesPager>(null);
-  const changeSong = useCallback(
-    (direction: PageDirection) =>
-      direction === 'forward' ? actions.showNextSong() : actions.showPreviousSong(),
-    [actions],
-  );
-
-  useImperativeHandle(
-    swipeRef,
-    () => ({
-      handleSwipe(direction) {
-        if (isEnabled) {
-          changeSong(direction);
-        }
-      },
-    }),
-    [isEnabled, changeSong],
-  );
+  const changeSong = useLatestCallback((direction: PageDirection) => {
+    if (!isEnabled) {
+      return;
+    }
+    if (direction === 'forward') {
+      actions.showNextSong();
+    } else {
+      actions.showPreviousSong();
+    }
+  });
 
   useFocusEffect(
     useCallback(() => {
@@ -51,5 +46,5 @@ export function useHandsFreeControls(
     }, [pedals, isEnabled, changeSong, toggleMetronome]),
   );
 
-  return notesRef;
+  return { notesRef, handleSwipe: changeSong };
 }

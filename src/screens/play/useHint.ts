@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import type { PlaySession } from '../../services/playSession/playSession';
-import { useSongState } from './useSongState';
+import { useStepFlag } from './useStepFlag';
 
 /** The hint appears before its write, so that a failed write does not withhold it. */
 export function useHint(
@@ -10,7 +10,7 @@ export function useHint(
   stepCount: number,
 ): { isHintVisible: boolean; toggleHint(): void } {
   const runAction = useAction();
-  const [isHintVisible, setIsHintVisible] = useSongState(stepCount, false);
+  const [isHintVisible, setIsHintVisible] = useStepFlag(session, stepCount);
 
   function toggleHint(): void {
     setIsHintVisible(!isHintVisible);

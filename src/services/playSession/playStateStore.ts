@@ -7,11 +7,13 @@ import { createPlayClock, type PlayClock } from './playClock';
 
 type StateChanges = Partial<Pick<PlayState, 'order' | 'completedScores' | 'isAtBreak'>>;
 
+export type PlayStateListener = (state: PlayState, previousState: PlayState) => void;
+
 /** Holds an open session in memory, so that a song change reads only the new song's row. */
 export interface PlayStateStore {
   clock: PlayClock;
   getState(): PlayState;
-  subscribe(listener: () => void): () => void;
+  subscribe(listener: PlayStateListener): () => void;
   /** Ends a break, unless `changes` says otherwise. */
   updateState(changes: StateChanges): void;
 }
@@ -22,7 +24,7 @@ export function readCompletedScores(store: Store, sessionId: string): PlayState[
 
 export function createPlayStateStore(store: Store, session: Session): PlayStateStore {
   const { id: sessionId, setlistId, mode } = session;
-  const listeners = new Set<() => void>();
+  const listeners = new Set<PlayStateListener>();
   const savedTimes = store.listPlayTimes(sessionId);
   const clock = createPlayClock(savedTimes);
   let state: PlayState;
@@ -53,10 +55,11 @@ export function createPlayStateStore(store: Store, session: Session): PlayStateS
   }
 
   function setState(nextState: PlayState): void {
+    const previousState = state;
     state = nextState;
     const sectionId = mode === 'perform' ? getCurrentItem(state).sectionId : '';
     clock.setSection(state.isAtBreak ? null : sectionId);
-    listeners.forEach(listener => listener());
+    listeners.forEach(listener => listener(nextState, previousState));
   }
 
   setState(readInitialState());

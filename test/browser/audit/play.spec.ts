@@ -4,12 +4,12 @@ import { defineAudit } from '../support/defineAudit';
 defineAudit('session', async ({ app, t, auditState }) => {
   await app.tapButtons(/^W/, t('setlistDetail.start'), t('play.exit'));
   await auditState('play-exit');
-  await app.tapButtons(t('common.cancel'), /1 \/ 3/);
+  await app.tapButtons(t('common.cancel'), t('play.runningOrder'));
   await auditState('play-running-order');
   await app.tapButtons(t('play.addRequest'));
   await auditState('play-request');
-  await app.tapButtons(t('common.close'), /1 \/ 3/, /^3\. /);
-  await app.getControl(/3 \/ 3/).waitFor();
+  await app.tapButtons(t('common.close'), t('play.runningOrder'), /^3\. /);
+  await app.getText(/3 \/ 3/).waitFor();
   await app.tapButtons(t('play.showHint'));
   await auditState('play-hint');
   await app.tapButtons(new RegExp(t('play.practiceTempo')));

@@ -6,7 +6,6 @@ import { useTheme } from 'styled-components/native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { useTranslate } from '../../../contexts/TranslationContext';
-import { joinLabels } from '../../../locales/formatters';
 import type { SetlistColor } from '../../../model/setlist';
 import { measureTextWidth } from '../../../theme/measureText';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
@@ -42,8 +41,6 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
   const t = useTranslate();
   const theme = useTheme();
   const { hasNoun, isOffset } = useMemo(() => fitProgressText(t, frame, total), [t, frame, total]);
-  const orderLabel = useMemo(() => t('play.runningOrder'), [t]);
-  const progressText = t('play.progress', { current, total });
 
   return (
     <>
@@ -56,14 +53,14 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
           numberOfLines={1}
           style={[styles.text, isOffset && styles.offset]}
         >
-          {hasNoun ? progressText : `${current} / ${total}`}
+          {hasNoun ? t('play.progress', { current, total }) : `${current} / ${total}`}
         </BodyText>
         {!frame.isPerform && (
           <IconButton icon="pencil-outline" label={t('play.editSong')} onPress={actions.editSong} />
         )}
         <IconButton
           icon="playlist-music-outline"
-          label={joinLabels(progressText, orderLabel)}
+          label={t('play.runningOrder')}
           onPress={actions.showRunningOrder}
         />
       </View>

@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
+import type { ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Fill } from '../../../theme/layout';
@@ -9,11 +10,11 @@ const ACTIVATION_DISTANCE = 24;
 const FAILURE_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 56;
 
-interface SwipeAreaProps extends PropsWithChildren {
+interface SwipeAreaProps extends ViewProps {
   onSwipe(direction: PageDirection): void;
 }
 
-export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
+export function SwipeArea({ onSwipe, ...viewProps }: SwipeAreaProps): ReactNode {
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -32,7 +33,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
 
   return (
     <GestureDetector gesture={gesture}>
-      <Fill collapsable={false}>{children}</Fill>
+      <Fill {...viewProps} collapsable={false} />
     </GestureDetector>
   );
 }

@@ -5,12 +5,15 @@ import { useTapLock } from '../../../hooks/useTapLock';
 
 const TapLockContext = createContext(false);
 
-/** Disables every LockablePressable below it for a moment after `contentKey` changes. */
+/**
+ * Disables every LockablePressable below it for a moment after `stepCount` changes. Keep `children`
+ * small: React searches them for consumers on each change.
+ */
 export function TapLockProvider({
-  contentKey,
+  stepCount,
   children,
-}: PropsWithChildren<{ contentKey: string }>): ReactNode {
-  return <TapLockContext value={useTapLock(contentKey)}>{children}</TapLockContext>;
+}: PropsWithChildren<{ stepCount: number }>): ReactNode {
+  return <TapLockContext value={useTapLock(String(stepCount))}>{children}</TapLockContext>;
 }
 
 /** Reads the lock itself, so that locking and unlocking renders neither its parent nor `children`. */

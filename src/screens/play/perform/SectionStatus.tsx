@@ -1,6 +1,7 @@
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { subscribeToTicks } from '../../../hooks/subscribeToTicks';
 import {
   getCurrentItem,
   getRemainingTime,
@@ -13,12 +14,14 @@ import { BodyText } from '../../../theme/typography';
 import { GAP, type PlayFrame } from '../layout/playFrame';
 import { TimeLeft } from './TimeLeft';
 
-/** Shorter than a second, so that the displayed seconds advance evenly. */
-const POLL_INTERVAL_MS = 250;
+const MS_PER_SECOND = 1000;
 
-function subscribeToTicks(onTick: () => void): () => void {
-  const timer = setInterval(onTick, POLL_INTERVAL_MS);
-  return () => clearInterval(timer);
+function useSectionSeconds(clock: PlayClock, sectionId: string): number {
+  const getTimeMs = (): number => clock.getSectionTimeMs(sectionId);
+  return useSyncExternalStore(
+    onTick => subscribeToTicks(getTimeMs, MS_PER_SECOND, onTick),
+    () => Math.floor(getTimeMs() / MS_PER_SECOND),
+  );
 }
 
 interface SectionStatusProps {
@@ -30,10 +33,11 @@ interface SectionStatusProps {
 /** The section, the time played in it and the time left. Only this component renders each second. */
 export function SectionStatus({ state, clock, frame }: SectionStatusProps): ReactNode {
   const { sectionId, sectionName } = getCurrentItem(state);
-  const sectionSeconds = useSyncExternalStore(subscribeToTicks, () =>
-    Math.floor(clock.getSectionTimeMs(sectionId) / 1000),
+  const sectionSeconds = useSectionSeconds(clock, sectionId);
+  const time = getRemainingTime(
+    state,
+    sectionSeconds - Math.floor(state.songStartMs / MS_PER_SECOND),
   );
-  const time = getRemainingTime(state, sectionSeconds - Math.floor(state.songStartMs / 1000));
   const textProps = { size: frame.labelSize, color: 'muted', numberOfLines: 1 } as const;
 
   return (

@@ -23,7 +23,7 @@ export function TempoSheet({ songBpm, metronome, onClose }: TempoSheetProps): Re
   const t = useTranslate();
   const { isRunning, changePracticeTempo, toggleMetronome } = metronome;
   const tempo = metronome.practiceTempo ?? { bpm: songBpm, hasRamp: false };
-  const audibleBpm = metronome.bpm ?? songBpm;
+  const audibleBpm = metronome.practiceBpm ?? songBpm;
   const getPercentageBpm = (percentage: number): number =>
     Math.max(Math.round((songBpm * percentage) / 100), MIN_BPM);
 

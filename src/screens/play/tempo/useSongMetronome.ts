@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { type Metronome, useMetronome } from '../../../components/metronome/useMetronome';
 import { useSettings } from '../../../contexts/SettingsContext';
-import type { PlayState } from '../../../model/playState';
-import { useSongState } from '../useSongState';
+import type { PlaySession } from '../../../services/playSession/playSession';
+import { useSessionListener, useStepListener } from '../useSessionListener';
 
 export interface PracticeTempo {
   bpm: number;
@@ -15,32 +15,28 @@ export interface PracticeTempo {
 export interface SongMetronome extends Pick<Metronome, 'isRunning' | 'stopMetronome'> {
   /** Null while the metronome is stopped. */
   beatClock: Metronome['beatClock'] | null;
-  /** The audible tempo, or else the one that it would start at. Null for a song with no BPM. */
-  bpm: number | null;
   /** Null until the user sets one for this song. */
   practiceTempo: PracticeTempo | null;
+  /** The BPM that `practiceTempo` has climbed to, or else the one that it would start at. */
+  practiceBpm: number | null;
   changePracticeTempo(tempo: PracticeTempo): void;
   toggleMetronome(): void;
 }
 
 /** The metronome for the current song. Each song starts stopped, or by itself in Perform. */
-export function useSongMetronome({ song, mode, isAtBreak, stepCount }: PlayState): SongMetronome {
+export function useSongMetronome(session: PlaySession): SongMetronome {
   const { countInBars, autoStartMetronome } = useSettings().settings;
   const { isRunning, currentBpm, beatClock, startMetronome, stopMetronome } = useMetronome();
-  // Editing the song's BPM also ends its practice tempo.
-  const [practiceTempo, setPracticeTempo] = useSongState<PracticeTempo | null>(
-    `${stepCount}:${song.bpm}`,
-    null,
-  );
-  const songBpm = isAtBreak ? null : song.bpm;
+  const [practiceTempo, setPracticeTempo] = useState<PracticeTempo | null>(null);
 
   function startAtTempo(tempo: PracticeTempo | null): void {
-    if (songBpm !== null) {
+    const { song, isAtBreak } = session.getState();
+    if (song.bpm !== null && !isAtBreak) {
       startMetronome({
-        bpm: tempo?.bpm ?? songBpm,
+        bpm: tempo?.bpm ?? song.bpm,
         meter: song.meter,
         barCount: countInBars,
-        targetBpm: tempo?.hasRamp ? songBpm : null,
+        targetBpm: tempo?.hasRamp ? song.bpm : null,
       });
     }
   }
@@ -49,22 +45,30 @@ export function useSongMetronome({ song, mode, isAtBreak, stepCount }: PlayState
     isRunning ? stopMetronome() : startAtTempo(practiceTempo),
   );
 
-  const handleSongChange = useLatestCallback(() => {
+  const resetMetronome = useLatestCallback(() => {
+    setPracticeTempo(null);
     if (isRunning) {
       stopMetronome();
     }
-    if (mode === 'perform' && autoStartMetronome) {
+    if (session.getState().mode === 'perform' && autoStartMetronome) {
       startAtTempo(null);
     }
   });
-  useEffect(handleSongChange, [stepCount, handleSongChange]);
+  useEffect(resetMetronome, [resetMetronome]);
+  useStepListener(session, resetMetronome);
+
+  // Editing the song's BPM also ends its practice tempo.
+  useSessionListener(session, (state, previousState) => {
+    if (state.song.bpm !== previousState.song.bpm) {
+      setPracticeTempo(null);
+    }
+  });
 
   return {
     isRunning,
     beatClock: isRunning ? beatClock : null,
-    // Without a practice tempo, `currentBpm` can still be the previous song's for one render.
-    bpm: practiceTempo ? (currentBpm ?? practiceTempo.bpm) : songBpm,
     practiceTempo,
+    practiceBpm: practiceTempo && (currentBpm ?? practiceTempo.bpm),
     changePracticeTempo(tempo) {
       setPracticeTempo(tempo);
       if (isRunning) {
