@@ -29,10 +29,12 @@ export function useSetlistSchedule(
 ): SetlistSchedule {
   return useLiveQuery(
     store => {
-      const calendar = createPracticeCalendar(today);
-      const currentSetlists = store.listCurrentSetlists(today, limit).map(setlist => ({
+      const overviews = store.listCurrentSetlists(today, limit);
+      const setlistIds = overviews.map(setlist => setlist.id);
+      const overdueCounts = store.countOverdueSongs(setlistIds, createPracticeCalendar(today));
+      const currentSetlists = overviews.map((setlist, index) => ({
         ...setlist,
-        overdueCount: store.countOverdueSongs(setlist.id, calendar),
+        overdueCount: overdueCounts[index]!,
       }));
       const includesPast = isPastExpanded ?? currentSetlists.length === 0;
       const pastSetlists = includesPast ? store.listPastSetlists(today, limit) : [];

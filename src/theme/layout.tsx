@@ -1,6 +1,7 @@
+// Plain components, because every screen and list row has them and a styled one costs too much.
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, PANEL_RADIUS, type Spacing } from './metrics';
 
@@ -8,8 +9,6 @@ interface StackProps extends ViewProps {
   ref?: Ref<View>;
   gap?: Spacing;
 }
-
-// Fill, Row and Column occur in every list row, where a styled component costs too much.
 
 export function Fill({ gap = 0, style, ...props }: StackProps): ReactNode {
   return <View {...props} style={[styles.fill, { gap }, style]} />;
@@ -23,27 +22,28 @@ export function Column({ gap = 8, style, ...props }: StackProps): ReactNode {
   return <View {...props} style={[{ gap }, style]} />;
 }
 
+export function WrappingRow({ style, ...props }: StackProps): ReactNode {
+  return <Row {...props} style={[styles.wrapping, style]} />;
+}
+
+export function PaddedColumn({ style, ...props }: StackProps): ReactNode {
+  return <Column {...props} style={[styles.padded, style]} />;
+}
+
+export function ReadableColumn({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[styles.readable, style]} />;
+}
+
+export function Card({ style, ...props }: StackProps): ReactNode {
+  const theme = useTheme();
+  return <Column {...props} style={[styles.card, { backgroundColor: theme.surface }, style]} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  padded: { padding: PAGE_PADDING },
+  readable: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  card: { paddingVertical: 12, paddingHorizontal: 14, borderRadius: PANEL_RADIUS },
 });
-
-export const WrappingRow = styled(Row)`
-  flex-wrap: wrap;
-`;
-
-export const PaddedColumn = styled(Column)`
-  padding: ${PAGE_PADDING}px;
-`;
-
-export const ReadableColumn = styled.View`
-  width: 100%;
-  max-width: ${MAX_CONTENT_WIDTH}px;
-  align-self: center;
-`;
-
-export const Card = styled(Column)`
-  padding: 12px 14px;
-  border-radius: ${PANEL_RADIUS}px;
-  background-color: ${({ theme }) => theme.surface};
-`;

@@ -139,7 +139,7 @@ test('an excluded song is not listed until it is included again', async () => {
 test('a ready song counts as overdue from its due date', async () => {
   const { store, setlistIds, playSong } = await createPracticeStore(ONE_COPY);
   await playSong(5);
-  const countOn = date => store.countOverdueSongs(setlistIds[0], createPracticeCalendar(date));
+  const countOn = date => store.countOverdueSongs(setlistIds, createPracticeCalendar(date))[0];
   expect([countOn('2027-01-10'), countOn('2027-01-11')]).toEqual([0, 1]);
 });
 

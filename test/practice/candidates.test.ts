@@ -85,12 +85,12 @@ test.each(SEEDS)('with seed %i, the candidates give the same plan as all songs',
 test('the overdue count agrees with isDue', async () => {
   const store = await createTestStore();
   await store.replaceLibrary(generateRandomLibrary(2));
-  for (const { id } of store.listSetlists()) {
-    const overdueSongs = store
-      .listSongProgress(id)
-      .filter(song => song.copyScore > 3 && isDue(song, CALENDAR));
-    expect(store.countOverdueSongs(id, CALENDAR)).toBe(overdueSongs.length);
-  }
+  const setlistIds = store.listSetlists().map(setlist => setlist.id);
+  const expectedCounts = setlistIds.map(
+    id =>
+      store.listSongProgress(id).filter(song => song.copyScore > 3 && isDue(song, CALENDAR)).length,
+  );
+  expect(store.countOverdueSongs(setlistIds, CALENDAR)).toEqual(expectedCounts);
 });
 
 test('of 300 new songs, 20 minutes read 7', async () => {

@@ -9,18 +9,22 @@ export function createDueCondition(deadlineExpression: string): string {
   return `(dueDate IS NULL OR dueDate <= ${deadlineExpression} OR practiceDate > ?2 OR playDate > ?2)`;
 }
 
-/** Counts the songs that are due although their score in the setlist says that they are ready. */
+/** Counts each setlist's songs that are due although their score there says that they are ready. */
 export function countOverdueSongs(
   db: SqlConnection,
-  setlistId: string,
+  setlistIds: readonly string[],
   { today, tomorrow }: PracticeCalendar,
-): number {
-  return selectCount(
-    db,
-    `songs CROSS JOIN repertoire USING (identity)
-    WHERE setlistId = ?3 AND songs.lastScore > ${MAX_WEAK_SCORE} AND ${createDueCondition('?1')}`,
-    [today, tomorrow, setlistId],
-  );
+): number[] {
+  return db
+    .execute<{ count: number }>(
+      `SELECT (
+        SELECT count(*) FROM songs CROSS JOIN repertoire USING (identity)
+        WHERE setlistId = setlist.value AND songs.lastScore > ${MAX_WEAK_SCORE}
+          AND ${createDueCondition('?1')}
+      ) AS count FROM json_each(?3) AS setlist ORDER BY setlist.key`,
+      [today, tomorrow, JSON.stringify(setlistIds)],
+    )
+    .map(row => row.count);
 }
 
 /** In set order. */

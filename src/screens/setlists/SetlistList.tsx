@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/controls/FloatingButton';
@@ -7,6 +8,7 @@ import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { ResumeBanner } from '../../components/session/ResumeBanner';
 import { useSetlistMenu } from '../../components/setlist/useSetlistMenu';
 import { useActiveSession } from '../../queries/useActiveSession';
+import { countInitialRows } from './countInitialRows';
 import { PastGigsToggle } from './PastGigsToggle';
 import { SetlistRow } from './SetlistRow';
 import { type HomeItem, useHomeItems } from './useHomeItems';
@@ -16,6 +18,7 @@ export function SetlistList(): ReactNode {
   const showSetlistMenu = useLatestCallback(useSetlistMenu());
   const activeSession = useActiveSession();
   const { items, addedSetlistId, loadMoreItems, setIsPastExpanded } = useHomeItems();
+  const screenHeight = useSafeAreaFrame().height;
   const listRef = useRef<FlatList<HomeItem>>(null);
   const retryScroll = useScrollToItem(listRef, items, addedSetlistId);
 
@@ -38,7 +41,7 @@ export function SetlistList(): ReactNode {
   return (
     <FlatList
       {...LIST_BATCHING}
-      initialNumToRender={7}
+      initialNumToRender={countInitialRows(items, screenHeight)}
       ref={listRef}
       testID="setlist-list"
       data={items}
