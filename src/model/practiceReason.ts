@@ -4,7 +4,8 @@ import type { PracticeState, RepertoireSong } from './repertoire';
 import { isWeakScore, type Score } from './score';
 
 export type PracticeReason =
-  | { kind: 'new' | 'weak' | 'due' | 'neededHint' | 'weakInSet' | 'unscoredInSet' }
+  | { kind: 'new' | 'unscored' | 'weak' | 'due' | 'neededHint' }
+  | { kind: 'weakInSet' | 'weakElsewhere' | 'unscoredInSet' }
   | { kind: 'gig'; status: 'new' | 'weak' | 'due'; setlistName: string; dayCount: number }
   | { kind: 'lowScore'; score: Score; date: LocalDate; dayCount: number }
   | { kind: 'stale'; dayCount: number }
@@ -25,7 +26,7 @@ export function getPracticeReason(
     Math.max(countDaysBetween(date, calendar.today), 0);
 
   if (lastScore === null) {
-    return { kind: 'new' };
+    return { kind: playDate === null ? 'new' : 'unscored' };
   }
   if (isWeakScore(lastScore)) {
     return practiceDate !== null &&

@@ -13,17 +13,23 @@ export interface SongProgress extends PracticeState {
   copyScore: Score | null;
 }
 
-/** A row that is weak or unscored needs work even if another copy has since scored higher. */
+/**
+ * A row that is weak or unscored needs work even if another copy has since scored higher. The reason
+ * is shown beside `copyScore`, so it never quotes a different score.
+ */
 function findReason(
   song: SongProgress,
   calendar: PracticeCalendar,
   deadline: LocalDate,
 ): PracticeReason | null {
-  if (song.copyScore === null && song.lastScore !== null) {
+  if (song.copyScore === null && (song.lastScore !== null || song.playDate !== null)) {
     return { kind: 'unscoredInSet' };
   }
   if (isWeakScore(song.copyScore) && song.copyScore !== song.lastScore) {
     return { kind: 'weakInSet' };
+  }
+  if (isWeakScore(song.lastScore) && song.copyScore !== song.lastScore) {
+    return { kind: 'weakElsewhere' };
   }
   return needsWork(song, calendar, deadline) ? getPracticeReason(song, calendar) : null;
 }

@@ -36,3 +36,15 @@ test.each([
     { lastScore: copyScore, reason: { kind } },
   ]);
 });
+
+test('a ready copy does not quote the weak score of another copy as its own', () => {
+  const song = createProgress('A', 3, '2027-01-22', 4);
+  expect(suggestSetlistPractice([song], null, CALENDAR)).toMatchObject([
+    { lastScore: 4, reason: { kind: 'weakElsewhere' } },
+  ]);
+});
+
+test('a played song whose score was reset is not described as new', () => {
+  const song = { ...createProgress('A', null, null), playDate: '2027-01-10' };
+  expect(suggestSetlistPractice([song], null, CALENDAR)[0].reason.kind).toBe('unscoredInSet');
+});

@@ -20,7 +20,7 @@ export function DueLabel({ identity }: { identity: string }): ReactNode {
     return <Caption>{t('due.excluded')}</Caption>;
   }
   if (state.lastScore === null) {
-    return <Caption>{t('reasons.new')}</Caption>;
+    return state.playDate === null && <Caption>{t('reasons.new')}</Caption>;
   }
   const dueDate = getValidDueDate(state, calendar);
   return <Caption>{describeDueDate(t, formatters, dueDate, calendar)}</Caption>;

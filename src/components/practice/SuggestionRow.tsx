@@ -17,9 +17,11 @@ import { describeReason } from './describeReason';
 const REASON_ICONS: Record<PracticeReason['kind'], IconName> = {
   gig: 'calendar-star',
   new: 'music-note-plus',
+  unscored: 'music-note-plus',
   unscoredInSet: 'music-note-plus',
   weak: 'trending-down',
   weakInSet: 'trending-down',
+  weakElsewhere: 'trending-down',
   lowScore: 'trending-down',
   neededHint: 'lightbulb-outline',
   due: 'clock-outline',

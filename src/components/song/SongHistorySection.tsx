@@ -42,9 +42,7 @@ export function SongHistorySection({
         </Column>
       )}
       {lastScore === null && (
-        <Caption>
-          {t(scores.length > 0 ? 'songHistory.unscoredSince' : 'songHistory.noScores')}
-        </Caption>
+        <Caption>{t(scores.length > 0 ? 'reasons.unscored' : 'songHistory.noScores')}</Caption>
       )}
       {lastScore !== null && lastScore !== scores.at(-1) && (
         <Caption>{t('songHistory.lastScore', { score: lastScore })}</Caption>

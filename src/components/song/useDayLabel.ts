@@ -1,12 +1,13 @@
 import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import { useToday } from '../../hooks/useToday';
 import { addCalendarDays, type LocalDate } from '../../model/localDate';
+import { getDayStyle } from './getDayStyle';
 
 /** Returns a function that formats a day, with its year unless that is the current one. */
 export function useDayLabel(): (date: LocalDate) => string {
   const { formatDay } = useFormatters();
-  const [currentYear = ''] = useToday().split('-');
-  return date => formatDay(date, date.startsWith(currentYear) ? 'dayMonth' : 'date');
+  const today = useToday();
+  return date => formatDay(date, getDayStyle(date, today));
 }
 
 /** Like `useDayLabel`, with "Today" and "Yesterday". Not for use inside a sentence. */
