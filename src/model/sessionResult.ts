@@ -21,7 +21,7 @@ export interface Comparison {
 
 /**
  * Compares a full run with the previous one, and any other session with the previous scores of its
- * own songs. Returns null when none of the songs that it scored had a score.
+ * own songs. Returns null when fewer than half of the songs that it scored had a score.
  */
 export function compareSession(
   session: SessionOverview,
@@ -36,8 +36,9 @@ export function compareSession(
       average: session.averageScore!,
     };
   }
-  const rescored = entries.filter(entry => entry.score !== null && entry.previousScore !== null);
-  if (rescored.length === 0) {
+  const scored = entries.filter(entry => entry.score !== null);
+  const rescored = scored.filter(entry => entry.previousScore !== null);
+  if (rescored.length === 0 || rescored.length < scored.length / 2) {
     return null;
   }
   return {

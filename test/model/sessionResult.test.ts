@@ -72,3 +72,12 @@ test('a comparison of one song names it', () => {
     title: 'Blue Road',
   });
 });
+
+test('a session of mostly first scores is not compared by its few other songs', () => {
+  const entries = [
+    { score: 5, previousScore: 4 },
+    { score: 2, previousScore: null },
+    { score: 3, previousScore: null },
+  ];
+  expect(compareSession(FULL_RUN, entries, null)).toBeNull();
+});

@@ -4,10 +4,11 @@ import { renderApp } from '../support/renderApp';
 import { SCORED_GIG } from '../support/sampleSetlists';
 import { getControl, pressButtons, pressScores } from '../support/screenActions';
 
-test('a session of skipped songs shows a dash as its average', async () => {
+test('a session of skipped songs has no average', async () => {
   await renderApp();
   await pressButtons(/^Friday Gig/, 'Start', 'Next', 'Next', 'Next');
   expect(screen.getByText('—')).toBeOnTheScreen();
+  expect(screen.getByText('No scores this time')).toBeOnTheScreen();
 });
 
 test('a run without weak songs is marked as ready and disables Retry', async () => {
@@ -24,6 +25,8 @@ test('each song shows how its score changed', async () => {
   expect(screen.getByLabelText('Café Lights, confidence 3, down from 5')).toBeOnTheScreen();
   expect(screen.getByLabelText('Second Sunrise, confidence 4, up from 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paper Lanterns, skipped')).toBeOnTheScreen();
+  await pressButtons('Retry weak songs (1)', /^3, /);
+  expect(screen.getByLabelText('Paper Lanterns, confidence 3, same as before')).toBeOnTheScreen();
 });
 
 test('a song shows that its hint was used', async () => {

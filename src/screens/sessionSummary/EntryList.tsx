@@ -27,9 +27,7 @@ export function EntryList({ session, isFromHistory, isLocked }: EntryListProps):
 
   const overview = (
     <Overview gap={12}>
-      {session.averageScore !== null && (
-        <SessionResult session={session} entries={entries} isFromHistory={isFromHistory} />
-      )}
+      <SessionResult session={session} entries={entries} isFromHistory={isFromHistory} />
       <SessionFigures session={session} entries={entries} />
       {!isFromHistory && <Caption size={15}>{t('summary.correctionHint')}</Caption>}
     </Overview>

@@ -12,7 +12,7 @@ import type { CompletedEntry } from '../../model/session';
 import { Fill } from '../../theme/layout';
 import { Caption, MAX_HEADING_FONT_SCALE, RowTitle } from '../../theme/typography';
 
-function describeChange(t: TFunction, { score, previousScore }: CompletedEntry): string | null {
+function describeChange(t: TFunction, { score, previousScore }: CompletedEntry): string {
   if (score === null) {
     return t('summary.entrySkipped');
   }
@@ -20,7 +20,7 @@ function describeChange(t: TFunction, { score, previousScore }: CompletedEntry):
     return t('summary.firstScore');
   }
   if (score === previousScore) {
-    return null;
+    return t('summary.unchanged');
   }
   return t(score > previousScore ? 'summary.upFrom' : 'summary.downFrom', { previousScore });
 }
@@ -46,10 +46,9 @@ export function EntryRow({ entry, isLocked, onPress }: EntryRowProps): ReactNode
     <>
       <Fill>
         <RowTitle numberOfLines={1}>{entry.title}</RowTitle>
-        {details.some(Boolean) && (
-          <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{joinDetails(...details)}</Caption>
-        )}
+        <Caption maxFontScale={MAX_HEADING_FONT_SCALE}>{joinDetails(...details)}</Caption>
       </Fill>
+      {onPress && <Icon name="pencil-outline" size={20} color="muted" />}
       <ScoreDot score={entry.score} />
     </>
   );
@@ -69,7 +68,6 @@ export function EntryRow({ entry, isLocked, onPress }: EntryRowProps): ReactNode
       style={rowStyle}
     >
       {content}
-      <Icon name="pencil-outline" size={22} color="muted" />
     </Touchable>
   );
 }

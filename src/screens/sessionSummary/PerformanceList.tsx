@@ -77,7 +77,7 @@ export function PerformanceList({ session }: { session: SessionOverview }): Reac
       <ResultCard
         icon="microphone-variant"
         title={t('summary.performedCount', { count: session.playedCount })}
-        message={t('summary.performedMessage')}
+        message={t('summary.scoresKept')}
         isHighlighted
       />
       <SessionCounts session={session} hintCount={null} />

@@ -7,6 +7,8 @@ import { isFullRun, type SessionOverview } from '../../model/sessionOverview';
 import { compareSession, getAverageChange, isSessionReady } from '../../model/sessionResult';
 import { useSetlistResult } from '../../queries/useSessionSummary';
 
+const TREND_COLORS = { up: 'success', down: 'warning', neutral: 'muted' } as const;
+
 interface SessionResultProps {
   session: SessionOverview;
   entries: readonly CompletedEntry[];
@@ -30,6 +32,15 @@ export function SessionResult({ session, entries, isFromHistory }: SessionResult
       })
     : t('summary.comparison.none');
 
+  if (session.averageScore === null) {
+    return (
+      <ResultCard
+        icon="skip-next"
+        title={t('summary.allSkipped')}
+        message={t('summary.scoresKept')}
+      />
+    );
+  }
   if (isSessionReady(session, entries) || (isReady && !isFromHistory)) {
     const isSingleSong = session.setlistId === null && entries.length === 1;
     const title = t(isSingleSong ? 'summary.songReady' : 'summary.allReady');
@@ -45,5 +56,12 @@ export function SessionResult({ session, entries, isFromHistory }: SessionResult
   const direction = change > 0 ? 'up' : 'down';
   const trend = change === 0 ? 'neutral' : direction;
   const title = t(`summary.trend.${trend}`, { change: formatAverage(Math.abs(change)) });
-  return <ResultCard icon={`trending-${trend}`} title={title} message={message} />;
+  return (
+    <ResultCard
+      icon={`trending-${trend}`}
+      iconColor={TREND_COLORS[trend]}
+      title={title}
+      message={message}
+    />
+  );
 }
