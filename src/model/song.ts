@@ -62,9 +62,11 @@ export function pickSongFields(song: SongFields): SongFields {
 
 /** The inverse of `songInputSchema`. The keys are in the order of the editor's fields. */
 export function formatSongInput(song: SongFields): SongInput {
+  const { meter, lengthSeconds, ...fields } = pickSongFields(song);
   return {
-    ...pickSongFields(song),
+    ...fields,
     bpm: String(song.bpm ?? ''),
-    lengthSeconds: song.lengthSeconds === null ? '' : formatLength(song.lengthSeconds),
+    meter,
+    lengthSeconds: lengthSeconds === null ? '' : formatLength(lengthSeconds),
   };
 }

@@ -10,7 +10,7 @@ test('a new user builds a set, plays it across a reload and retries the weak son
   await app.tapButtons('Save', /^First gig/, 'Add song');
 
   await expect(app.getControl('Title', 'textbox')).toBeFocused();
-  await page.keyboard.type('Blue Road\nCopper Lane\nAm7\nG\n96\n\n\nBass riff');
+  await page.keyboard.type('Blue Road\nCopper Lane\nAm7\nG\n96\nBass riff');
   await app.tapButtons('Save and add another');
   await expect(app.getText('Added “Blue Road”')).toBeVisible();
   await page.keyboard.type('Low Tide');

@@ -61,11 +61,11 @@ export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): Rea
           autoFocus={isNew}
           enterKeyHint="done"
         />
-        <GigDatePicker date={draft.values.date} onChange={date => draft.setField('date', date)} />
         <ColorGrid
           selectedColor={draft.values.color}
           onSelect={color => draft.setField('color', color)}
         />
+        <GigDatePicker date={draft.values.date} onChange={date => draft.setField('date', date)} />
       </FormScrollView>
     </Screen>
   );

@@ -4,9 +4,10 @@ import { MultilineField } from '../../components/forms/MultilineField';
 import { TextField } from '../../components/forms/TextField';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { Column } from '../../theme/layout';
+import { BpmField } from './BpmField';
 import type { InputRefs } from './inputRefs';
 import { KeyFields } from './KeyFields';
-import { TimingFields } from './TimingFields';
+import { MeterAndLengthFields } from './MeterAndLengthFields';
 import { TitleSuggestions } from './TitleSuggestions';
 import { useSongField } from './useSongField';
 
@@ -37,7 +38,7 @@ export function SongForm({ inputRefs, isNew, isDirty }: SongFormProps): ReactNod
         autoCapitalize="words"
       />
       <KeyFields inputRefs={inputRefs} />
-      <TimingFields inputRefs={inputRefs} />
+      <BpmField inputRefs={inputRefs} />
       <MultilineField
         {...hintField}
         ref={hintRef}
@@ -50,6 +51,7 @@ export function SongForm({ inputRefs, isNew, isDirty }: SongFormProps): ReactNod
         placeholder={t('songEditor.notesPlaceholder')}
         minHeight={144}
       />
+      <MeterAndLengthFields inputRefs={inputRefs} />
     </>
   );
 }

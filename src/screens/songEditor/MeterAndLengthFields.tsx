@@ -11,16 +11,13 @@ import { COMMON_METERS, getBarAccents } from '../../model/meter';
 import { formatLength } from '../../model/songLength';
 import { FieldPair } from './FieldPair';
 import type { InputRefs } from './inputRefs';
-import { TapTempoButton } from './TapTempoButton';
 import { useSongField } from './useSongField';
 
-/** The BPM, the meter and the length. */
-export function TimingFields({ inputRefs }: { inputRefs: InputRefs }): ReactNode {
+export function MeterAndLengthFields({ inputRefs }: { inputRefs: InputRefs }): ReactNode {
   const t = useTranslate();
   const { showMenu } = useDialogs();
   const runAction = useAction();
-  const { bpmRef, meterRef, lengthSecondsRef, hintRef } = inputRefs;
-  const bpmField = useSongField('bpm');
+  const { meterRef, lengthSecondsRef } = inputRefs;
   const meterField = useSongField('meter');
   const lengthField = useSongField('lengthSeconds');
 
@@ -56,40 +53,31 @@ export function TimingFields({ inputRefs }: { inputRefs: InputRefs }): ReactNode
   }
 
   return (
-    <>
+    <FieldPair>
       <TextField
-        {...bpmField}
-        ref={bpmRef}
-        nextInputRef={meterRef}
-        inputMode="numeric"
-        accessory={<TapTempoButton onTempo={bpm => bpmField.onChangeText(String(bpm))} />}
+        {...meterField}
+        value={formatMeter(t, meterField.value)}
+        ref={meterRef}
+        nextInputRef={lengthSecondsRef}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        trailing={
+          <IconButton
+            icon="chevron-down"
+            label={t('songEditor.chooseMeter')}
+            onPress={() => runAction(chooseMeter)}
+          />
+        }
       />
-      <FieldPair>
-        <TextField
-          {...meterField}
-          value={formatMeter(t, meterField.value)}
-          ref={meterRef}
-          nextInputRef={lengthSecondsRef}
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          trailing={
-            <IconButton
-              icon="chevron-down"
-              label={t('songEditor.chooseMeter')}
-              onPress={() => runAction(chooseMeter)}
-            />
-          }
-        />
-        <TextField
-          {...lengthField}
-          ref={lengthSecondsRef}
-          nextInputRef={hintRef}
-          inputMode="decimal"
-          helperText={t('songEditor.lengthHelp')}
-          selectTextOnFocus
-          onBlur={reformatLength}
-        />
-      </FieldPair>
-    </>
+      <TextField
+        {...lengthField}
+        ref={lengthSecondsRef}
+        enterKeyHint="done"
+        inputMode="decimal"
+        helperText={t('songEditor.lengthHelp')}
+        selectTextOnFocus
+        onBlur={reformatLength}
+      />
+    </FieldPair>
   );
 }
