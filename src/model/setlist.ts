@@ -59,6 +59,15 @@ export function getRotationColor(setlistCount: number): SetlistColor {
   return colors[setlistCount % colors.length]!;
 }
 
+/** Like `getRotationColor`, but skips `usedColors` unless they are the whole palette. */
+export function getUnusedColor(
+  setlistCount: number,
+  usedColors: readonly SetlistColor[],
+): SetlistColor {
+  const colors = SETLIST_COLOR_NAMES.map((_name, index) => getRotationColor(setlistCount + index));
+  return colors.find(color => !usedColors.includes(color)) ?? getRotationColor(setlistCount);
+}
+
 /** Returns "name suffix", with `name` truncated so that the result is a valid setlist name. */
 export function appendNameSuffix(name: string, suffix: string): string {
   const maxNameLength = SETLIST_NAME_MAX_LENGTH - countCodePoints(` ${suffix}`);

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { PrimaryButton } from '../../components/controls/Button';
@@ -10,24 +10,19 @@ import { Screen } from '../../components/layout/Screen';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useDraft } from '../../drafts/useDraft';
 import { useAction } from '../../hooks/useAction';
-import { getRotationColor, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
+import { setlistFieldsSchema } from '../../model/setlist';
 import type { RouteProps } from '../../navigation/routes';
-import { useSetlistOperations } from '../../queries/useSetlistOperations';
 import { ColorGrid } from './ColorGrid';
 import { GigDatePicker } from './GigDatePicker';
+import { useInitialFields } from './useInitialFields';
 import { useSetlistSaver } from './useSetlistSaver';
 
 export function SetlistEditorScreen({ route }: RouteProps<'SetlistEditor'>): ReactNode {
   const { setlistId } = route.params;
   const t = useTranslate();
-  const { getSetlist, countSetlists } = useSetlistOperations();
   const saveFields = useSetlistSaver(setlistId);
   const runAction = useAction();
-  const [initialFields] = useState((): SetlistFields => {
-    const setlist = setlistId === undefined ? null : getSetlist(setlistId);
-    return setlist ?? { name: '', date: null, color: getRotationColor(countSetlists()) };
-  });
-  const draft = useDraft(setlistFieldsSchema, initialFields);
+  const draft = useDraft(setlistFieldsSchema, useInitialFields(setlistId));
   const closeEditor = useDiscardGuard(draft.isDirty);
   const nameInputRef = useRef<TextInput>(null);
   const isNew = setlistId === undefined;
