@@ -158,6 +158,7 @@ describe('a song in several setlists', () => {
     const { listBpms } = await openSharedSong();
     enterText('BPM', '100');
     await pressButtons('Save');
+    expect(screen.getByText('Wedding')).toBeOnTheScreen();
     expect(screen.getByText('“Trio” keeps its own: BPM')).toBeOnTheScreen();
     await pressButtons(answer);
     expect(listBpms()).toEqual(expectedBpms);
