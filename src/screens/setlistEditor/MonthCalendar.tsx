@@ -1,8 +1,8 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 
-import { useSetFocusedField } from '../../components/forms/FormScrollView';
+import { useScrollIntoView } from '../../components/forms/useScrollIntoView';
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatters } from '../../contexts/TranslationContext';
 import { useToday } from '../../hooks/useToday';
@@ -34,15 +34,9 @@ export function MonthCalendar({ selectedDate, onSelect }: MonthCalendarProps): R
   const formatters = useFormatters();
   const { device } = useServices();
   const today = useToday();
-  const setFocusedField = useSetFocusedField();
-  const panelRef = useRef<View>(null);
+  const panelRef = useScrollIntoView();
 
   useEffect(() => setCalendarLocale(formatters), [formatters]);
-
-  useEffect(() => {
-    setFocusedField(panelRef.current);
-    return () => setFocusedField(null);
-  }, [setFocusedField]);
 
   return (
     <View ref={panelRef} collapsable={false} testID="calendar" style={styles.panel}>

@@ -1,9 +1,8 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import type { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { Button } from '../../components/controls/Button';
-import { useSetFocusedField } from '../../components/forms/FormScrollView';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { useScrollIntoView } from '../../components/forms/useScrollIntoView';
 import { Grid } from '../../components/layout/Grid';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -27,17 +26,10 @@ export function KeyGrid({ keyText, onSelect }: KeyGridProps): ReactNode {
   const t = useTranslate();
   const columnCount = useFontScale() > MAX_FOUR_COLUMN_FONT_SCALE ? 3 : 4;
   const [chosenMode, setChosenMode] = useState<KeyMode>('major');
-  const containerRef = useRef<View>(null);
+  const containerRef = useScrollIntoView();
   const otherModeTextRef = useRef('');
-  const setFocusedField = useSetFocusedField();
   const selectedKey = parseKey(keyText);
   const mode = selectedKey?.mode ?? chosenMode;
-
-  // The form then scrolls the whole grid into view.
-  useEffect(() => {
-    setFocusedField(containerRef.current);
-    return () => setFocusedField(null);
-  }, [setFocusedField]);
 
   function selectMode(nextMode: KeyMode): void {
     setChosenMode(nextMode);
