@@ -25,7 +25,7 @@ test('each song shows how its score changed', async () => {
   expect(screen.getByLabelText('Café Lights, confidence 3, down from 5')).toBeOnTheScreen();
   expect(screen.getByLabelText('Second Sunrise, confidence 4, up from 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paper Lanterns, skipped')).toBeOnTheScreen();
-  await pressButtons('Retry weak songs (1)', /^3, /);
+  await pressButtons('Retry weak songs (2)', 'Next', /^3, /);
   expect(screen.getByLabelText('Paper Lanterns, confidence 3, same as before')).toBeOnTheScreen();
 });
 
