@@ -8,7 +8,7 @@ import { getLocalDate } from '../../model/localDate';
 import { isFullRun, type SessionOverview } from '../../model/sessionOverview';
 import { usePracticeCalendar } from '../../queries/usePracticeCalendar';
 import { Card, Row, WrappingRow } from '../../theme/layout';
-import { BodyText, Caption, FieldLabel } from '../../theme/typography';
+import { BodyText, Caption, FieldLabel, MAX_HEADING_FONT_SCALE } from '../../theme/typography';
 import { ChartPlot } from './ChartPlot';
 import { createChartSeries } from './chartSeries';
 
@@ -24,6 +24,9 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
       <Card gap={4}>
         {title}
         <Caption>{t('progress.chartEmpty')}</Caption>
+        <View aria-hidden>
+          <ChartPlot {...createChartSeries([])} />
+        </View>
       </Card>
     );
   }
@@ -47,7 +50,7 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
   return (
     <Card gap={4}>
       {title}
-      <BodyText size={18} weight="medium" aria-hidden>
+      <BodyText size={18} weight="medium" maxFontScale={MAX_HEADING_FONT_SCALE} aria-hidden>
         {trend}
       </BodyText>
       <View accessible role="img" aria-label={trend}>

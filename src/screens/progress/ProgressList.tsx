@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
+import { Icon } from '../../components/controls/Icon';
+import { EmptyState } from '../../components/layout/EmptyState';
 import { LIST_BATCHING } from '../../components/layout/listBatching';
 import { ListSectionTitle } from '../../components/layout/Section';
 import { PastSessionRow } from '../../components/session/PastSessionRow';
@@ -23,6 +25,16 @@ interface ProgressListProps {
 export function ProgressList({ setlist, suggestions }: ProgressListProps): ReactNode {
   const t = useTranslate();
   const sessions = usePastSessions(setlist.id);
+
+  if (setlist.songCount === 0 && sessions.length === 0) {
+    return (
+      <EmptyState
+        illustration={<Icon name="chart-line" size={64} color="outline" />}
+        title={t('setlistDetail.emptyTitle')}
+        message={t('progress.noSongsMessage')}
+      />
+    );
+  }
 
   const overview = (
     <>
