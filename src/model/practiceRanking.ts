@@ -1,6 +1,6 @@
 import { getValidDueDate, isDue, isScoredToday, needsWork, type PracticeCalendar } from './dueDate';
 import { countDaysBetween, type LocalDate } from './localDate';
-import type { PracticeReason } from './practiceReason';
+import { getUnscoredStatus, type PracticeReason } from './practiceReason';
 import type { RepertoireSong } from './repertoire';
 import { isWeakScore, MAX_WEAK_SCORE } from './score';
 import { compareSortKeys, type SortKeys } from './sortKeys';
@@ -32,12 +32,12 @@ export function findUrgentGigCopy(
 }
 
 export function getGigReason(
-  { lastScore }: PracticeCandidate,
+  song: PracticeCandidate,
   { setlistName, date }: GigCopy,
   today: LocalDate,
 ): PracticeReason {
-  const scoredStatus = isWeakScore(lastScore) ? 'weak' : 'due';
-  const status = lastScore === null ? 'new' : scoredStatus;
+  const scoredStatus = isWeakScore(song.lastScore) ? 'weak' : 'due';
+  const status = song.lastScore === null ? getUnscoredStatus(song) : scoredStatus;
   return { kind: 'gig', status, setlistName, dayCount: countDaysBetween(today, date) };
 }
 

@@ -3,10 +3,12 @@ import { countDaysBetween, type LocalDate } from './localDate';
 import type { PracticeState, RepertoireSong } from './repertoire';
 import { isWeakScore, type Score } from './score';
 
+type UnscoredStatus = 'new' | 'unscored';
+
 export type PracticeReason =
-  | { kind: 'new' | 'unscored' | 'weak' | 'due' | 'neededHint' }
+  | { kind: UnscoredStatus | 'weak' | 'due' | 'neededHint' }
   | { kind: 'weakInSet' | 'weakElsewhere' | 'unscoredInSet' }
-  | { kind: 'gig'; status: 'new' | 'weak' | 'due'; setlistName: string; dayCount: number }
+  | { kind: 'gig'; status: UnscoredStatus | 'weak' | 'due'; setlistName: string; dayCount: number }
   | { kind: 'lowScore'; score: Score; date: LocalDate; dayCount: number }
   | { kind: 'stale'; dayCount: number }
   | { kind: 'upcoming'; dueDate: LocalDate };
@@ -14,6 +16,11 @@ export type PracticeReason =
 /** `songId` is the copy to play. */
 export interface PracticeSuggestion extends Pick<RepertoireSong, 'songId' | 'title' | 'lastScore'> {
   reason: PracticeReason;
+}
+
+/** A song without a score ranks as new, but is not called new once it has been played. */
+export function getUnscoredStatus({ playDate }: PracticeState): UnscoredStatus {
+  return playDate === null ? 'new' : 'unscored';
 }
 
 /** Explains why a song is listed. Never refers to a day that a wrong clock recorded. */
@@ -26,7 +33,7 @@ export function getPracticeReason(
     Math.max(countDaysBetween(date, calendar.today), 0);
 
   if (lastScore === null) {
-    return { kind: playDate === null ? 'new' : 'unscored' };
+    return { kind: getUnscoredStatus(state) };
   }
   if (isWeakScore(lastScore)) {
     return practiceDate !== null &&

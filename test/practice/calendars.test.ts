@@ -110,12 +110,12 @@ test('deleting a setlist leaves the due date from the other setlists', async () 
   expect(getDueDate()).toBe('2027-01-03');
 });
 
-test('Reset scores makes a song new again', async () => {
+test('Reset scores brings a song back without a score', async () => {
   const { store, setlistIds, playSong, getPlan } = await createPracticeStore(ONE_COPY);
   await playSong(5);
   setLocalTime('2027-01-02');
   await store.resetScores(setlistIds[0]);
-  expect(listReasons(getPlan())).toEqual([{ kind: 'new' }]);
+  expect(listReasons(getPlan())).toEqual([{ kind: 'unscored' }]);
 });
 
 test.each([

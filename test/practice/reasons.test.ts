@@ -14,6 +14,12 @@ test.each([
   ['Weak · The Old Mill in 3 days', 2, '2027-01-02', inGig('2027-01-23')],
   ['New · The Old Mill tomorrow', null, null, inGig('2027-01-21')],
   ['Due · The Old Mill today', 5, '2027-01-11', inGig('2027-01-20')],
+  [
+    'No current score · The Old Mill today',
+    null,
+    null,
+    { ...inGig('2027-01-20'), ...playedOn('2027-01-10') },
+  ],
   ['New', null, null, {}],
   ['No current score', null, null, playedOn('2027-01-10')],
   ['Scored 2 yesterday', 2, '2027-01-20', playedOn('2027-01-19')],
