@@ -44,7 +44,7 @@ export function EditScopeDetails({
     <>
       <Column gap={4} style={styles.section}>
         <FieldLabel>{t('editScope.changedSets')}</FieldLabel>
-        <WrappingRow style={styles.setlists}>
+        <WrappingRow gap={4}>
           {changedSetlists.slice(0, MAX_NAMED_SETLIST_COUNT).map(({ id, name, color }) => (
             <Row key={id} style={styles.setlist}>
               <Swatch $color={color} $size={16} />
@@ -62,7 +62,6 @@ export function EditScopeDetails({
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: 4 },
-  setlists: { columnGap: 16, rowGap: 4 },
-  setlist: { maxWidth: '100%' },
+  section: { marginVertical: 4 },
+  setlist: { maxWidth: '100%', paddingRight: 12 },
 });
