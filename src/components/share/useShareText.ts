@@ -3,8 +3,6 @@ import { useFormatters, useTranslate } from '../../contexts/TranslationContext';
 import type { SharedSetlist } from '../../exchange/write/sharedSetlist';
 import { useStepRunner } from './useStepRunner';
 
-const MAX_IMMEDIATE_SONG_COUNT = 300;
-
 export function useShareText(): (setlist: SharedSetlist) => Promise<void> {
   const t = useTranslate();
   const { formatDay } = useFormatters();
@@ -14,7 +12,7 @@ export function useShareText(): (setlist: SharedSetlist) => Promise<void> {
   return async function shareText(setlist) {
     const { writeSetlistText } = await import('../../exchange/write/text/writeSetlistText');
     const steps = writeSetlistText(setlist, date => formatDay(date, 'fullDate'));
-    const text = await runWriteSteps(steps, setlist.songs.length > MAX_IMMEDIATE_SONG_COUNT);
+    const text = await runWriteSteps(steps);
     if (text !== null) {
       await fileExchange.shareText(setlist.name, text);
     }

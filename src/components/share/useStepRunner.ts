@@ -1,18 +1,27 @@
-import { runSteps, runStepsInSlices } from '../../model/runSteps';
+import { runStepsInSlices } from '../../model/runSteps';
 import type { Steps } from '../../model/steps';
 import { useCancellableTask } from './useCancellableTask';
 
 /** Resolves to null when the user cancels. */
-export type StepRunner = <Result>(steps: Steps<Result>, isLong: boolean) => Promise<Result | null>;
+export type StepRunner = <Result>(steps: Steps<Result>) => Promise<Result | null>;
 
-/** Long work runs behind a dialog with `title`. For short work, the dialog would only flicker. */
+/** For shorter work, a dialog would only flicker. */
+const DIALOG_DELAY_MS = 150;
+
+/** Starts without pausing, so that no tap intervenes, and continues behind a dialog with `title`. */
 export function useStepRunner(title: string): StepRunner {
   const runCancellableTask = useCancellableTask();
 
-  return async (steps, isLong) =>
-    isLong
-      ? runCancellableTask(title, (signal, onProgress) =>
-          runStepsInSlices(steps, signal, onProgress),
-        )
-      : runSteps(steps);
+  return async steps => {
+    const startMs = Date.now();
+    while (Date.now() - startMs < DIALOG_DELAY_MS) {
+      const step = steps.next();
+      if (step.done) {
+        return step.value;
+      }
+    }
+    return runCancellableTask(title, (signal, onProgress) =>
+      runStepsInSlices(steps, signal, onProgress),
+    );
+  };
 }

@@ -11,6 +11,7 @@ import type { ExportSet } from '../../exchange/write/exportRows';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
 import { type SetlistOverview, sumSongCounts } from '../../model/setlist';
+import { mapInSteps, scaleSteps, type Steps } from '../../model/steps';
 import { useExportSetReader } from '../../queries/useExportSetReader';
 import type { NamedFile } from '../../services/files';
 
@@ -19,21 +20,19 @@ interface ExportFooterProps {
   onSelect(setlistId: string): void;
 }
 
-const MAX_IMMEDIATE_SONG_COUNT = 2000;
-
 /** Resolves to 'tooLarge' for a file that could not be imported, and to null when the user cancels. */
 async function createExportFile(
-  sets: readonly ExportSet[],
+  readSteps: Steps<ExportSet[]>,
   runWriteSteps: StepRunner,
 ): Promise<NamedFile | 'tooLarge' | null> {
   // The dynamic import keeps SheetJS out of start-up.
   const { writeSetlists } = await import('../../exchange/write/writeSpreadsheet');
-  const songCount = sets.reduce((sum, set) => sum + set.songs.length, 0);
+  function* exportSets(): Steps<NamedFile> {
+    const sets = yield* scaleSteps(readSteps, 0, 0.05);
+    return yield* scaleSteps(writeSetlists(sets, new Date()), 0.05, 1);
+  }
   try {
-    return await runWriteSteps(
-      writeSetlists(sets, new Date()),
-      songCount > MAX_IMMEDIATE_SONG_COUNT,
-    );
+    return await runWriteSteps(exportSets());
   } catch (error) {
     if (error instanceof SpreadsheetError) {
       return 'tooLarge';
@@ -55,7 +54,8 @@ export function ExportFooter({ selection, onSelect }: ExportFooterProps): ReactN
   const emptySetlists = selection.filter(setlist => setlist.songCount === 0);
 
   async function exportSelection(): Promise<void> {
-    const result = await createExportFile(filledSetlists.map(readExportSet), runWriteSteps);
+    const readSteps = mapInSteps(filledSetlists, readExportSet, 1);
+    const result = await createExportFile(readSteps, runWriteSteps);
     if (result === 'tooLarge') {
       setIsTooLarge(true);
     } else if (result) {

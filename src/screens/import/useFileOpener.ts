@@ -31,8 +31,6 @@ interface FileOpener {
   openFile(getFile: FileSource): void;
 }
 
-const MAX_IMMEDIATE_BYTE_COUNT = 200_000;
-
 async function readFile(getFile: FileSource, runReadSteps: StepRunner): Promise<ReadResult> {
   try {
     const file = await getFile();
@@ -45,7 +43,7 @@ async function readFile(getFile: FileSource, runReadSteps: StepRunner): Promise<
     // The dynamic import keeps SheetJS out of start-up.
     const { readImportFile } = await import('../../exchange/read/readImportFile');
     const steps = readImportFile(file.name, file.bytes);
-    const result = await runReadSteps(steps, file.bytes.length > MAX_IMMEDIATE_BYTE_COUNT);
+    const result = await runReadSteps(steps);
     return result ?? { kind: 'cancelled' };
   } catch (cause) {
     const code = cause instanceof FileTooLargeError ? 'fileTooLarge' : 'unreadable';
