@@ -8,6 +8,7 @@ import {
   listSongs,
   listTitlesBySet,
   previewFile,
+  readFixture,
 } from './helpers';
 
 const ONE_SONG = [['Song'], ['Low Tide']];
@@ -102,17 +103,33 @@ test.each([
   expect(listSongs(previewFile(bytes))).toEqual([createSong('Low Tide')]);
 });
 
-test('reads a streamed zip, whose entry headers have no sizes', () => {
+/** Returns a zip whose entry headers have no sizes. Level 0 keeps the content in the data as it is. */
+function streamZip(bytes, level) {
   const chunks = [];
   const zip = new Zip((_, chunk) => chunks.push(chunk));
-  for (const [path, content] of Object.entries(unzipSync(createWorkbook({ Gig: ONE_SONG })))) {
-    const file = new ZipDeflate(path);
+  for (const [path, content] of Object.entries(unzipSync(bytes))) {
+    const file = new ZipDeflate(path, { level });
     zip.add(file);
     file.push(content, true);
   }
   zip.end();
+  return Buffer.concat(chunks);
+}
 
-  expect(listSongs(previewFile(Buffer.concat(chunks)))).toEqual([createSong('Low Tide')]);
+test('reads a streamed zip', () => {
+  const bytes = streamZip(createWorkbook({ Gig: ONE_SONG }), 6);
+
+  expect(listSongs(previewFile(bytes))).toEqual([createSong('Low Tide')]);
+});
+
+test('reads a streamed zip whose compressed data contains a zip signature', () => {
+  const bytes = editSheetXml(createWorkbook({ Gig: ONE_SONG }), xml => `${xml}<!--PK\x07\x08-->`);
+
+  expect(listSongs(previewFile(streamZip(bytes, 0)))).toEqual([createSong('Low Tide')]);
+});
+
+test('reads a zip whose sizes and offsets are in ZIP64 blocks', () => {
+  expect(previewFile(readFixture('zip64.xlsx'))).toEqual(previewFile(readFixture('two-sets.xlsx')));
 });
 
 test('hidden rows are read and reported', () => {

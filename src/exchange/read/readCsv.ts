@@ -1,11 +1,15 @@
+import { mapInSteps, type Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import type { Table, TableRow } from '../table';
 import { decodeText } from './decodeText';
 import { detectDelimiter } from './detectDelimiter';
 import { FILLED_LINE_PATTERN, parseDelimitedText } from './parseDelimitedText';
 import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
+import { type RecordBatch, splitRecords } from './splitRecords';
 
 const SAMPLE_LENGTH = 16_384;
+/** In characters. */
+const BATCH_LENGTH = 32_000;
 /** Excel's way to declare the delimiter. Excel does not show that line as a row. */
 const DECLARATION_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*\n/i;
 /** PDF, RTF, JSON, XML and HTML. */
@@ -22,31 +26,20 @@ function isPlainText(sample: string): boolean {
 }
 
 /** Counts filled rows and cells without parsing them. */
-function enforceSizeLimits(text: string, delimiter: string): void {
+function* enforceSizeLimits(batches: readonly RecordBatch[], delimiter: string): Steps<void> {
   const quotedCellPattern = new RegExp(`(^|[\\n\\${delimiter}])((?:"[^"]*")+)`, 'g');
-  const singleLineRows = text.replace(quotedCellPattern, (_, prefix: string, cell: string) =>
-    cell === '""' ? prefix : `${prefix}text`,
-  );
-  enforceRowLimit([singleLineRows.match(FILLED_LINE_PATTERN)?.length ?? 0]);
-  enforceCellLimit([singleLineRows], new RegExp(`[^\\n\\${delimiter}]+`, 'g'));
-}
-
-/**
- * SheetJS reads the lines after an unclosed quote as one cell that starts with that quote. A
- * correctly quoted cell with the same text differs in that its escaped form occurs in `text`.
- */
-function enforceClosedQuotes(rows: readonly TableRow[], text: string): void {
-  let offset = 0;
-  for (const { rowNumber, cells } of rows) {
-    for (const cell of Object.values(cells)) {
-      if (cell?.startsWith('"') && cell.includes('\n')) {
-        offset = text.indexOf(`"${cell.replaceAll('"', '""')}"`, offset);
-        if (offset < 0) {
-          throw new SpreadsheetError('unclosedQuote', { rowNumber });
-        }
-      }
-    }
+  const unquotedTexts: string[] = [];
+  let rowCount = 0;
+  for (const { text } of batches) {
+    const unquotedText = text.replace(quotedCellPattern, (_, prefix: string, cell: string) =>
+      cell === '""' ? prefix : `${prefix}text`,
+    );
+    unquotedTexts.push(unquotedText);
+    rowCount += unquotedText.match(FILLED_LINE_PATTERN)?.length ?? 0;
+    enforceRowLimit([rowCount]);
+    yield;
   }
+  yield* enforceCellLimit(unquotedTexts, new RegExp(`[^\\n\\${delimiter}]+`));
 }
 
 /** Refuses binary data and documents, which SheetJS would parse as rows. */
@@ -79,10 +72,20 @@ export function readCsvSample(csvText: string): TableRow[] {
   return parseDelimitedText(text, delimiter);
 }
 
-export function readCsvText(csvText: string): Table {
-  const { text, delimiter } = prepareText(csvText);
-  enforceSizeLimits(text, delimiter);
+function parseBatch({ text, precedingRecordCount }: RecordBatch, delimiter: string): TableRow[] {
   const rows = parseDelimitedText(text, delimiter);
-  enforceClosedQuotes(rows, text);
-  return { sheetName: null, isHidden: false, rows };
+  for (const row of rows) {
+    row.rowNumber += precedingRecordCount;
+  }
+  return rows;
+}
+
+/** The result does not depend on `batchLength`. */
+export function* readCsvText(csvText: string, batchLength = BATCH_LENGTH): Steps<Table> {
+  const { text, delimiter } = prepareText(csvText);
+  yield;
+  const batches = yield* splitRecords(text, delimiter, batchLength);
+  yield* enforceSizeLimits(batches, delimiter);
+  const rowLists = yield* mapInSteps(batches, batch => parseBatch(batch, delimiter), 1);
+  return { sheetName: null, isHidden: false, rows: rowLists.flat() };
 }

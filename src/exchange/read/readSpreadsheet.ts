@@ -1,4 +1,4 @@
-import type { Steps } from '../../model/steps';
+import { scaleSteps, type Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { findHeader } from '../parse/findHeader';
@@ -18,8 +18,7 @@ function* readTables(fileName: string, bytes: Uint8Array): Steps<Table[]> {
   }
   const text = decodePlainText(bytes);
   yield 0.2;
-  const table = readCsvText(text);
-  yield 0.8;
+  const table = yield* scaleSteps(readCsvText(text), 0.2, 1);
   // Text with a workbook's name is a renamed CSV file only if it has a header.
   if (/\.xlsx?$/i.test(fileName) && !findHeader(table.rows)) {
     throw new SpreadsheetError('unreadable');

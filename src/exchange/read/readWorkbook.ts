@@ -1,67 +1,68 @@
-import { isomorphicDecode, isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
-import { zipSync } from 'fflate';
-import { read } from 'xlsx';
+// One SheetJS call for a whole workbook would block for seconds. SheetJS therefore reads an outline
+// of the workbook, and then its shared strings and its rows in batches.
+import type { WorkSheet } from 'xlsx';
 
-import type { Steps } from '../../model/steps';
-import type { Table } from '../table';
-import { readHiddenRowNumbers } from './hiddenRows';
-import { readSheetRows } from './sheetRows';
-import { enforceCellLimit, enforceRowLimit } from './sizeLimits';
+import { mapInPhases, mapInSteps, scaleSteps, type Steps } from '../../model/steps';
+import type { Table, TableRow } from '../table';
+import { createRowParser, parseWorkbookXml } from './parseWorkbookXml';
+import { numberRows } from './rowNumbers';
+import { parseRowBatch, parseStringBatch } from './sharedStrings';
+import { fillMergedCells, readSheetRows } from './sheetRows';
+import { enforceWorkbookLimits, type SplitWorkbook, splitWorkbook } from './splitWorkbook';
 import { unzipWorkbook } from './unzipWorkbook';
-import { countFilledXmlRows, rewriteUnsupportedXml } from './workbookXml';
 
-/**
- * Returns an uncompressed copy of the workbook that is within the limits. SheetJS must not get the
- * original: its inflater has no size limit, and can loop forever on damaged data.
- */
-function repackWorkbook(bytes: Uint8Array): {
-  archive: Uint8Array;
-  xmlByPath: Map<string, string>;
-} {
-  const parts = unzipWorkbook(bytes);
-  const xmlByPath = new Map<string, string>();
-  for (const [path, content] of parts) {
-    const xml = isomorphicDecode(content);
-    const rewrittenXml = rewriteUnsupportedXml(xml);
-    if (rewrittenXml !== xml) {
-      parts.set(path, isomorphicEncode(rewrittenXml));
-    }
-    xmlByPath.set(path, xml);
-  }
-  const xmlTexts = [...xmlByPath.values()];
-  enforceRowLimit(xmlTexts.map(countFilledXmlRows));
-  enforceCellLimit(xmlTexts, /<\/(?:\w+:)?(?:v|is)>/g);
-  return { archive: zipSync(Object.fromEntries(parts), { level: 0 }), xmlByPath };
+/** In characters of XML: about 2,000 cells. */
+const BATCH_LENGTH = 64_000;
+
+function getRowBatches(outlineSheet: WorkSheet, { rowBatchesBySheet }: SplitWorkbook): string[] {
+  // The cells of a chart sheet are a copy of the values that it plots.
+  const index = outlineSheet['!type'] === 'chart' ? undefined : outlineSheet['!data']?.[0]?.[0]?.v;
+  return rowBatchesBySheet[Number(index)] ?? [];
 }
 
-/** SheetJS parses the whole workbook in one call, which is the longest step. */
-export function* readWorkbook(bytes: Uint8Array): Steps<Table[]> {
-  const { archive, xmlByPath } = repackWorkbook(bytes);
-  const hiddenRowNumbers = readHiddenRowNumbers(xmlByPath);
-  yield 0.25;
-  const workbook = read(archive, {
-    type: 'array',
-    dense: true,
-    cellFormula: false,
-    cellHTML: false,
-    // Most cells are text, so `readSheetRows` formats only the others.
-    cellText: false,
-    cellNF: true,
-  });
-  yield 0.8;
-  const date1904 = workbook.Workbook?.WBProps?.date1904;
-  return workbook.SheetNames.map((sheetName, index) => {
-    const sheet = workbook.Sheets[sheetName];
+function* parseTables(workbook: SplitWorkbook): Steps<Table[]> {
+  const outline = parseWorkbookXml(workbook.outlineParts);
+  yield;
+  const date1904 = Boolean(outline.Workbook?.WBProps?.date1904);
+  const parseRows = createRowParser(workbook.outlineParts, date1904);
+  const stringSteps = mapInSteps(
+    workbook.stringBatches,
+    batch => parseStringBatch(batch, parseRows),
+    1,
+  );
+  const strings = (yield* scaleSteps(stringSteps, 0, 0.25)).flat();
+
+  function* readRows(rowBatches: readonly string[]): Steps<TableRow[]> {
+    const rows: TableRow[] = [];
+    let previousRowNumber = 0;
+    for (const [index, batch] of rowBatches.entries()) {
+      const { xml, lastRowNumber, hiddenRowNumbers } = numberRows(batch, previousRowNumber);
+      previousRowNumber = lastRowNumber;
+      for (const row of readSheetRows(parseRowBatch(xml, strings, parseRows), date1904)) {
+        rows.push(hiddenRowNumbers.has(row.rowNumber) ? { ...row, isHidden: true } : row);
+      }
+      yield (index + 1) / rowBatches.length;
+    }
+    return rows;
+  }
+
+  function* readTable(sheetName: string, index: number): Steps<Table> {
+    const sheet = outline.Sheets[sheetName];
     // SheetJS omits a sheet that it fails to parse.
     if (!sheet) {
       throw new Error(`Sheet ${sheetName} could not be parsed`);
     }
-    const isHidden = Boolean(workbook.Workbook?.Sheets?.[index]?.Hidden);
-    // The cells of a chart sheet are a copy of the values that it plots.
-    const rows = sheet['!type'] === 'chart' ? [] : readSheetRows(sheet, date1904);
-    for (const row of rows.filter(({ rowNumber }) => hiddenRowNumbers[index]?.has(rowNumber))) {
-      row.isHidden = true;
-    }
-    return { sheetName, isHidden, rows };
-  });
+    const rows = yield* readRows(getRowBatches(sheet, workbook));
+    const isHidden = Boolean(outline.Workbook?.Sheets?.[index]?.Hidden);
+    return { sheetName, isHidden, rows: fillMergedCells(rows, sheet['!merges'] ?? []) };
+  }
+
+  return yield* scaleSteps(mapInPhases(outline.SheetNames, readTable), 0.25, 1);
+}
+
+/** The result does not depend on `batchLength`. */
+export function* readWorkbook(bytes: Uint8Array, batchLength = BATCH_LENGTH): Steps<Table[]> {
+  const workbook = splitWorkbook(yield* scaleSteps(unzipWorkbook(bytes), 0, 0.2), batchLength);
+  yield* enforceWorkbookLimits(workbook);
+  return yield* scaleSteps(parseTables(workbook), 0.2, 1);
 }

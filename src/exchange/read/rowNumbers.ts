@@ -1,24 +1,26 @@
+const ROW_TAG_PATTERN = /(<(?:\w+:)?row\b)([^<>]*)/g;
 // SheetJS reports hidden rows only with `cellStyles`, which also makes it parse every blank cell.
-const HIDDEN_ROW_PATTERN = /<(?:\w+:)?row [^<>]*hidden="(?:1|true)"[^<>]*/g;
-const RELATIONSHIP_PATTERN = /<(?:\w+:)?Relationship [^<>]*/g;
-const SHEET_PATTERN = /<(?:\w+:)?sheet [^<>]*/g;
+const HIDDEN_ATTRIBUTE_PATTERN = /\shidden=["'](?:1|true)["']/;
+const NUMBER_ATTRIBUTE_PATTERN = /\sr=["'](\d+)/;
 
-function readAttribute(tag: string, name: string): string {
-  return new RegExp(`[\\s:]${name}="([^"]*)"`).exec(tag)?.[1] ?? '';
+export interface NumberedRows {
+  /** Every <row> element has its number. */
+  xml: string;
+  lastRowNumber: number;
+  hiddenRowNumbers: Set<number>;
 }
 
-/** Returns the numbers of the hidden rows of each sheet, in sheet order. */
-export function readHiddenRowNumbers(xmlByPath: ReadonlyMap<string, string>): Set<number>[] {
-  const listTags = (path: string, pattern: RegExp): string[] =>
-    xmlByPath.get(path)?.match(pattern) ?? [];
-  const pathsById = new Map(
-    listTags('xl/_rels/workbook.xml.rels', RELATIONSHIP_PATTERN).map(tag => [
-      readAttribute(tag, 'Id'),
-      readAttribute(tag, 'Target').replace(/^(?:\/?xl\/)?/, 'xl/'),
-    ]),
-  );
-  return listTags('xl/workbook.xml', SHEET_PATTERN).map(sheetTag => {
-    const path = pathsById.get(readAttribute(sheetTag, 'id')) ?? '';
-    return new Set(listTags(path, HIDDEN_ROW_PATTERN).map(tag => Number(readAttribute(tag, 'r'))));
+/** A row with no number follows the previous one, which can be in the previous batch. */
+export function numberRows(rowBatch: string, previousRowNumber: number): NumberedRows {
+  const hiddenRowNumbers = new Set<number>();
+  let rowNumber = previousRowNumber;
+  const xml = rowBatch.replace(ROW_TAG_PATTERN, (tag, name: string, attributes: string) => {
+    const digits = NUMBER_ATTRIBUTE_PATTERN.exec(attributes)?.[1];
+    rowNumber = digits ? Number(digits) : rowNumber + 1;
+    if (HIDDEN_ATTRIBUTE_PATTERN.test(attributes)) {
+      hiddenRowNumbers.add(rowNumber);
+    }
+    return digits ? tag : `${name} r="${rowNumber}"${attributes}`;
   });
+  return { xml, lastRowNumber: rowNumber, hiddenRowNumbers };
 }

@@ -51,8 +51,7 @@ function readRow(sheetCells: readonly CellObject[], rowIndex: number, date1904: 
   return row;
 }
 
-/** A cell merged over several rows applies to each, but the file stores it only in the first. */
-function fillMergedCells(rowsByIndex: readonly TableRow[], { s: start, e: end }: Range): void {
+function fillMergedRange(rowsByIndex: readonly TableRow[], { s: start, e: end }: Range): void {
   const text = rowsByIndex[start.r]?.cells[start.c];
   if (text !== undefined) {
     if (end.c > start.c) {
@@ -70,13 +69,20 @@ function fillMergedCells(rowsByIndex: readonly TableRow[], { s: start, e: end }:
  */
 export function readSheetRows(sheet: WorkSheet, date1904 = false): TableRow[] {
   const sheetRows: CellObject[][] = sheet['!data'] ?? [];
+  return listIndexes(sheetRows)
+    .map(rowIndex => readRow(sheetRows[rowIndex]!, rowIndex, date1904))
+    .filter(row => row.cells.length > 0);
+}
+
+/**
+ * A cell merged over several rows applies to each, but the file stores it only in the first.
+ * Returns the rows in the order of their numbers.
+ */
+export function fillMergedCells(rows: readonly TableRow[], merges: readonly Range[]): TableRow[] {
   const rowsByIndex: TableRow[] = [];
-  for (const rowIndex of listIndexes(sheetRows)) {
-    const row = readRow(sheetRows[rowIndex]!, rowIndex, date1904);
-    if (row.cells.length > 0) {
-      rowsByIndex[rowIndex] = row;
-    }
+  for (const row of rows) {
+    rowsByIndex[row.rowNumber - 1] = row;
   }
-  sheet['!merges']?.forEach(range => fillMergedCells(rowsByIndex, range));
+  merges.forEach(range => fillMergedRange(rowsByIndex, range));
   return Object.values(rowsByIndex);
 }

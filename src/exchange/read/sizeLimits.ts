@@ -1,3 +1,4 @@
+import type { Steps } from '../../model/steps';
 import { SpreadsheetError } from '../errors';
 import { MAX_CELL_COUNT, MAX_ROW_COUNT } from '../limits';
 
@@ -9,15 +10,20 @@ export function enforceRowLimit(filledRowCounts: readonly number[]): void {
   }
 }
 
-/** `filledCellPattern` has the g flag and matches once per filled cell in `texts`. */
-export function enforceCellLimit(texts: readonly string[], filledCellPattern: RegExp): void {
+/** `filledCellPattern` matches once per filled cell in `texts`. */
+export function* enforceCellLimit(
+  texts: readonly string[],
+  filledCellPattern: RegExp,
+): Steps<void> {
+  const pattern = new RegExp(filledCellPattern, 'g');
   let cellCount = 0;
   for (const text of texts) {
-    while (filledCellPattern.test(text)) {
+    while (pattern.test(text)) {
       cellCount += 1;
       if (cellCount > MAX_CELL_COUNT) {
         throw new SpreadsheetError('tooManyCells');
       }
     }
+    yield;
   }
 }

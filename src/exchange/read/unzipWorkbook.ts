@@ -1,65 +1,70 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 import { buf as computeChecksum } from 'crc-32';
-import { Unzip, UnzipInflate } from 'fflate';
+import { Inflate } from 'fflate';
 
-import { readZipDirectory } from './zipDirectory';
+import { scaleSteps, type Steps } from '../../model/steps';
+import { readZipDirectory, type ZipEntry } from './zipDirectory';
 
 /** The XML parts of an .xlsx file. Images and the parts of other zip formats are not unpacked. */
 const XML_PART_PATTERN = /^(?:\[Content_Types\]|(?:xl|docProps|_rels)[/\\].*)\.(?:xml|rels)$/i;
 /** SheetJS takes quadratic time in the number of parts. A sheet has one or a few. */
 const MAX_PART_COUNT = 3000;
-/** DEFLATE expands at most 1,032 times, so one chunk yields at most about 4 MB. */
-const CHUNK_BYTE_COUNT = 4096;
+/** DEFLATE expands at most 1,032 times, so one chunk yields at most about 17 MB. */
+const CHUNK_BYTE_COUNT = 16_384;
+const NO_COMPRESSION = 0;
+
+/** Stops at the first chunk beyond the declared size, so a false size cannot exhaust memory. */
+function* unpackEntry({
+  name,
+  data,
+  compression,
+  originalSize,
+  checksum,
+}: ZipEntry): Steps<string> {
+  const texts: string[] = [];
+  let byteCount = 0;
+  let computedChecksum = 0;
+
+  function appendChunk(chunk: Uint8Array): void {
+    byteCount += chunk.length;
+    computedChecksum = computeChecksum(chunk, computedChecksum);
+    texts.push(isomorphicDecode(chunk));
+  }
+
+  const decoder = compression === NO_COMPRESSION ? { push: appendChunk } : new Inflate(appendChunk);
+  for (let start = 0; start < data.length && byteCount <= originalSize; start += CHUNK_BYTE_COUNT) {
+    const end = Math.min(start + CHUNK_BYTE_COUNT, data.length);
+    decoder.push(data.subarray(start, end), end === data.length);
+    yield end / data.length;
+  }
+  if (byteCount !== originalSize) {
+    throw new Error(`Part ${name} does not have its declared size ${originalSize}`);
+  }
+  if (computedChecksum !== checksum) {
+    throw new Error(`Part ${name} does not have its declared checksum ${checksum}`);
+  }
+  return texts.join('');
+}
 
 /**
- * Returns the XML parts by path, with verified checksums. Unpacks in chunks and stops at the first
- * byte beyond a part's declared size, so a false size cannot exhaust memory.
+ * Returns the XML parts by path, with one character per byte. SheetJS's inflater has no size limit,
+ * and can loop forever on damaged data. fflate's `Unzip` ends a streamed entry early when its
+ * compressed data happens to contain a zip signature.
  */
-export function unzipWorkbook(bytes: Uint8Array): Map<string, Uint8Array> {
-  const pendingEntries = readZipDirectory(bytes);
-  const partCount = [...pendingEntries.keys()].filter(path => XML_PART_PATTERN.test(path)).length;
-  if (partCount > MAX_PART_COUNT) {
-    throw new Error(`Part count ${partCount} exceeds ${MAX_PART_COUNT}`);
+export function* unzipWorkbook(bytes: Uint8Array): Steps<Map<string, string>> {
+  const entries = readZipDirectory(bytes).filter(entry => XML_PART_PATTERN.test(entry.name));
+  if (entries.length > MAX_PART_COUNT) {
+    throw new Error(`Part count ${entries.length} exceeds ${MAX_PART_COUNT}`);
   }
-  const parts = new Map<string, Uint8Array>();
-
-  const unzip = new Unzip(file => {
-    if (!XML_PART_PATTERN.test(file.name)) {
-      return;
+  const xmlByPath = new Map<string, string>();
+  let fraction = 0;
+  for (const entry of entries) {
+    if (xmlByPath.has(entry.name)) {
+      throw new Error(`Part ${entry.name} has several entries in the zip directory`);
     }
-    const entry = pendingEntries.get(file.name);
-    if (!entry) {
-      throw new Error(`Part ${file.name} has no entry of its own in the zip directory`);
-    }
-    pendingEntries.delete(file.name);
-    const content = new Uint8Array(entry.byteCount);
-    let offset = 0;
-    file.ondata = (error, chunk, isFinal) => {
-      if (error) {
-        throw error;
-      }
-      const end = offset + chunk.length;
-      if (end > entry.byteCount || (isFinal && end < entry.byteCount)) {
-        throw new Error(`Part ${file.name} does not have its declared size ${entry.byteCount}`);
-      }
-      content.set(chunk, offset);
-      offset = end;
-      if (isFinal) {
-        if (computeChecksum(content) !== entry.checksum) {
-          throw new Error(`Part ${file.name} does not have its declared checksum`);
-        }
-        parts.set(file.name, content);
-      }
-    };
-    file.start();
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
-    const end = start + CHUNK_BYTE_COUNT;
-    unzip.push(bytes.subarray(start, end), end >= bytes.length);
+    const start = fraction;
+    fraction += entry.size / bytes.length;
+    xmlByPath.set(entry.name, yield* scaleSteps(unpackEntry(entry), start, fraction));
   }
-
-  if (parts.size !== partCount) {
-    throw new Error(`Unpacked ${parts.size} of ${partCount} declared parts`);
-  }
-  return parts;
+  return xmlByPath;
 }

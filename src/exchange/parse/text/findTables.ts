@@ -1,3 +1,4 @@
+import type { Steps } from '../../../model/steps';
 import { readCsvText } from '../../read/readCsv';
 import type { Table } from '../../table';
 import { findHeader } from '../findHeader';
@@ -7,7 +8,7 @@ import { stripMarkup } from './markup';
 /** Consecutive lines of the text. `readTable` is set when they look like a table. */
 export interface TextBlock {
   rawLines: string[];
-  readTable?(): Table;
+  readTable?(): Steps<Table>;
 }
 
 /** A word processor puts a tab after a list marker, which makes no table. */

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../../model/localDate';
 import { runSteps } from '../../../model/runSteps';
-import { mapInSteps, type Steps } from '../../../model/steps';
+import type { Steps } from '../../../model/steps';
 import { SpreadsheetError } from '../../errors';
 import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { enforceRowLimit } from '../../read/sizeLimits';
@@ -35,10 +35,10 @@ export function* parseTextListInSteps(
   roundsBpm = false,
 ): Steps<TextList> {
   const blocks = splitIntoBlocks(splitIntoLines(text));
-  const tables = yield* mapInSteps(
-    blocks,
-    ({ readTable }) => readTable && readTableLines(readTable, roundsBpm),
-  );
+  const tables: (TableLines | null)[] = [];
+  for (const { readTable } of blocks) {
+    tables.push(readTable ? yield* readTableLines(readTable, roundsBpm) : null);
+  }
   const hasSongTable = tables.some(table => table?.isSongTable);
   const usedTables: TableLines[] = [];
   const lineGroups: SourceLine[][] = [];

@@ -1,4 +1,5 @@
 import { groupBySection } from '../../../model/songGroups';
+import type { Steps } from '../../../model/steps';
 import { SpreadsheetError } from '../../errors';
 import type { Table, TableRow } from '../../table';
 import { detectLayouts } from '../layout';
@@ -36,9 +37,9 @@ function convertSet({ name, date, songs, sections }: ParsedSet, isOnlySet: boole
   ];
 }
 
-function readWellFormedTable(readTable: () => Table): Table | null {
+function* readWellFormedTable(readTable: () => Steps<Table>): Steps<Table | null> {
   try {
-    return readTable();
+    return yield* readTable();
   } catch (error) {
     if (error instanceof SpreadsheetError && ['unreadable', 'unclosedQuote'].includes(error.code)) {
       return null;
@@ -48,8 +49,11 @@ function readWellFormedTable(readTable: () => Table): Table | null {
 }
 
 /** Reads a table as the importer does. Returns null when that finds no song. */
-export function readTableLines(readTable: () => Table, roundsBpm: boolean): TableLines | null {
-  const table = readWellFormedTable(readTable);
+export function* readTableLines(
+  readTable: () => Steps<Table>,
+  roundsBpm: boolean,
+): Steps<TableLines | null> {
+  const table = yield* readWellFormedTable(readTable);
   if (!table) {
     return null;
   }
