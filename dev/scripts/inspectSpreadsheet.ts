@@ -60,8 +60,8 @@ function inspectList(text: string, fileBaseName: string): void {
 }
 
 function inspectSpreadsheet(spreadsheet: Spreadsheet): void {
-  const layouts = detectLayouts(spreadsheet.tables);
-  const preview = createPreview(spreadsheet, layouts, t('fallbackSetName'));
+  const layouts = runSteps(detectLayouts(spreadsheet.tables));
+  const preview = runSteps(createPreview(spreadsheet, layouts, t('fallbackSetName')));
   const problems = preview.problems.map(describeProblem);
   if (preview.songCount === 0) {
     return reportFailure(formatEmptyPreview(t, preview), problems);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { runSteps } from '../../src/model/runSteps';
 import { openStore } from '../../src/database/openStore';
 import { DEFAULT_IMPORT_OPTIONS, planImport } from '../../src/exchange/plan/plan';
 import { buildLibrary } from '../../dev/library/buildLibrary';
@@ -29,7 +30,7 @@ async function createImporter(specs = [PUB, FAIR]) {
   function planCsv(text, options = {}) {
     const library = { ...store, setlists: store.listSetlists() };
     const allOptions = { ...DEFAULT_IMPORT_OPTIONS, mode: 'update', ...options };
-    return planImport(previewCsv(text, 'Pub.csv').sets, library, allOptions);
+    return runSteps(planImport(previewCsv(text, 'Pub.csv').sets, library, allOptions));
   }
 
   function readSets() {

@@ -12,8 +12,8 @@ function previewColumn(header, values, layoutChanges = {}) {
     ...values.map((value, index) => `Gig\tLow Tide ${index + 1}\t${value}`),
   ].join('\n');
   const spreadsheet = runSteps(readSpreadsheet('Band.csv', strToU8(text)));
-  const [layout] = detectLayouts(spreadsheet.tables);
-  return createPreview(spreadsheet, [{ ...layout, ...layoutChanges }], '');
+  const [layout] = runSteps(detectLayouts(spreadsheet.tables));
+  return runSteps(createPreview(spreadsheet, [{ ...layout, ...layoutChanges }], ''));
 }
 
 describe('lengths', () => {

@@ -44,7 +44,9 @@ export function editSheetXml(bytes, editXml) {
 
 export function previewFile(bytes, fileName = 'Band.xlsx') {
   const spreadsheet = runSteps(readSpreadsheet(fileName, bytes));
-  return createPreview(spreadsheet, detectLayouts(spreadsheet.tables), 'Imported songs');
+  return runSteps(
+    createPreview(spreadsheet, runSteps(detectLayouts(spreadsheet.tables)), 'Imported songs'),
+  );
 }
 
 export function previewCsv(text, fileName = 'Band.csv') {

@@ -15,7 +15,7 @@ function readTable(text) {
 }
 
 function detectLayout(table) {
-  return detectLayouts([table])[0];
+  return runSteps(detectLayouts([table]))[0];
 }
 
 describe('matchHeader', () => {
@@ -112,10 +112,9 @@ describe('changing a layout', () => {
   test('a table with no header is read from its first row', () => {
     const tables = [readTable('Blue Road;G\nReady, Steady;Em')];
 
-    expect(listSongs(createPreview({ fileName: 'Band.csv', tables }, [layout], ''))).toEqual([
-      createSong('Blue Road', { key: 'G' }),
-      createSong('Ready, Steady', { key: 'Em' }),
-    ]);
+    expect(
+      listSongs(runSteps(createPreview({ fileName: 'Band.csv', tables }, [layout], ''))),
+    ).toEqual([createSong('Blue Road', { key: 'G' }), createSong('Ready, Steady', { key: 'Em' })]);
   });
 
   test('a chosen header row maps the columns by its own names', () => {
@@ -128,9 +127,9 @@ describe('changing a layout', () => {
     const table = readTable('Song,Year,Notes\nLow Tide,1998,Slow');
     const layouts = [assignColumn(detectLayout(table), 1, 'noteLine')];
 
-    expect(listSongs(createPreview({ fileName: '', tables: [table] }, layouts, 'Gig'))).toEqual([
-      createSong('Low Tide', { notes: 'Slow\nYear: 1998' }),
-    ]);
+    expect(
+      listSongs(runSteps(createPreview({ fileName: '', tables: [table] }, layouts, 'Gig'))),
+    ).toEqual([createSong('Low Tide', { notes: 'Slow\nYear: 1998' })]);
   });
 });
 

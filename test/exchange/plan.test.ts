@@ -1,3 +1,4 @@
+import { runSteps } from '../../src/model/runSteps';
 import { DEFAULT_IMPORT_OPTIONS, planImport } from '../../src/exchange/plan/plan';
 import { createSong, previewCsv } from './helpers';
 
@@ -14,11 +15,13 @@ function planCsv(text, mode, { setlists = [GIG], ...options } = {}) {
     listSongs: setlistId => setlists.find(setlist => setlist.id === setlistId).songs,
     listSections: () => [],
   };
-  return planImport(previewCsv(text, 'GIG.csv').sets, library, {
-    ...DEFAULT_IMPORT_OPTIONS,
-    mode,
-    ...options,
-  });
+  return runSteps(
+    planImport(previewCsv(text, 'GIG.csv').sets, library, {
+      ...DEFAULT_IMPORT_OPTIONS,
+      mode,
+      ...options,
+    }),
+  );
 }
 
 function listUpdatedIds(plan) {
@@ -41,10 +44,12 @@ test.each(['merge', 'update'])('%s creates a set whose name does not exist', mod
 test('only the songs of matching setlists are loaded', () => {
   const listSongs = jest.fn(() => []);
   const setlists = [GIG, { id: 'other', name: 'Other' }];
-  planImport(
-    previewCsv('Song\nHarbour', 'Gig.csv').sets,
-    { setlists, listSongs, listSections: () => [] },
-    { ...DEFAULT_IMPORT_OPTIONS, mode: 'update' },
+  runSteps(
+    planImport(
+      previewCsv('Song\nHarbour', 'Gig.csv').sets,
+      { setlists, listSongs, listSections: () => [] },
+      { ...DEFAULT_IMPORT_OPTIONS, mode: 'update' },
+    ),
   );
 
   expect(listSongs.mock.calls).toEqual([['gig']]);

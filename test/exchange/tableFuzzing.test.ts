@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { runSteps } from '../../src/model/runSteps';
 import { detectLayouts } from '../../src/exchange/parse/layout';
 import { createPreview } from '../../src/exchange/parse/preview';
 import { sectionFieldsSchema } from '../../src/model/section';
@@ -34,7 +35,9 @@ test('any table gives only sets that can be stored as they are', () => {
     fc.property(headerArbitrary, bodyArbitrary, (header, body) => {
       const rows = [header, ...body].map(createRow).filter(row => row.cells.length > 0);
       const tables = [{ sheetName: null, isHidden: false, rows }];
-      const preview = createPreview({ fileName: '', tables }, detectLayouts(tables), 'Gig');
+      const preview = runSteps(
+        createPreview({ fileName: '', tables }, runSteps(detectLayouts(tables)), 'Gig'),
+      );
 
       for (const { songs, sections, ...setlist } of listSets(preview)) {
         expect(setlistFieldsSchema.omit({ color: true }).parse(setlist)).toEqual(setlist);

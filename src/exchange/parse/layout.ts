@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '../../model/steps';
 import type { Table, TableRow } from '../table';
 import type { LengthUnit } from './cells/lengthCell';
 import { inferHeaderRow } from './columns/inferColumns';
@@ -33,8 +34,8 @@ export function createLayout(table: Table, headerRowNumber: number | null): Layo
 }
 
 /** Returns a layout for each table. A sheet that is left out has no columns until the user assigns some. */
-export function detectLayouts(tables: readonly Table[]): Layout[] {
-  const sheets = tables.map(table => {
+export function* detectLayouts(tables: readonly Table[]): Steps<Layout[]> {
+  const sheets = yield* mapInSteps(tables, table => {
     const header = findHeader(table.rows);
     const headerRow = header?.row ?? inferHeaderRow(table.rows);
     return { table, header, layout: createLayout(table, headerRow?.rowNumber ?? null) };

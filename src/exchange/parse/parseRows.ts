@@ -1,4 +1,5 @@
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
+import { mapInSteps, type Steps } from '../../model/steps';
 import { isWithinLength, normalizeText } from '../../model/text';
 import { listIndexes, type TableRow } from '../table';
 import { createCellReader } from './cells/cellReader';
@@ -25,12 +26,12 @@ export interface ParsedRows {
 }
 
 /** Reads the rows below the header of a table whose `layout` has a title column. */
-export function parseRows(
+export function* parseRows(
   bodyRows: readonly TableRow[],
   headerRow: TableRow | undefined,
   layout: Layout,
   reportProblem: ProblemReporter,
-): ParsedRows {
+): Steps<ParsedRows> {
   const isRepeatedHeader = createRepeatedHeaderTest(headerRow, layout);
   const rows = bodyRows.filter(row => !isRepeatedHeader(row));
   const reader = createCellReader(rows, headerRow, layout);
@@ -90,7 +91,7 @@ export function parseRows(
     }
   }
 
-  rows.forEach((row, index) => {
+  yield* mapInSteps(rows, (row, index) => {
     if (hasTooManyCells(row, headerRow, layout)) {
       // A skipped row still starts its set, unless other text may have shifted into the set cell.
       if (setIndex < titleIndex) {

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../../model/localDate';
+import { mapInPhases, type Steps } from '../../model/steps';
 import { normalizeText } from '../../model/text';
 import type { Table, TableRow } from '../table';
 import { listPossibleDates } from './cells/dateCell';
@@ -38,18 +39,18 @@ function findLabelledDate(leadingRows: readonly TableRow[]): LocalDate | null {
 }
 
 /** Reads the songs and headings of a table, or of its side-by-side blocks from left to right. */
-export function parseTable(
+export function* parseTable(
   table: Table,
   layout: Layout,
   reportProblem: ProblemReporter,
-): ParsedRows {
+): Steps<ParsedRows> {
   const { leadingRows, headerRow, bodyRows } = splitRows(table, layout);
   const blocks = listBlockLayouts(layout, headerRow);
   const getTitleHeader = (block: Layout): string | undefined =>
     headerRow?.cells[block.columnIndexes.title!];
 
   if (blocks.length === 1) {
-    const { items, omittedLabels } = parseRows(bodyRows, headerRow, layout, reportProblem);
+    const { items, omittedLabels } = yield* parseRows(bodyRows, headerRow, layout, reportProblem);
     const date = findLabelledDate(leadingRows);
     for (const { content } of items) {
       if ('fields' in content) {
@@ -66,8 +67,13 @@ export function parseTable(
   }
 
   const labels = findBlockLabels(leadingRows, blocks.length);
-  const results = blocks.map((block, index) => {
-    const result = parseRows(selectBlockRows(bodyRows, block), headerRow, block, reportProblem);
+  const results = yield* mapInPhases(blocks, function* parseBlock(block, index) {
+    const result = yield* parseRows(
+      selectBlockRows(bodyRows, block),
+      headerRow,
+      block,
+      reportProblem,
+    );
     const heading = findHeading([getTitleHeader(block), labels[index] ?? `Set ${index + 1}`]);
     // Any other label, such as "Friday", names a setlist.
     const label = heading ? '' : normalizeText(labels[index]!);

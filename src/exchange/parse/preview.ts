@@ -1,6 +1,7 @@
 import { groupBy } from '../../model/groupBy';
 import type { LocalDate } from '../../model/localDate';
 import { SETLIST_NAME_MAX_LENGTH } from '../../model/setlist';
+import { mapInPhases, type Steps } from '../../model/steps';
 import { normalizeText, truncateText } from '../../model/text';
 import { deduplicateNames, getNameKey, removeExtension } from '../names';
 import type { Spreadsheet } from '../table';
@@ -49,14 +50,14 @@ function createSet(items: readonly SheetItem[], layout: Layout, fallbackName: st
  * `layouts` has one layout for each table. `fallbackSetName` names a set that neither a cell, a
  * sheet nor the file names: a document provider may report no file name.
  */
-export function createPreview(
+export function* createPreview(
   { fileName, tables }: Spreadsheet,
   layouts: readonly Layout[],
   fallbackSetName: string,
-): Preview {
+): Steps<Preview> {
   const hasSeveralSheets = tables.filter(table => table.rows.length > 0).length > 1;
   const sheetNames = tables.map(table => (hasSeveralSheets ? table.sheetName : null));
-  const results = tables.map((table, index) =>
+  const results = yield* mapInPhases(tables, (table, index) =>
     readSheet(table, layouts[index]!, sheetNames[index]!),
   );
 

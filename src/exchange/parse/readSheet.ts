@@ -1,3 +1,4 @@
+import type { Steps } from '../../model/steps';
 import type { Table } from '../table';
 import { parseBpmCell } from './cells/bpmCell';
 import type { LengthUnit } from './cells/lengthCell';
@@ -76,11 +77,11 @@ function reportLayoutProblems(
   }
 }
 
-export function readSheet(
+export function* readSheet(
   table: Table,
   layout: Layout,
   problemSheetName: string | null,
-): SheetResult {
+): Steps<SheetResult> {
   const { leadingRows, headerRow, bodyRows } = splitRows(table, layout);
   const columns = describeColumns(table, layout);
   const problems: Problem[] = [];
@@ -88,7 +89,7 @@ export function readSheet(
     problems.push(createProblem(problemSheetName, rowNumber, detail));
   };
 
-  const { items, omittedLabels } = parseTable(table, layout, reportProblem);
+  const { items, omittedLabels } = yield* parseTable(table, layout, reportProblem);
   const hasSongs = items.some(item => 'fields' in item.content);
   if (hasSongs) {
     reportLayoutProblems(table, layout, columns, reportProblem);

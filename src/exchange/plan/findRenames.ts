@@ -1,6 +1,7 @@
 import { groupBy } from '../../model/groupBy';
 import { isEmptyValue, SONG_FIELDS, type SongFields } from '../../model/song';
 import { getSongIdentity } from '../../model/songIdentity';
+import type { Steps } from '../../model/steps';
 import type { ParsedSong } from '../parse/parseSong';
 import { createRepertoireMatcher } from '../parse/text/repertoireMatcher';
 import type { SongLists } from './matchSongs';
@@ -16,7 +17,10 @@ function getDetailsKey(song: SongFields): string {
 }
 
 /** Pairs unmatched rows with unmatched stored songs that have a similar title or the same details. */
-export function findRenames({ songs, storedSongs }: SongLists): Map<StoredSong, ParsedSong> {
+export function* findRenames({
+  songs,
+  storedSongs,
+}: SongLists): Steps<Map<StoredSong, ParsedSong>> {
   const renames = new Map<StoredSong, ParsedSong>();
   if (songs.length === 0 || storedSongs.length === 0) {
     return renames;
@@ -40,6 +44,7 @@ export function findRenames({ songs, storedSongs }: SongLists): Map<StoredSong, 
     if (storedSong) {
       renames.set(storedSong, song);
     }
+    yield;
   }
   return renames;
 }

@@ -1,5 +1,6 @@
 import { groupBy } from '../../model/groupBy';
 import type { SectionFields } from '../../model/section';
+import { mapInSteps, type Steps } from '../../model/steps';
 import type { SetContents } from '../parse/buildSet';
 import type { SetlistMatches } from './matchSetlists';
 import type { StoredLibrary, StoredSetlist, StoredSong } from './storedLibrary';
@@ -28,16 +29,16 @@ function concatenateSets(sets: readonly SetContents[]): SetContents {
   return { songs: sets.flatMap(set => set.songs), sections };
 }
 
-export function listImportTargets(
+export function* listImportTargets(
   { targets, questions }: SetlistMatches<StoredSetlist>,
   library: StoredLibrary,
-): ImportTarget[] {
+): Steps<ImportTarget[]> {
   const unmatchedNames = new Set(
     questions.filter(question => question.cause === 'unmatched').map(question => question.name),
   );
   // The user may choose one setlist for several sets; it gets a single write with all their songs.
   const groups = groupBy(targets, ({ set, setlist }) => setlist?.id ?? `\0${set.name}`);
-  return [...groups.values()].map(group => {
+  return yield* mapInSteps([...groups.values()], group => {
     const { set, setlist } = group[0]!;
     const isRenamed = group.length === 1 && set.isNamedByCell && unmatchedNames.has(set.name);
     const storedSections = setlist ? library.listSections(setlist.id) : [];

@@ -1,5 +1,6 @@
 import { groupBy } from '../../model/groupBy';
 import { getComparisonKey } from '../../model/songIdentity';
+import { mapInSteps, scaleSteps, type Steps } from '../../model/steps';
 import { deduplicateNames, getNameKey } from '../names';
 import type { ParsedSet } from '../parse/preview';
 import type { StoredLibrary, StoredSetlist } from './storedLibrary';
@@ -39,14 +40,14 @@ function indexByName<T extends StoredSetlist>(setlists: readonly T[]): Map<strin
   return setlistsByKey;
 }
 
-function createSimilarSetlistFinder<T extends StoredSetlist>({
+function* createSimilarSetlistFinder<T extends StoredSetlist>({
   setlists,
   listSongs,
-}: StoredLibrary<T>): (set: ParsedSet) => T[] {
-  const entries = setlists.flatMap(setlist =>
+}: StoredLibrary<T>): Steps<(set: ParsedSet) => T[]> {
+  const entryLists = yield* mapInSteps(setlists, setlist =>
     listSongs(setlist.id).map(song => ({ setlist, title: getComparisonKey(song.title) })),
   );
-  const entriesByTitle = groupBy(entries, entry => entry.title);
+  const entriesByTitle = groupBy(entryLists.flat(), entry => entry.title);
   return ({ songs }) => {
     const hits = songs.flatMap(
       ({ fields }) =>
@@ -60,21 +61,27 @@ function createSimilarSetlistFinder<T extends StoredSetlist>({
   };
 }
 
-export function matchSetlists<T extends StoredSetlist>(
+export function* matchSetlists<T extends StoredSetlist>(
   sets: readonly ParsedSet[],
   library: StoredLibrary<T>,
   choices: SetlistChoices,
   asksWhenUnmatched: boolean,
-): SetlistMatches<T> {
+): Steps<SetlistMatches<T>> {
   const setlistsByName = indexByName(library.setlists);
   const setlistsById = new Map(library.setlists.map(setlist => [setlist.id, setlist]));
   const namesakesBySet = sets.map(set => setlistsByName.get(getNameKey(set.name)) ?? []);
   const namedSetlists = new Set([...new Set(namesakesBySet)].flat());
   const unnamedSetlists = library.setlists.filter(setlist => !namedSetlists.has(setlist));
   const matches: SetlistMatches<T> = { targets: [], questions: [], unnamedSetlists };
-  let findSimilarSetlists: ((set: ParsedSet) => T[]) | undefined;
+  const needsCandidates =
+    asksWhenUnmatched && namesakesBySet.some(namesakes => namesakes.length === 0);
+  const finderSteps = createSimilarSetlistFinder({
+    ...library,
+    setlists: needsCandidates ? unnamedSetlists : [],
+  });
+  const findSimilarSetlists = yield* scaleSteps(finderSteps, 0, 0.7);
 
-  sets.forEach((set, index) => {
+  function matchSet(set: ParsedSet, index: number): void {
     const { name } = set;
     const namesakes = namesakesBySet[index]!;
     const chosenId = choices.get(name);
@@ -82,7 +89,6 @@ export function matchSetlists<T extends StoredSetlist>(
     if (namesakes.length > 1) {
       matches.questions.push({ name, cause: 'ambiguous', candidates: namesakes, choice });
     } else if (namesakes.length === 0 && asksWhenUnmatched) {
-      findSimilarSetlists ??= createSimilarSetlistFinder({ ...library, setlists: unnamedSetlists });
       const candidates = findSimilarSetlists(set);
       // A set that resembles no setlist needs no answer.
       choice ??= candidates.length === 0 ? null : choice;
@@ -93,6 +99,8 @@ export function matchSetlists<T extends StoredSetlist>(
     if (choice !== undefined) {
       matches.targets.push({ set, setlist: choice });
     }
-  });
+  }
+
+  yield* scaleSteps(mapInSteps(sets, matchSet), 0.7, 1);
   return matches;
 }

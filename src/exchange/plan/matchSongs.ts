@@ -1,6 +1,7 @@
 import { groupBy } from '../../model/groupBy';
 import { isEmptyValue, SONG_FIELDS, type SongFields } from '../../model/song';
 import { getComparisonKey, getSongIdentity } from '../../model/songIdentity';
+import type { Steps } from '../../model/steps';
 import type { ParsedSong } from '../parse/parseSong';
 import type { StoredSong } from './storedLibrary';
 
@@ -51,10 +52,11 @@ function rankPairs(lists: SongLists): (readonly [ParsedSong, StoredSong | undefi
 }
 
 /** A file that lacks most of a setlist says nothing by lacking one more song, so none moves out. */
-function listMovableSongs(setlists: readonly SongLists[]): StoredSong[] {
+function* listMovableSongs(setlists: readonly SongLists[]): Steps<StoredSong[]> {
   const titleKeys = new Set(
     setlists.flatMap(({ songs }) => songs.map(song => getTitleKey(song.fields))),
   );
+  yield;
   return setlists.flatMap(({ storedSongs }) => {
     const listedCount = storedSongs.filter(song => titleKeys.has(getTitleKey(song))).length;
     return listedCount >= storedSongs.length / 2 ? storedSongs : [];
@@ -65,16 +67,17 @@ function listMovableSongs(setlists: readonly SongLists[]): StoredSong[] {
  * Pairs rows and stored songs one to one: first the same song in the same setlist, then a song that
  * another of `setlists` no longer lists, then the same title with another artist.
  */
-export function matchSongs(setlists: readonly SongLists[]): Map<ParsedSong, StoredSong> {
+export function* matchSongs(setlists: readonly SongLists[]): Steps<Map<ParsedSong, StoredSong>> {
   const matches = new Map<ParsedSong, StoredSong>();
   const matchedSongs = new Set<StoredSong>();
 
-  function matchByKey(lists: SongLists, getKey: (song: SongFields) => string): void {
+  function* matchByKey(lists: SongLists, getKey: (song: SongFields) => string): Steps<void> {
     const songs = lists.songs.filter(song => !matches.has(song));
     const storedByKey = groupBy(
       lists.storedSongs.filter(song => !matchedSongs.has(song)),
       getKey,
     );
+    yield;
     for (const [key, group] of groupBy(songs, song => getKey(song.fields))) {
       const storedSongs = storedByKey.get(key) ?? [];
       for (const [song, storedSong] of rankPairs({ songs: group, storedSongs })) {
@@ -87,16 +90,21 @@ export function matchSongs(setlists: readonly SongLists[]): Map<ParsedSong, Stor
   }
 
   const songs = setlists.flatMap(lists => lists.songs);
-  const storedSongs = listMovableSongs(setlists);
+  const storedSongs = yield* listMovableSongs(setlists);
   for (const lists of setlists) {
     const songsWithArtistCell = lists.songs.filter(song => !song.missingFields.includes('artist'));
-    matchByKey({ ...lists, songs: songsWithArtistCell }, getSongIdentity);
+    yield* matchByKey({ ...lists, songs: songsWithArtistCell }, getSongIdentity);
   }
-  matchByKey(
+  yield* matchByKey(
     { songs: songs.filter(song => song.fields.artist !== ''), storedSongs },
     getSongIdentity,
   );
-  setlists.forEach(lists => matchByKey(lists, getTitleKey));
-  matchByKey({ songs: songs.filter(song => song.fields.artist === ''), storedSongs }, getTitleKey);
+  for (const lists of setlists) {
+    yield* matchByKey(lists, getTitleKey);
+  }
+  yield* matchByKey(
+    { songs: songs.filter(song => song.fields.artist === ''), storedSongs },
+    getTitleKey,
+  );
   return matches;
 }

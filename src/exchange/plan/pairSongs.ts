@@ -1,3 +1,4 @@
+import type { Steps } from '../../model/steps';
 import type { ParsedSong } from '../parse/parseSong';
 import { findRenames } from './findRenames';
 import type { ImportTarget } from './importTargets';
@@ -16,18 +17,18 @@ export interface SongPairing {
 }
 
 /** Matches rows with stored songs, and adds the accepted renames. */
-export function pairSongs(
+export function* pairSongs(
   targets: readonly ImportTarget[],
   renamedSongIds: ReadonlySet<string>,
-): SongPairing {
-  const matches = matchSongs(targets);
+): Steps<SongPairing> {
+  const matches = yield* matchSongs(targets);
   const matchedSongs = new Set(matches.values());
   const renameOffers: RenameOffer[] = [];
   const sources = new Map<StoredSong | undefined, ImportTarget>();
   const destinations = new Map<StoredSong | undefined, ImportTarget>();
 
   for (const target of targets) {
-    const renames = findRenames({
+    const renames = yield* findRenames({
       songs: target.songs.filter(song => !matches.has(song)),
       storedSongs: target.storedSongs.filter(song => !matchedSongs.has(song)),
     });

@@ -1,4 +1,5 @@
 import type { SetlistImport } from '../../model/setlistImport';
+import { mapInPhases, scaleSteps, type Steps } from '../../model/steps';
 import { getNameKey } from '../names';
 import { findCommonDate } from '../parse/buildSet';
 import type { ParsedSet } from '../parse/preview';
@@ -45,6 +46,12 @@ function listDuplicateNames(sets: readonly ParsedSet[], { setlists }: StoredLibr
   return sets.map(set => set.name).filter(name => storedKeys.has(getNameKey(name)));
 }
 
+function* countDuplicateSongs(targets: readonly ImportTarget[]): Steps<number> {
+  const storedTargets = targets.filter(target => target.setlist);
+  const matchMaps = yield* mapInPhases(storedTargets, target => matchSongs([target]));
+  return matchMaps.reduce((sum, matches) => sum + matches.size, 0);
+}
+
 /** A merge keeps a stored date, and continues the last section when the file starts with it. */
 function planAddition({
   name,
@@ -70,19 +77,19 @@ function planAddition({
   };
 }
 
-export function planImport<T extends StoredSetlist>(
+export function* planImport<T extends StoredSetlist>(
   sets: readonly ParsedSet[],
   library: StoredLibrary<T>,
   options: ImportOptions,
-): ImportPlan<T> {
+): Steps<ImportPlan<T>> {
   const { mode, choices } = options;
   const setlists = mode === 'create' ? [] : library.setlists;
-  const matches = matchSetlists(sets, { ...library, setlists }, choices, mode === 'update');
-  const targets = listImportTargets(matches, library);
-  const mergedTargets = mode === 'merge' ? targets.filter(target => target.setlist) : [];
+  const matchSteps = matchSetlists(sets, { ...library, setlists }, choices, mode === 'update');
+  const matches = yield* scaleSteps(matchSteps, 0, 0.2);
+  const targets = yield* scaleSteps(listImportTargets(matches, library), 0.2, 0.6);
   return {
     ...(mode === 'update'
-      ? planUpdate(targets, options)
+      ? yield* scaleSteps(planUpdate(targets, options), 0.6, 1)
       : { imports: targets.map(planAddition), update: null }),
     questions: matches.questions,
     isComplete: matches.questions.every(question => question.choice !== undefined),
@@ -91,6 +98,7 @@ export function planImport<T extends StoredSetlist>(
       matches.targets.flatMap(({ set, setlist }) => (setlist ? [[set.name, setlist]] : [])),
     ),
     duplicateSetNames: mode === 'create' ? listDuplicateNames(sets, library) : [],
-    duplicateSongCount: mergedTargets.reduce((sum, target) => sum + matchSongs([target]).size, 0),
+    duplicateSongCount:
+      mode === 'merge' ? yield* scaleSteps(countDuplicateSongs(targets), 0.6, 1) : 0,
   };
 }

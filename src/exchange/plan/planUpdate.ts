@@ -1,6 +1,7 @@
 import type { SectionFields } from '../../model/section';
 import type { SetlistImport, SongUpdate } from '../../model/setlistImport';
 import { pickSongFields } from '../../model/song';
+import { mapInSteps, type Steps } from '../../model/steps';
 import { findCommonDate } from '../parse/buildSet';
 import type { ParsedSong } from '../parse/parseSong';
 import { arrangeSections } from './arrangeSections';
@@ -93,11 +94,14 @@ function planSetlist(
   return { kind: 'update', setlistId: setlist.id, name: newName, date, sections, updates };
 }
 
-export function planUpdate(
+export function* planUpdate(
   targets: readonly ImportTarget[],
   options: UpdateOptions,
-): { imports: SetlistImport[]; update: UpdateSummary } {
-  const pairing = pairSongs(targets, options.renamedSongIds);
+): Steps<{ imports: SetlistImport[]; update: UpdateSummary }> {
+  const pairing = yield* pairSongs(targets, options.renamedSongIds);
   const update = createUpdateSummary(pairing.renameOffers);
-  return { imports: targets.map(target => planSetlist(target, pairing, options, update)), update };
+  const imports = yield* mapInSteps(targets, target =>
+    planSetlist(target, pairing, options, update),
+  );
+  return { imports, update };
 }

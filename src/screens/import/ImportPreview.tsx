@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -8,9 +8,6 @@ import { Notice } from '../../components/layout/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { useTranslate } from '../../contexts/TranslationContext';
 import { formatEmptyPreview } from '../../exchange/messages';
-import { detectLayouts } from '../../exchange/parse/layout';
-import { createPreview } from '../../exchange/parse/preview';
-import type { Spreadsheet } from '../../exchange/table';
 import { joinDetails, joinLabels } from '../../locales/formatters';
 import { Column, PaddedColumn } from '../../theme/layout';
 import { BodyText, Heading } from '../../theme/typography';
@@ -22,24 +19,19 @@ import { PlanWarning } from './PlanWarning';
 import { describeProblemCounts, ProblemsSection } from './ProblemsSection';
 import { RoundingChoice } from './RoundingChoice';
 import { UpdateSection } from './UpdateSection';
-import { useImportPlan } from './useImportPlan';
+import { type PreviewedFile, useImportPlan } from './useImportPlan';
 
 interface ImportPreviewProps {
-  spreadsheet: Spreadsheet;
+  file: PreviewedFile;
   /** `onOpen` opens the file that another app sent when it `isWaiting`, and otherwise the picker. */
   otherFile: { isWaiting: boolean; isBusy: boolean; onOpen(): void };
 }
 
-export function ImportPreview({ spreadsheet, otherFile }: ImportPreviewProps): ReactNode {
+export function ImportPreview({ file, otherFile }: ImportPreviewProps): ReactNode {
   const t = useTranslate();
   const { t: tSpreadsheet } = useTranslation('spreadsheet');
-  const [layouts, setLayouts] = useState(() => detectLayouts(spreadsheet.tables));
-  const preview = useMemo(
-    () => createPreview(spreadsheet, layouts, tSpreadsheet('fallbackSetName')),
-    [spreadsheet, layouts, tSpreadsheet],
-  );
+  const { spreadsheet, layouts, preview, updateLayouts, ...planState } = useImportPlan(file);
   const { sets, songCount, sheets, problems } = preview;
-  const planState = useImportPlan(sets);
   const { plan, options } = planState;
   const emptyNotice = songCount === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
 
@@ -91,12 +83,12 @@ export function ImportPreview({ spreadsheet, otherFile }: ImportPreviewProps): R
             tables={spreadsheet.tables}
             sheets={sheets}
             layouts={layouts}
-            onChangeLayouts={setLayouts}
+            onChangeLayouts={updateLayouts}
           />
           <RoundingChoice
             count={sheets.reduce((sum, sheet) => sum + sheet.decimalBpmCount, 0)}
             isChecked={layouts.some(layout => layout.roundsBpm)}
-            onChange={roundsBpm => setLayouts(layouts.map(layout => ({ ...layout, roundsBpm })))}
+            onChange={roundsBpm => updateLayouts(layouts.map(layout => ({ ...layout, roundsBpm })))}
           />
           <ProblemsSection problems={problems} mode={options.mode} />
           {!emptyNotice && <ModeSection {...planState} />}

@@ -30,7 +30,7 @@ export function ImportScreen(): ReactNode {
   return openedFile ? (
     <ImportPreview
       key={openedFile.id}
-      spreadsheet={openedFile.spreadsheet}
+      file={openedFile.file}
       otherFile={{ isWaiting, isBusy, onOpen: isWaiting ? openIncomingFile : chooseFile }}
     />
   ) : (

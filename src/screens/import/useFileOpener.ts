@@ -6,32 +6,54 @@ import { useLibraryRestore } from '../../components/backup/useLibraryRestore';
 import { type StepRunner, useStepRunner } from '../../components/share/useStepRunner';
 import { SpreadsheetError } from '../../exchange/errors';
 import { type Explanation, formatRefusal } from '../../exchange/messages';
+import { detectLayouts } from '../../exchange/parse/layout';
+import { createPreview } from '../../exchange/parse/preview';
 import type { ImportFile } from '../../exchange/read/readImportFile';
-import type { Spreadsheet } from '../../exchange/table';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
 import { isBackupFile } from '../../model/backup';
+import { scaleSteps, type Steps } from '../../model/steps';
 import { useStackNavigation } from '../../navigation/routes';
 import { FileTooLargeError, type NamedFile } from '../../services/files';
+import type { PreviewedFile } from './useImportPlan';
 
 /** Resolves to null when the user cancels. */
 type FileSource = () => Promise<NamedFile | null>;
 
 type ReadResult =
-  | ImportFile
+  | { kind: 'preview'; file: PreviewedFile }
+  | Extract<ImportFile, { kind: 'list' }>
   | { kind: 'backup'; bytes: Uint8Array }
   | { kind: 'refused'; error: SpreadsheetError }
   | { kind: 'cancelled' };
 
 interface FileOpener {
   /** `id` differs for each opened file. */
-  openedFile: { id: number; spreadsheet: Spreadsheet } | null;
+  openedFile: { id: number; file: PreviewedFile } | null;
   refusal: Explanation | null;
   isBusy: boolean;
   openFile(getFile: FileSource): void;
 }
 
-async function readFile(getFile: FileSource, runReadSteps: StepRunner): Promise<ReadResult> {
+function* previewImportFile(
+  readSteps: Steps<ImportFile>,
+  fallbackSetName: string,
+): Steps<ReadResult> {
+  const file = yield* scaleSteps(readSteps, 0, 0.8);
+  if (file.kind === 'list') {
+    return file;
+  }
+  const { spreadsheet } = file;
+  const layouts = yield* scaleSteps(detectLayouts(spreadsheet.tables), 0.8, 0.82);
+  const preview = yield* scaleSteps(createPreview(spreadsheet, layouts, fallbackSetName), 0.82, 1);
+  return { kind: 'preview', file: { spreadsheet, layouts, preview } };
+}
+
+async function readFile(
+  getFile: FileSource,
+  fallbackSetName: string,
+  runReadSteps: StepRunner,
+): Promise<ReadResult> {
   try {
     const file = await getFile();
     if (!file) {
@@ -42,7 +64,7 @@ async function readFile(getFile: FileSource, runReadSteps: StepRunner): Promise<
     }
     // The dynamic import keeps SheetJS out of start-up.
     const { readImportFile } = await import('../../exchange/read/readImportFile');
-    const steps = readImportFile(file.name, file.bytes);
+    const steps = previewImportFile(readImportFile(file.name, file.bytes), fallbackSetName);
     const result = await runReadSteps(steps);
     return result ?? { kind: 'cancelled' };
   } catch (cause) {
@@ -64,8 +86,8 @@ export function useFileOpener(): FileOpener {
   const [refusal, setRefusal] = useState<Explanation | null>(null);
 
   async function showResult(result: ReadResult): Promise<void> {
-    if (result.kind === 'spreadsheet') {
-      setOpenedFile(previous => ({ id: (previous?.id ?? 0) + 1, spreadsheet: result.spreadsheet }));
+    if (result.kind === 'preview') {
+      setOpenedFile(previous => ({ id: (previous?.id ?? 0) + 1, file: result.file }));
     } else if (result.kind === 'list') {
       navigation.navigate('PasteList', { text: result.text, name: result.name });
     } else if (result.kind === 'refused') {
@@ -83,6 +105,8 @@ export function useFileOpener(): FileOpener {
     refusal,
     isBusy,
     openFile: getFile =>
-      runAction(() => runWhileBusy(() => readFile(getFile, runReadSteps).then(showResult))),
+      runAction(() =>
+        runWhileBusy(() => readFile(getFile, t('fallbackSetName'), runReadSteps).then(showResult)),
+      ),
   };
 }

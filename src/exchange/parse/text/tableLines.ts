@@ -58,8 +58,12 @@ export function* readTableLines(
     return null;
   }
   const tables = [table];
-  const layout = { ...detectLayouts(tables)[0]!, roundsBpm };
-  const { sets, problems, sheets } = createPreview({ fileName: '', tables }, [layout], UNNAMED_SET);
+  const layout = { ...(yield* detectLayouts(tables))[0]!, roundsBpm };
+  const { sets, problems, sheets } = yield* createPreview(
+    { fileName: '', tables },
+    [layout],
+    UNNAMED_SET,
+  );
   if (sets.length === 0) {
     return null;
   }
