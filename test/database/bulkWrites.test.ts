@@ -46,6 +46,14 @@ describe.each([
   });
 });
 
+test('creating a database reports no migration progress', async () => {
+  const onProgress = jest.fn();
+
+  await openStore(await createTestSqlDriver(), onProgress);
+
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
 test('an import keeps the order and sections of a setlist that takes several batches', async () => {
   const store = await openStore(await createTestSqlDriver());
   const songs = Array.from({ length: 250 }, (_, index) => createSongFields({ title: `${index}` }));

@@ -48,6 +48,7 @@ async function applyMigrations(
   }
   checkForeignKeys(db);
   db.execute(`PRAGMA user_version = ${LATEST_VERSION}`);
+  await onProgress?.(1);
 }
 
 /**
@@ -65,10 +66,14 @@ export async function migrateDatabase(
     );
   }
   if (version < LATEST_VERSION) {
+    // A new file has no rows, so a slow first launch must not show an upgrade.
+    const onUpgradeProgress = version === 0 ? undefined : onProgress;
     try {
       // Dropping a table would otherwise cascade. A transaction cannot change this setting.
       db.execute('PRAGMA foreign_keys = OFF');
-      await runTransaction(db, () => applyMigrations(db, version, onProgress));
+      await runTransaction(db, () => applyMigrations(db, version, onUpgradeProgress));
+      // Lets a frame render between the commit and the first screen.
+      await onUpgradeProgress?.(1);
     } catch (error) {
       throw version === 0 || isCorruptionError(error)
         ? error
