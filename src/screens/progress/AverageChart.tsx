@@ -24,9 +24,6 @@ export function AverageChart({ sessions }: { sessions: readonly SessionOverview[
       <Card gap={4}>
         {title}
         <Caption>{t('progress.chartEmpty')}</Caption>
-        <View aria-hidden>
-          <ChartPlot {...createChartSeries([])} />
-        </View>
       </Card>
     );
   }
