@@ -1,44 +1,14 @@
-import { useRef, useState } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import { useState } from 'react';
 
+import { getHeightBelow, type ScrollProps, useScrollPosition } from './useScrollPosition';
+
+/** Less than this is the content's padding. */
 const OVERFLOW_TOLERANCE = 8;
 
-interface ScrollMetrics {
-  offset: number;
-  viewportHeight: number;
-  contentHeight: number;
-}
-
-interface ScrollOverflow {
-  hasMoreBelow: boolean;
-  /** For the ScrollView or FlatList to observe. */
-  scrollProps: Pick<
-    ScrollViewProps,
-    'onScroll' | 'onLayout' | 'onContentSizeChange' | 'scrollEventThrottle'
-  >;
-}
-
-export function useScrollOverflow(): ScrollOverflow {
-  const metricsRef = useRef<ScrollMetrics>({
-    offset: 0,
-    viewportHeight: Infinity,
-    contentHeight: 0,
-  });
+export function useScrollOverflow(): { hasMoreBelow: boolean; scrollProps: ScrollProps } {
   const [hasMoreBelow, setHasMoreBelow] = useState(false);
-
-  function updateMetrics(changes: Partial<ScrollMetrics>): void {
-    metricsRef.current = { ...metricsRef.current, ...changes };
-    const { offset, viewportHeight, contentHeight } = metricsRef.current;
-    setHasMoreBelow(contentHeight - viewportHeight - offset > OVERFLOW_TOLERANCE);
-  }
-
-  return {
-    hasMoreBelow,
-    scrollProps: {
-      scrollEventThrottle: 16,
-      onScroll: event => updateMetrics({ offset: event.nativeEvent.contentOffset.y }),
-      onLayout: event => updateMetrics({ viewportHeight: event.nativeEvent.layout.height }),
-      onContentSizeChange: (_width, contentHeight) => updateMetrics({ contentHeight }),
-    },
-  };
+  const { scrollProps } = useScrollPosition(position =>
+    setHasMoreBelow(getHeightBelow(position) > OVERFLOW_TOLERANCE),
+  );
+  return { hasMoreBelow, scrollProps };
 }

@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { expectCurrentSong, resumeSession } from '../support/playActions';
 import { getControl, pressButtons, settleScreen } from '../support/screenActions';
 
-async function openSession(mode = 'inOrder') {
-  const { services } = await resumeSession(mode);
+async function openSession(mode = 'inOrder', spec?) {
+  const { services } = await resumeSession(mode, spec);
   async function pressPedals(...commands) {
     for (const command of commands) {
       act(() => services.pedals.pressPedal(command));
@@ -59,6 +59,14 @@ test('forward pages through long notes before it changes the song', async () => 
   expectCurrentSong('Blue Road');
   await pressPedals('forward');
   expectCurrentSong('Low Tide');
+});
+
+test("the next song's notes start at the top", async () => {
+  const songs = ['A', 'B', 'C'].map(title => ({ title, notes: `Notes of ${title}` }));
+  const { pressPedals } = await openSession('inOrder', { name: 'Friday Gig', songs });
+  layOutLongNotes();
+  await pressPedals('forward', 'forward', 'forward');
+  expectCurrentSong('B');
 });
 
 test.each([

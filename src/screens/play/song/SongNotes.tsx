@@ -7,11 +7,13 @@ import {
   useState,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTranslate } from '../../../contexts/TranslationContext';
+import { useScrollPosition } from '../../../hooks/useScrollPosition';
 import { getLineHeight } from '../../../theme/metrics';
 import { BodyText } from '../../../theme/typography';
-import { canScroll, getPageOffset, type PageDirection, type ScrollPosition } from './notesPaging';
+import { canScroll, getPageOffset, type PageDirection } from './notesPaging';
 import { OverflowArrow } from './OverflowArrow';
 
 export interface NotesPager {
@@ -32,54 +34,44 @@ interface SongNotesProps {
 export function SongNotes({ ref, songId, notes, size, onExpand }: SongNotesProps): ReactNode {
   const t = useTranslate();
   const scrollViewRef = useRef<ScrollView>(null);
-  const positionRef = useRef<ScrollPosition>({
-    offset: 0,
-    viewportHeight: Infinity,
-    contentHeight: 0,
-  });
   const [overflow, setOverflow] = useState<'none' | 'below' | 'onlyAbove'>('none');
   const lineHeight = getLineHeight(size);
   const isExpandable = overflow !== 'none' && onExpand !== undefined;
 
-  function updatePosition(changes: Partial<ScrollPosition>): void {
-    const position = { ...positionRef.current, ...changes };
-    positionRef.current = position;
+  const { scrollProps, getPosition, setOffset } = useScrollPosition(position => {
     const overflowAtEnd = canScroll(position, 'back') ? 'onlyAbove' : 'none';
     setOverflow(canScroll(position, 'forward') ? 'below' : overflowAtEnd);
-  }
+  });
+
+  // Not animated, so that the next pedal press counts from the final offset.
+  const scrollToOffset = useLatestCallback((offset: number) => {
+    if (offset !== getPosition().offset) {
+      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
+      setOffset(offset);
+    }
+  });
 
   useImperativeHandle(ref, () => ({
     scrollByPage(direction) {
-      if (!canScroll(positionRef.current, direction)) {
+      if (!canScroll(getPosition(), direction)) {
         return false;
       }
-      const offset = getPageOffset(positionRef.current, direction, lineHeight);
-      // Not animated, so that the next press counts from the final offset.
-      scrollViewRef.current?.scrollTo({ y: offset, animated: false });
-      updatePosition({ offset });
+      scrollToOffset(getPageOffset(getPosition(), direction, lineHeight));
       return true;
     },
   }));
 
-  useLayoutEffect(() => {
-    if (positionRef.current.offset > 0) {
-      positionRef.current = { ...positionRef.current, offset: 0 };
-      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    }
-  }, [songId]);
+  useLayoutEffect(() => scrollToOffset(0), [songId, scrollToOffset]);
 
   return (
     // minHeight and not flexBasis: Yoga keeps a view's first flex basis.
     <View style={[styles.container, { minHeight: lineHeight }]}>
       <ScrollView
+        {...scrollProps}
         ref={scrollViewRef}
         testID="song-notes"
         tabIndex={0}
         alwaysBounceVertical={false}
-        scrollEventThrottle={16}
-        onScroll={event => updatePosition({ offset: event.nativeEvent.contentOffset.y })}
-        onLayout={event => updatePosition({ viewportHeight: event.nativeEvent.layout.height })}
-        onContentSizeChange={(_width, contentHeight) => updatePosition({ contentHeight })}
       >
         <BodyText
           size={size}

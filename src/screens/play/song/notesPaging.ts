@@ -1,19 +1,12 @@
+import { getHeightBelow, type ScrollPosition } from '../../../hooks/useScrollPosition';
+
 /** Less than this is the blank part of a line. */
 const OVERFLOW_TOLERANCE = 4;
 
 export type PageDirection = 'forward' | 'back';
 
-export interface ScrollPosition {
-  offset: number;
-  viewportHeight: number;
-  contentHeight: number;
-}
-
-export function canScroll(
-  { offset, viewportHeight, contentHeight }: ScrollPosition,
-  direction: PageDirection,
-): boolean {
-  const hiddenHeight = direction === 'forward' ? contentHeight - viewportHeight - offset : offset;
+export function canScroll(position: ScrollPosition, direction: PageDirection): boolean {
+  const hiddenHeight = direction === 'forward' ? getHeightBelow(position) : position.offset;
   return hiddenHeight > OVERFLOW_TOLERANCE;
 }
 
