@@ -23,8 +23,8 @@ import { SetlistEditorScreen } from '../screens/setlistEditor/SetlistEditorScree
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SongDetailScreen } from '../screens/songDetail/SongDetailScreen';
 import { SongEditorScreen } from '../screens/songEditor/SongEditorScreen';
-import { IncomingFileProvider } from './IncomingFileProvider';
 import type { RouteParams } from './routes';
+import { StackLayout } from './StackLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -33,7 +33,7 @@ function renderStackLayout({
   state,
   children,
 }: PropsWithChildren<{ state: NavigationState }>): ReactElement {
-  return <IncomingFileProvider state={state}>{children}</IncomingFileProvider>;
+  return <StackLayout state={state}>{children}</StackLayout>;
 }
 
 function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
