@@ -5,7 +5,7 @@ import { BYTES_PER_FRAME, SAMPLE_RATE_HZ } from '../../src/services/clicker/wav'
 import { changeAppState, startSession } from '../support/playActions';
 import { renderApp } from '../support/renderApp';
 import { FRIDAY_GIG } from '../support/sampleSetlists';
-import { getControl, pressButtons, pressControl } from '../support/screenActions';
+import { enterText, getControl, pressButtons, pressControl } from '../support/screenActions';
 
 async function startMetronome(settings = {}) {
   const { services } = await startSession([FRIDAY_GIG], settings);
@@ -101,6 +101,14 @@ describe('a practice tempo of 80%', () => {
     // Four bars at 96 BPM take 10 s.
     act(() => clicker.playback.listener.onPosition(10_100));
     expect(getControl('BPM 100, Practice tempo')).toBeOnTheScreen();
+  });
+
+  test("ends when the song's BPM is edited", async () => {
+    await setPracticeTempo();
+    await pressButtons('Close', 'Edit song');
+    enterText('BPM', '140');
+    await pressButtons('Save');
+    expect(getControl('BPM 140, Practice tempo')).toBeOnTheScreen();
   });
 
   test('ends with the song', async () => {

@@ -71,6 +71,11 @@ test('Up next names the song with its key and tempo', async () => {
   expect(screen.getByLabelText('Up next: B, Bb, 138 BPM')).toHaveTextContent(/Bb · 138$/);
 });
 
+test('Up next adds the unit to the tempo of a song with no key', async () => {
+  await startSession([{ name: 'Friday Gig', songs: [{ title: 'A' }, { title: 'B', bpm: 80 }] }]);
+  expect(screen.getByText('80 BPM')).toBeOnTheScreen();
+});
+
 describe('a hint whose write fails', () => {
   async function showUnsavedHint() {
     const app = await startSession();

@@ -103,6 +103,24 @@ test('Perform starts a performance in set order, whatever order is selected', as
   });
 });
 
+test("a paused session's banner names its order", async () => {
+  await renderApp([FRIDAY_GIG]);
+  await pressButtons(/^Friday Gig/);
+  await pressControl('Hard', 'radio');
+  await pressButtons('Start', 'Exit', 'Pause');
+  expect(screen.getByTestId('song-list')).toHaveTextContent(/^HardSong 1 \/ 3/);
+});
+
+test('opening the editor dismisses the toast of the list', async () => {
+  await renderApp([FRIDAY_GIG, SCORED_GIG]);
+  await pressButtons(/^Friday Gig/, 'Add from other sets');
+  await pressControl(/^Paper Lanterns/, 'checkbox');
+  await pressButtons('Add 1 song');
+  expect(screen.getByText('1 song added')).toBeOnTheScreen();
+  await pressButtons('Add song');
+  expect(screen.queryByText('1 song added')).toBeNull();
+});
+
 describe('sections', () => {
   const SECTIONED_GIG = {
     name: 'Gig',

@@ -60,7 +60,8 @@ export function Header({
     <View
       style={[
         { backgroundColor: theme.surface, paddingTop: top, paddingLeft: left, paddingRight: right },
-        setlistColor && [styles.marked, { borderBottomColor: setlistColor }],
+        setlistColor ? styles.marked : styles.unmarked,
+        { borderBottomColor: setlistColor ?? theme.page },
       ]}
     >
       <ReadableColumn style={styles.content}>
@@ -98,6 +99,8 @@ export function Header({
 
 const styles = StyleSheet.create({
   marked: { borderBottomWidth: 4 },
+  // Separates the header from panels of the same colour that scroll under it.
+  unmarked: { borderBottomWidth: 2 },
   content: { paddingVertical: 6, paddingHorizontal: PADDING },
   titleRow: { minHeight: MIN_TARGET_SIZE },
   title: { flex: 1, marginLeft: PADDING },

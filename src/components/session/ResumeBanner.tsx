@@ -9,15 +9,22 @@ import { PANEL_RADIUS } from '../../theme/metrics';
 import { BodyText, Caption } from '../../theme/typography';
 import { Button } from '../controls/Button';
 
-export function ResumeBanner({ session }: { session: ActiveSession }): ReactNode {
+interface ResumeBannerProps {
+  session: ActiveSession;
+  /** On the screen of the session's setlist, whose header has its name. */
+  isInSetlist?: boolean;
+}
+
+export function ResumeBanner({ session, isInSetlist }: ResumeBannerProps): ReactNode {
   const t = useTranslate();
   const navigation = useStackNavigation();
+  const setlistName = isInSetlist ? null : session.setlistName;
 
   return (
     <Banner>
       <Description accessible gap={0}>
         <BodyText weight="medium" numberOfLines={1}>
-          {session.setlistName ?? t(`modes.${session.mode}`)}
+          {setlistName ?? t(`modes.${session.mode}`)}
         </BodyText>
         <Caption>
           {t('play.progress', {

@@ -5,6 +5,7 @@ import { Button, PrimaryButton } from '../../components/controls/Button';
 import { useStartSession } from '../../components/session/useStartSession';
 import { useTranslate } from '../../contexts/TranslationContext';
 import type { SetlistOverview } from '../../model/setlist';
+import { useActiveSession } from '../../queries/useActiveSession';
 import { type OrderMode, OrderSelector } from './OrderSelector';
 import { SecondaryControls } from './SecondaryControls';
 import { useFooterSpace } from './useFooterSpace';
@@ -20,6 +21,7 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
   const space = useFooterSpace();
   const [mode, setMode] = useState<OrderMode>('inOrder');
   const startSession = useStartSession();
+  const hasPausedSession = useActiveSession()?.setlistId === setlistId;
   const isEmpty = songCount === 0;
   const isCompact = space.variant === 'compact';
   const performLabel = t('modes.perform');
@@ -41,7 +43,7 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
       {!isCompact && orderSelector}
       <View style={styles.row}>
         <Button
-          variant="accent"
+          variant={hasPausedSession ? 'neutral' : 'accent'}
           icon="microphone-variant"
           label={performLabel}
           fontSize={PERFORM_FONT_SIZE}
@@ -51,6 +53,8 @@ export function StartControls({ setlist }: { setlist: SetlistOverview }): ReactN
           style={styles.perform}
         />
         <PrimaryButton
+          // The banner's Resume is then the screen's main action.
+          variant={hasPausedSession ? 'accent' : 'filled'}
           icon="play"
           label={startLabel}
           fontSize={START_FONT_SIZE}

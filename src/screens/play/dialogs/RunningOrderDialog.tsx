@@ -86,12 +86,17 @@ export function RunningOrderDialog({ state, onClose }: RunningOrderDialogProps):
         renderItem={({ item }) => renderRow(item)}
       />
       {hasFooter && (
-        <View style={[styles.footer, { backgroundColor: theme.surface }]}>{requestButton}</View>
+        <View style={[styles.footer, { borderTopColor: theme.line }]}>{requestButton}</View>
       )}
     </FullScreenDialog>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { height: FOOTER_HEIGHT, justifyContent: 'center', paddingHorizontal: PAGE_PADDING },
+  footer: {
+    height: FOOTER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: PAGE_PADDING,
+    borderTopWidth: 1,
+  },
 });

@@ -36,7 +36,7 @@ export function SongChoiceRow({ song, status, height, onPress }: SongChoiceRowPr
   const t = useTranslate();
   const theme = useTheme();
   const lineCount = countTitleLines(song.title, useRowWidth());
-  const details = joinDetails(formatKeyAndBpm(song), song.artist);
+  const details = joinDetails(formatKeyAndBpm(t, song), song.artist);
   const marker = status && STATUSES[status];
 
   return (

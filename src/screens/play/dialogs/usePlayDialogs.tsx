@@ -58,7 +58,7 @@ export function usePlayDialogs(onOpenChange: (isOpen: boolean) => void): PlayDia
           title: t('play.exitTitle'),
           message: mode === 'perform' ? t('perform.exitMessage') : t('play.exitMessage'),
           answers: [
-            { value: 'pause', label: t('play.pause'), variant: 'accent' },
+            { value: 'pause', label: t('play.pause'), variant: 'filled' },
             { value: 'exit', label: t('play.exit'), variant: 'danger' },
           ] as const,
         }),

@@ -40,7 +40,7 @@ export function BreakView({ state, frame, slots }: BreakViewProps): ReactNode {
       formatRunningTime(t, getRunningTime(items)),
     ),
   };
-  const song = { title: state.song.title, subtitle: formatKeyAndBpm(state.song) };
+  const song = { title: state.song.title, subtitle: formatKeyAndBpm(t, state.song) };
   const layout = computeBreakLayout(frame, section, song);
   const status = (
     <Row style={styles.status}>

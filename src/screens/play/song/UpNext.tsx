@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -9,9 +10,14 @@ import type { OrderItem } from '../../../model/playState';
 import { BodyText } from '../../../theme/typography';
 import { GAP, type PlayFrame } from '../layout/playFrame';
 
-/** Returns text such as "Bb · 138". */
-export function formatKeyAndBpm({ key, bpm }: Pick<OrderItem, 'key' | 'bpm'>): string {
-  return joinDetails(key, bpm?.toString());
+/** Returns text such as "Bb · 138", or "138 BPM" for a song with no key. */
+export function formatKeyAndBpm(
+  t: TFunction,
+  { key, bpm }: Pick<OrderItem, 'key' | 'bpm'>,
+): string {
+  return key === '' && bpm !== null
+    ? t('song.bpmValue', { bpm })
+    : joinDetails(key, bpm?.toString());
 }
 
 export function UpNext({ item, frame }: { item: OrderItem; frame: PlayFrame }): ReactNode {
@@ -43,7 +49,7 @@ export function UpNext({ item, frame }: { item: OrderItem; frame: PlayFrame }): 
         numberOfLines={1}
         style={styles.details}
       >
-        {formatKeyAndBpm(item)}
+        {formatKeyAndBpm(t, item)}
       </BodyText>
     </View>
   );
