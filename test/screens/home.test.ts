@@ -37,7 +37,7 @@ test('past gigs are expanded when there is no other setlist', async () => {
 
 test('a setlist counts its ready songs that are overdue', async () => {
   await renderApp([SCORED_GIG]);
-  expect(screen.getByText('1 song overdue')).toBeOnTheScreen();
+  expect(screen.getByText('1 ready song overdue')).toBeOnTheScreen();
 });
 
 test('Resume is offered for a session with no setlist', async () => {
