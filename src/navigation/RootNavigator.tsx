@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { DialogProvider } from '../components/dialogs/DialogProvider';
 import { useLibrary } from '../contexts/LibraryContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useReduceMotionSetting } from '../hooks/useReduceMotionSetting';
+import { useAccessibilitySetting } from '../hooks/useAccessibilitySetting';
 import { AddSongsScreen } from '../screens/addSongs/AddSongsScreen';
 import { ErrorBoundary } from '../screens/errors/ErrorBoundary';
 import { LibraryErrorScreen } from '../screens/errors/LibraryErrorScreen';
@@ -49,7 +49,7 @@ export function RootNavigator(): ReactElement {
   const { device } = useServices();
   const { state, markUnreadable } = useLibrary();
   const theme = useTheme();
-  const animation = useReduceMotionSetting() ? 'none' : 'default';
+  const animation = useAccessibilitySetting('reduceMotion') ? 'none' : 'default';
   const statusBarStyle = theme.colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {

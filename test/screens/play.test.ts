@@ -155,6 +155,7 @@ test('a dialog moves the screen reader to its title', async () => {
 });
 
 test('a screen reader hears the song change', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
   await startSession();
   await pressButtons('Next');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(

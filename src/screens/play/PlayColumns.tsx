@@ -42,6 +42,7 @@ export function PlayColumns({
   const theme = useTheme();
   const bottomInset = useSafeAreaInsets().bottom;
   const { topBar, status, tools, mainControls } = slots;
+  const toastOverlay = <ToastOverlay />;
   const detailsView = (
     <View style={[styles.details, !isCentered && styles.growing]}>{details}</View>
   );
@@ -65,7 +66,7 @@ export function PlayColumns({
         {status}
         <View style={styles.song}>
           {detailsView}
-          <ToastOverlay />
+          {toastOverlay}
         </View>
         {mainControls}
       </View>
@@ -78,7 +79,7 @@ export function PlayColumns({
         <View style={styles.song}>
           {heading}
           {detailsView}
-          <ToastOverlay />
+          {toastOverlay}
         </View>
         {upNext}
       </View>
