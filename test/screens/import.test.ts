@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
 
 import { MAX_FILE_BYTE_COUNT } from '../../src/exchange/limits';
@@ -85,6 +85,19 @@ describe('the preview', () => {
 
     expect(listSongs(1)).toHaveLength(5);
   });
+});
+
+test('a choice that takes long shows a dialog, and cancelling it keeps the previous choice', async () => {
+  await previewFile(EDITED_FILE);
+  // Each reading of the clock is 100 ms later.
+  let nowMs = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
+  fireEvent.press(getControl(/^Update/, 'radio'));
+  clock.mockRestore();
+  fireEvent.press(getControl('Cancel'));
+  await settleScreen();
+
+  expect(getControl(/^Create/, 'radio')).toBeChecked();
 });
 
 describe('Update', () => {
