@@ -95,3 +95,24 @@ test('one tap rounds the decimal BPMs of copied cells', async () => {
 
   expect(listSongs()).toMatchObject([{ title: 'Fog', bpm: 97 }]);
 });
+
+test('a list that is pasted twice is imported once, unless the user unticks that', async () => {
+  await pasteList('Blue Road\nLow Tide\nMoth Waltz\n'.repeat(2));
+  expect(getControl('Import 3 songs')).toBeEnabled();
+  await pressControl(/^Import the list only once/, 'checkbox');
+
+  expect(getControl('Import 6 songs')).toBeEnabled();
+});
+
+test('two versions of a list get a warning', async () => {
+  await pasteList('Blue Road\nLow Tide\nMoth Waltz\n\nLow Tide\nBlue Road\nMoth Waltz');
+
+  expect(screen.getByText(/^3 songs are listed more than once/)).toBeVisible();
+});
+
+test('a line that may be a remark is a question', async () => {
+  await pasteList('Blue Road\nLow Tide\nMoth Waltz\nBring snacks');
+  await pressButtons('Bring snacks, Is this a song?', 'Leave out');
+
+  expect(getControl('Import 3 songs')).toBeEnabled();
+});

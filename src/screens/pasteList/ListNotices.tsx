@@ -9,7 +9,7 @@ import { createExcerpt, formatProblem } from '../../exchange/messages';
 import type { TextList } from '../../exchange/parse/text/textList';
 import { joinDetails } from '../../locales/formatters';
 import { Caption } from '../../theme/typography';
-import type { ReviewedLine } from './lineChoices';
+import { countDuplicateSongs, type ReviewedLine } from './lineChoices';
 
 interface ListNoticesProps {
   list: TextList;
@@ -22,7 +22,7 @@ const MAX_COLUMN_COUNT = 20;
 
 /** Says why the text was refused, what was not read, and what awaits an answer. */
 export function ListNotices({
-  list: { problems, ignoredColumns },
+  list: { problems, ignoredColumns, repeatedSongCount },
   lines,
   refusal,
 }: ListNoticesProps): ReactNode {
@@ -35,7 +35,10 @@ export function ListNotices({
     return <Notice level="error" message={message} />;
   }
   const columns = ignoredColumns.slice(0, MAX_COLUMN_COUNT).map(createExcerpt).join(', ');
+  // A list that is repeated unchanged has its own choice.
+  const duplicateCount = repeatedSongCount > 0 ? 0 : countDuplicateSongs(lines);
   const warnings = [
+    duplicateCount > 0 && t('paste.duplicates', { songCount: duplicateCount }),
     columns !== '' && t('paste.ignoredColumns', { columns }),
     ...problems
       .slice(0, MAX_PROBLEM_COUNT)

@@ -34,7 +34,11 @@ export function PasteListScreen({ route: { params } }: RouteProps<'PasteList'>):
   const showLineMenu = useLineMenu();
   const initialText = params?.text ?? '';
   const [text, setText] = useState(initialText);
-  const [options, setOptions] = useState({ isSwapped: false, roundsBpm: false });
+  const [options, setOptions] = useState({
+    isSwapped: false,
+    roundsBpm: false,
+    keepsRepeats: false,
+  });
   const [choices, setChoices] = useState<ReadonlyMap<string, LineChoice>>(new Map());
   const { list, refusal, isPending } = usePastedList(text, options);
   const hasText = text.trim() !== '';

@@ -6,7 +6,7 @@ import { RoundingChoice } from '../import/RoundingChoice';
 import type { PastedList, ReadingOptions } from './readPastedList';
 
 interface ReadingChoicesProps {
-  list: Pick<PastedList, 'lines' | 'decimalBpmCount'>;
+  list: Pick<PastedList, 'lines' | 'decimalBpmCount' | 'repeatedSongCount'>;
   options: ReadingOptions;
   onChange(options: ReadingOptions): void;
 }
@@ -22,6 +22,15 @@ export function ReadingChoices({ list, options, onChange }: ReadingChoicesProps)
           label={t('paste.swap')}
           isChecked={options.isSwapped}
           onPress={() => onChange({ ...options, isSwapped: !options.isSwapped })}
+        />
+      )}
+      {list.repeatedSongCount > 0 && (
+        <ChoiceRow
+          role="checkbox"
+          label={t('paste.omitRepeats')}
+          description={t('paste.repeatedCount', { songCount: list.repeatedSongCount })}
+          isChecked={!options.keepsRepeats}
+          onPress={() => onChange({ ...options, keepsRepeats: !options.keepsRepeats })}
         />
       )}
       <RoundingChoice

@@ -1,4 +1,6 @@
 import { buildTextSet, type TextSet } from '../../exchange/parse/text/buildTextSet';
+import { MIN_REPEATED_SONG_COUNT } from '../../exchange/parse/text/repeatedLists';
+import { groupBy } from '../../model/groupBy';
 import type { PastedLine } from './readPastedList';
 
 /** The user's correction of one line. */
@@ -7,7 +9,7 @@ export type LineChoice = Pick<PastedLine, 'role' | 'knownSong'>;
 export interface ReviewedLine extends PastedLine {
   /** The role that the parser gave the line. */
   parsedRole: PastedLine['role'];
-  /** The line may mean a known song, and the user has not said. It then counts as a new song. */
+  /** The line may be a known song or no song, and the user has not said. It counts as a new song. */
   hasOpenQuestion: boolean;
 }
 
@@ -17,7 +19,8 @@ export function applyChoices(
 ): ReviewedLine[] {
   return lines.map(line => {
     const choice = choices.get(line.id);
-    const isUncertain = line.role === 'song' && !line.knownSong && line.candidates.length > 0;
+    const hasAlternative = line.candidates.length > 0 || line.isDoubtful === true;
+    const isUncertain = line.role === 'song' && !line.knownSong && hasAlternative;
     return { ...line, ...choice, parsedRole: line.role, hasOpenQuestion: isUncertain && !choice };
   });
 }
@@ -30,6 +33,18 @@ export function buildReviewedSet(lines: readonly ReviewedLine[]): TextSet {
       return { ...line, song: { ...line.song, title, artist } };
     }),
   );
+}
+
+/** Returns the number of songs that recur, or 0 when they are few enough to be reprises. */
+export function countDuplicateSongs(lines: readonly ReviewedLine[]): number {
+  const groups = [
+    ...groupBy(
+      lines.filter(line => line.role === 'song'),
+      line => line.identity,
+    ).values(),
+  ];
+  const count = groups.filter(group => group.length > 1).length;
+  return count >= Math.max(MIN_REPEATED_SONG_COUNT, groups.length / 4) ? count : 0;
 }
 
 /** Returns the number of songs below each heading and break, by the line's id. */

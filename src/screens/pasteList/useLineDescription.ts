@@ -28,6 +28,10 @@ export function useLineDescription(line: ReviewedLine): LineDescription {
     return { kind: role, title, key: '', details };
   }
 
+  if (line.hasOpenQuestion && candidates.length === 0) {
+    return { kind: 'question', title: song.title, key: '', details: t('paste.songQuestion') };
+  }
+
   if (line.hasOpenQuestion) {
     const { title, artist } = candidates[0]!;
     const hasSameTitle = getComparisonKey(title) === getComparisonKey(song.title);

@@ -13,7 +13,7 @@ interface Reading {
 }
 
 const EMPTY_READING: Reading = {
-  list: { lines: [], problems: [], ignoredColumns: [], decimalBpmCount: 0 },
+  list: { lines: [], problems: [], ignoredColumns: [], decimalBpmCount: 0, repeatedSongCount: 0 },
   refusal: null,
 };
 

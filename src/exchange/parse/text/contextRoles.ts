@@ -6,6 +6,7 @@ import { hasHeadingMarks, type ListShape, startsMarkedList } from './listShape';
 import { PLAIN_STYLE } from './listStyle';
 import { parseSongLine } from './parseSongLine';
 import { countWords, hasSentenceEnding } from './prose';
+import { isGroupLabel } from './remarks';
 import type { SourceLine } from './sourceLine';
 import type { LineRole } from './textList';
 
@@ -49,6 +50,9 @@ function getContextRole(lines: readonly SourceLine[], index: number, shape: List
   const [line, next, afterNext] = lines.slice(index, index + 3) as [SourceLine, ...SourceLine[]];
   if (next?.role === 'note') {
     return 'song';
+  }
+  if (!line.marker && next && next.role !== 'heading' && isGroupLabel(line.text)) {
+    return 'heading';
   }
   const hasNestedSongs = [next, afterNext].every(
     child =>

@@ -1,6 +1,7 @@
 import { foldText } from '../../../model/text';
 import { parseSectionMarker, stripDecoration } from '../sectionHeadings';
-import { isProse, isSentence } from './prose';
+import { isProse, isSentence, isSignOff } from './prose';
+import { isRemarkLine } from './remarks';
 import { parseValues } from './songValues';
 import type { SourceLine } from './sourceLine';
 
@@ -30,7 +31,7 @@ export function assignEvidentRole(line: SourceLine): void {
   } else if (line.marker === 'number') {
     line.role = 'song';
     extractDescription(line);
-  } else if (isProse(line.text)) {
+  } else if (isProse(line.text) || isRemarkLine(line.text)) {
     line.role = 'omitted';
   } else if (isValueLine(line)) {
     line.role = 'note';
@@ -60,6 +61,14 @@ export function omitReplies(lines: readonly SourceLine[]): void {
       line.role ??= 'omitted';
     }
   });
+}
+
+/** Leaves out the "Ana" below "Cheers," at the end of a message. */
+export function omitSignature(lines: readonly SourceLine[]): void {
+  const [signOff, signature] = lines.slice(-2);
+  if (signature?.marker === null && !signature.text.includes(' ') && isSignOff(signOff!.text)) {
+    signature.role ??= 'omitted';
+  }
 }
 
 const REMARKS_HEADING_PATTERN =

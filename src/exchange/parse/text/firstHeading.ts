@@ -15,6 +15,7 @@ export function isFirstHeading(
   return body.some(
     (other, index) =>
       (other.role === null || (other.role === 'heading' && line.headingLevel > 0)) &&
+      other.text !== line.text &&
       other.marker === line.marker &&
       other.headingLevel === line.headingLevel &&
       hasHeadingMarks(other, shape) === hasHeadingMarks(line, shape) &&

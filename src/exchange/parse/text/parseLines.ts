@@ -5,7 +5,8 @@ import { truncateText } from '../../../model/text';
 import { enforceRowLimit } from '../../read/sizeLimits';
 import { stripBareNumbers } from './bareNumbers';
 import { assignContextRoles } from './contextRoles';
-import { assignEvidentRole, omitReplies, stripSenders } from './evidentRoles';
+import { markDoubtfulSongs } from './doubtfulSongs';
+import { assignEvidentRole, omitReplies, omitSignature, stripSenders } from './evidentRoles';
 import { detectListShape } from './listShape';
 import { detectListStyle, type ListStyle } from './listStyle';
 import { applyUnderlines, omitEmptyHeadings, omitFrontMatter } from './markdownRoles';
@@ -30,7 +31,14 @@ function createListLine(line: SourceLine, style: ListStyle): ListLine {
   }
   // One grapheme can exceed the limit by itself.
   song.title ||= '…';
-  return { role: line.role!, text: line.text, song, date: line.date, isTruncated };
+  return {
+    role: line.role!,
+    text: line.text,
+    song,
+    number: line.number,
+    date: line.date,
+    isTruncated,
+  };
 }
 
 /** Returns the lines that are not blank. */
@@ -78,6 +86,7 @@ export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<
   lines = yield* splitLines(lines, splitInlineHeading);
   yield* mapInSteps(lines, assignEvidentRole);
   omitReplies(lines);
+  omitSignature(lines);
   yield* omitProseBlocks(lines);
   yield* assignNestedNotes(lines);
   lines = yield* splitLines(lines, splitLoneEnumeration);
@@ -90,7 +99,9 @@ export function* parseLines(sourceLines: SourceLine[], today: LocalDate): Steps<
 
   const songLines = lines.filter(line => line.role === 'song' && line.marker !== 'tableRow');
   const style = detectListStyle(songLines.map(line => line.text));
-  return yield* mapInSteps(lines, line => createListLine(line, style));
+  const listLines = yield* mapInSteps(lines, line => createListLine(line, style));
+  markDoubtfulSongs(listLines, lines);
+  return listLines;
 }
 
 /** Reads a numbered line, which needs no context. Returns null unless it is exactly one song. */

@@ -6,9 +6,17 @@ import { MAX_FILE_BYTE_COUNT } from '../../limits';
 import { enforceRowLimit } from '../../read/sizeLimits';
 import { splitIntoBlocks } from './findTables';
 import { parseLines, readSourceLines } from './parseLines';
+import { omitRepeatedLists } from './repeatedLists';
 import type { SourceLine } from './sourceLine';
 import { readTableLines, type TableLines } from './tableLines';
 import type { TextList } from './textList';
+
+export interface TextListOptions {
+  /** Applies to tables. */
+  roundsBpm?: boolean;
+  /** Reads a list that is written twice as twice the songs. */
+  keepsRepeats?: boolean;
+}
 
 function splitIntoLines(text: string): string[] {
   // A character takes at least one byte, so the text beyond the limit needs no encoding.
@@ -28,11 +36,11 @@ function splitIntoLines(text: string): string[] {
   return normalizedText.replace(/\n\s{100,}/g, '\n\n').split('\n');
 }
 
-/** Like `parseTextList`, for a caller that pauses between steps. `roundsBpm` applies to tables. */
+/** Like `parseTextList`, for a caller that pauses between steps. */
 export function* parseTextListInSteps(
   text: string,
   today: LocalDate,
-  roundsBpm = false,
+  { roundsBpm = false, keepsRepeats = false }: TextListOptions = {},
 ): Steps<TextList> {
   const blocks = splitIntoBlocks(splitIntoLines(text));
   const tables: (TableLines | null)[] = [];
@@ -54,8 +62,11 @@ export function* parseTextListInSteps(
       lineGroups.push(isOmitted ? lines.map(line => ({ ...line, role: 'omitted' })) : lines);
     }
   }
+  const allLines = yield* parseLines(lineGroups.flat(), today);
+  const { lines, repeatedSongCount } = yield* omitRepeatedLists(allLines);
   return {
-    lines: yield* parseLines(lineGroups.flat(), today),
+    lines: keepsRepeats ? allLines : lines,
+    repeatedSongCount,
     problems: usedTables.flatMap(table => table.problems),
     ignoredColumns: [...new Set(usedTables.flatMap(table => table.ignoredColumns))],
     decimalBpmCount: usedTables.reduce((sum, table) => sum + table.decimalBpmCount, 0),

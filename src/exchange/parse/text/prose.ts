@@ -12,6 +12,8 @@ const DAY = `(?:${WEEKDAY}|tomorrow|tonight|manana|morgen|demain|ce soir|amanha)
 const GREETING =
   '(?:hi|hey|hello|ok|thanks|cheers|morning|hola|buenas|gracias|hallo|moin|servus|danke|salut|bonjour|coucou|' +
   'merci|oi|ola|fala|e ai|bom dia|boa (?:tarde|noite)|valeu)';
+const SIGN_OFF =
+  '(?:thanks|thx|cheers|lg|vg|(?:viele |liebe )?grusse?|saludos|un abrazo|bisous|abracos?|valeu)';
 const GROUP =
   '(?:all|guys|everyone|folks|team|band|lads|gang|(?:a )?tod[oa]s|chic[oa]s|gente|banda|' +
   'zusammen|leute|jungs|ihr|(?:a )?tous|tout le monde|les (?:gars|amis|filles)|pessoal|galera)';
@@ -20,7 +22,7 @@ const GROUP =
 const PROSE_PATTERN = new RegExp(
   [
     `^${GREETING},? ${GROUP}\\b`,
-    '^(?:hi|ok|thanks|thx|cheers|lg|vg|(?:viele |liebe )?grusse?|saludos|un abrazo|bisous|abracos?|valeu)\\W{0,4}$',
+    `^(?:hi|ok|${SIGN_OFF})\\W{0,4}$`,
     '^(?:hello|hey|hola|hallo|salut|oi|ola|gracias|danke|merci|obrigad[oa]) ?[!,]{1,3}$',
     `^(?:see (?:you|ya|u)(?: all)?|nos vemos|hasta|bis|a|ate) (?:on |el |no )?(?:${DAY}|there|then|dann|la|(?:at|a las) \\d.*)\\W{0,4}$`,
     "^(?:here(?:['’]?s| is| are) (?:the|our|my)|hier (?:ist |kommt )?(?:die|unsere)|aqui (?:va|esta|vai)|voici|voila|segue) .{0,20}\\b(?:set|list|song|repert|orde?r)",
@@ -34,6 +36,8 @@ const PROSE_PATTERN = new RegExp(
   ].join('|'),
 );
 
+const SIGN_OFF_PATTERN = new RegExp(`^${SIGN_OFF}\\W{0,4}$`);
+
 const MIN_SENTENCE_WORD_COUNT = 6;
 const MAX_TITLE_WORD_COUNT = 11;
 
@@ -43,6 +47,10 @@ export function countWords(text: string): number {
 
 export function hasSentenceEnding(text: string): boolean {
   return /(?:\p{Ll}{2}\.|[!?,]|[:;]-?[)D])$/u.test(text);
+}
+
+export function isSignOff(text: string): boolean {
+  return SIGN_OFF_PATTERN.test(foldText(text));
 }
 
 export function isEnumeration(text: string): boolean {

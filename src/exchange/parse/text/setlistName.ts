@@ -6,7 +6,10 @@ import type { SourceLine } from './sourceLine';
 
 const LIST_WORD = '(?:set ?-?list[ea]?|r[eé]pert[oó](?:ire|rio)|running order|playlist)';
 export const LIST_WORD_PATTERN = new RegExp(`\\b${LIST_WORD}\\b`, 'i');
-const NAME_LABEL_PATTERN = new RegExp(`^(?:${LIST_WORD}|title|gig|name)(?: ?:| [-–—]) `, 'i');
+export const NAME_LABEL_PATTERN = new RegExp(
+  `^(?:${LIST_WORD}|title|gig|name)(?: ?:| [-–—]) `,
+  'i',
+);
 export const GENERIC_NAME_PATTERN = new RegExp(
   `^(?:${LIST_WORD}|songs?(?: list)?|title|titel|titre|t[ií]tulo|lieder|canci[oó]n(?:es)?|temas|morceaux|m[uú]sicas?)$`,
   'i',

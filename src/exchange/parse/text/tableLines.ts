@@ -7,7 +7,7 @@ import { createPreview, type ParsedSet } from '../preview';
 import { createSourceLine, type SourceLine } from './sourceLine';
 import type { TextList } from './textList';
 
-export interface TableLines extends Omit<TextList, 'lines'> {
+export interface TableLines extends Omit<TextList, 'lines' | 'repeatedSongCount'> {
   lines: SourceLine[];
   /** A header names the title, or a column has keys. */
   isSongTable: boolean;

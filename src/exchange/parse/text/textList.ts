@@ -11,10 +11,14 @@ export interface ListLine {
   text: string;
   /** The line read as a song. Set for every role, because the user can change the role. */
   song: SongFields;
+  /** The value of the line's numeric list marker. */
+  number: number | null;
   /** Set when `role` is 'date'. */
   date?: LocalDate;
   /** Part of the line exceeded a length limit and is not in `song`. */
   isTruncated: boolean;
+  /** The line is read as a song, but may be a remark or a label. */
+  isDoubtful?: boolean;
 }
 
 export interface TextList {
@@ -26,4 +30,6 @@ export interface TextList {
   ignoredColumns: string[];
   /** The BPM cells that are valid only when rounded. */
   decimalBpmCount: number;
+  /** The songs in the second and later copies of a list. */
+  repeatedSongCount: number;
 }
