@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkLaunchModules } from './checkLaunchModules';
+
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
@@ -121,7 +123,7 @@ function compileBytecode(bundlePath: string): void {
   console.log(`  ${(statSync(bytecodePath).size / 1e6).toFixed(1)} MB of Hermes bytecode`);
 }
 
-for (const platform of PLATFORMS) {
+async function checkPlatform(platform: Platform): Promise<void> {
   const outputDirectory = path.join('dist', 'phone', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   console.log(outputDirectory);
@@ -138,4 +140,16 @@ for (const platform of PLATFORMS) {
   console.log(`  ${nativePackages.length} native packages passed autolinking and codegen`);
 
   compileBytecode(bundlePath);
+  // The stand-ins for native modules are those of iOS.
+  if (platform === 'ios') {
+    await checkLaunchModules(bundlePath, modulePaths);
+  }
 }
+
+async function checkPhoneBundles(): Promise<void> {
+  for (const platform of PLATFORMS) {
+    await checkPlatform(platform);
+  }
+}
+
+checkPhoneBundles();
