@@ -2,7 +2,7 @@ import { isomorphicEncode } from '@exodus/bytes/encoding-lite.js';
 import { zipSync } from 'fflate';
 import { read, type WorkBook, type WorkSheet } from 'xlsx';
 
-import { splitElement } from '../splitElement';
+import { extractNumberFormats } from './extractNumberFormats';
 
 /** Parses a run of <row> elements that refer to no shared string. The sheet is dense. */
 export type RowParser = (rowsXml: string) => WorkSheet;
@@ -59,18 +59,12 @@ export function parseWorkbookXml(xmlByPath: ReadonlyMap<string, string>): WorkBo
   });
 }
 
-/** Returns the workbook's `name` element without its attributes, or '' if it has none. */
-function copyElement(xmlByPath: ReadonlyMap<string, string>, name: string): string {
-  const [element] = [...xmlByPath.values()].flatMap(xml => splitElement(xml, name) ?? []);
-  return element ? `<${name}>${element.content}</${name}>` : '';
-}
-
 /** The parser puts its rows in a workbook of one sheet, with the number formats of `xmlByPath`. */
 export function createRowParser(
   xmlByPath: ReadonlyMap<string, string>,
   date1904: boolean,
 ): RowParser {
-  const formatsXml = copyElement(xmlByPath, 'numFmts') + copyElement(xmlByPath, 'cellXfs');
+  const stylesXml = extractNumberFormats(xmlByPath);
   const workbookXml = `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIPS_NAMESPACE}">
     <workbookPr date1904="${date1904}"/>
     <sheets><sheet name="Rows" sheetId="1" r:id="rows"/></sheets>
@@ -82,7 +76,7 @@ export function createRowParser(
         ['[Content_Types].xml', CONTENT_TYPES_XML],
         ['xl/_rels/workbook.xml.rels', RELATIONSHIPS_XML],
         ['xl/workbook.xml', workbookXml],
-        ['xl/styles.xml', `<styleSheet>${formatsXml}</styleSheet>`],
+        ['xl/styles.xml', stylesXml],
         ['xl/rows.xml', `<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`],
       ]),
     );
