@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { listSets, previewFile } from '../exchange/helpers';
 import { renderApp } from '../support/renderApp';
 import { SCORED_GIG } from '../support/sampleSetlists';
-import { pressButtons } from '../support/screenActions';
+import { getControl, pressButtons, pressControl, settleScreen } from '../support/screenActions';
 
 // Small limits, so that a few songs exceed them.
 jest.mock('../../src/exchange/limits', () => ({
@@ -28,6 +28,18 @@ test('an empty setlist is said to be left out', async () => {
   await pressButtons('Settings', 'Export to Excel');
 
   expect(screen.getByText('“Ideas” has no songs and is left out.')).toBeVisible();
+});
+
+test('all setlists are exported in library order, whichever one was preselected', async () => {
+  const { services } = await renderApp([SCORED_GIG, { ...SCORED_GIG, name: 'Monday' }]);
+  fireEvent(getControl(/^Monday/), 'longPress');
+  await settleScreen();
+  await pressButtons(/^Export/);
+  await pressControl(/^All setlists/, 'radio');
+  await pressButtons('Export and share');
+
+  const [, file] = services.fileExchange.shareFile.mock.calls[0];
+  expect(listSets(previewFile(file.bytes)).map(set => set.name)).toEqual(['Sunday', 'Monday']);
 });
 
 test.each([

@@ -23,8 +23,9 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
   const t = useTranslate();
   const theme = useTheme();
   const { formatDay } = useFormatters();
+  const setlists = useSetlists();
   // The preselected setlist comes first, so that it is in view.
-  const setlists = [...useSetlists()].sort(
+  const listedSetlists = [...setlists].sort(
     (a, b) => Number(b.id === initialId) - Number(a.id === initialId),
   );
   // Null selects all setlists.
@@ -62,7 +63,7 @@ export function ExportScreen({ route }: RouteProps<'Export'>): ReactNode {
         {...LIST_BATCHING}
         role="radiogroup"
         aria-label={t('setlists.title')}
-        data={setlists}
+        data={listedSetlists}
         ListHeaderComponent={
           <>
             <Row gap={12} style={styles.intro}>
