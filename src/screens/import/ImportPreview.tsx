@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -34,6 +34,8 @@ export function ImportPreview({ file, otherFile }: ImportPreviewProps): ReactNod
   const { sets, songCount, sheets, problems } = preview;
   const { plan, options } = planState;
   const emptyNotice = songCount === 0 ? formatEmptyPreview(tSpreadsheet, preview) : null;
+  // The mode matters most when a name is taken. Its place stays while the user makes choices.
+  const [isModeFirst] = useState(plan.duplicateSetNames.length > 0);
 
   const totals = joinLabels(
     t('import.setCount', { count: sets.length }),
@@ -53,6 +55,12 @@ export function ImportPreview({ file, otherFile }: ImportPreviewProps): ReactNod
       onPress={otherFile.onOpen}
     />
   );
+  const modeSections = !emptyNotice && (
+    <>
+      <ModeSection {...planState} />
+      <UpdateSection {...planState} />
+    </>
+  );
   const footer = emptyNotice ? (
     otherFileButton
   ) : (
@@ -67,6 +75,7 @@ export function ImportPreview({ file, otherFile }: ImportPreviewProps): ReactNod
   return (
     <Screen header={<Header title={t('import.title')} subtitle={subtitle} />} footer={footer}>
       <ScrollView>
+        {isModeFirst && modeSections && <PaddedColumn gap={16}>{modeSections}</PaddedColumn>}
         <ParsedSetList
           sets={sets}
           setlistCount={planState.setlistCount}
@@ -91,8 +100,7 @@ export function ImportPreview({ file, otherFile }: ImportPreviewProps): ReactNod
             onChange={roundsBpm => updateLayouts(layouts.map(layout => ({ ...layout, roundsBpm })))}
           />
           <ProblemsSection problems={problems} mode={options.mode} />
-          {!emptyNotice && <ModeSection {...planState} />}
-          {!emptyNotice && <UpdateSection {...planState} />}
+          {!isModeFirst && modeSections}
           {!emptyNotice && !otherFile.isWaiting && otherFileButton}
         </PaddedColumn>
       </ScrollView>
