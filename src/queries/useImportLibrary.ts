@@ -28,6 +28,6 @@ export function useImportLibrary(): StoredLibrary<PositionedSetlist> {
 export function useImportWriter(): (
   imports: readonly SetlistImport[],
   onProgress: ProgressListener,
-) => Promise<void> {
+) => Promise<unknown> {
   return useStore().importSetlists;
 }

@@ -50,7 +50,7 @@ export async function runWithSnapshot(
   directory: FileDirectory,
   cause: SnapshotCause,
   backupBytes: Uint8Array,
-  overwriteData: () => Promise<void>,
+  overwriteData: () => Promise<unknown>,
 ): Promise<void> {
   const olderSnapshots = await listSnapshots(directory);
   const sequenceNumber = (olderSnapshots[0]?.sequenceNumber ?? 0) + 1;

@@ -8,7 +8,7 @@ import { useDialogs } from '../dialogs/useDialogs';
 import { describeWriteError } from './describeBackupError';
 import { useProgressDialog } from './useProgressDialog';
 
-type OverwriteData = (onProgress: ProgressListener) => Promise<void>;
+type OverwriteData = (onProgress: ProgressListener) => Promise<unknown>;
 
 /**
  * Returns a function that saves a snapshot of a non-empty library and then calls `overwriteData`.

@@ -65,21 +65,22 @@ function updateSections(
   );
 }
 
-function* writeImports(db: SqlConnection, imports: readonly SetlistImport[]): Steps<void> {
+function* writeImports(db: SqlConnection, imports: readonly SetlistImport[]): Steps<string[]> {
   const identityLists: string[][] = [];
   const updatedTargets: (SetlistUpdates & Pick<SetlistImport, 'sections'>)[] = [];
 
-  function* writeImport(item: SetlistImport): Steps<void> {
+  function* writeImport(item: SetlistImport): Steps<string> {
     const setlistId = writeSetlist(db, item);
     if ('songs' in item) {
       identityLists.push(yield* appendContents(db, setlistId, item.songs, item.sections));
     } else {
       updatedTargets.push({ ...item, setlistId });
     }
+    return setlistId;
   }
 
   const updateStart = imports.some(item => 'songs' in item) ? 0.5 : 0;
-  yield* scaleSteps(mapInPhases(imports, writeImport), 0, updateStart);
+  const setlistIds = yield* scaleSteps(mapInPhases(imports, writeImport), 0, updateStart);
   identityLists.push(yield* scaleSteps(applySongUpdates(db, updatedTargets), updateStart, 0.5));
   for (const { setlistId, sections } of updatedTargets) {
     if (sections) {
@@ -90,13 +91,17 @@ function* writeImports(db: SqlConnection, imports: readonly SetlistImport[]): St
 
   // Last, because refreshing after each setlist is quadratic in a song's number of copies.
   yield* scaleSteps(refreshRepertoireInSteps(db, identityLists.flat()), 0.5, 1);
+  return setlistIds;
 }
 
-/** The transaction stays open while `onProgress` is awaited, so the caller must block the screen. */
+/**
+ * Resolves to the id of each import's setlist. The transaction stays open while `onProgress` is
+ * awaited, so the caller must block the screen.
+ */
 export function importSetlists(
   db: SqlConnection,
   imports: readonly SetlistImport[],
   onProgress?: ProgressListener,
-): Promise<void> {
+): Promise<string[]> {
   return runStepsWithProgress(writeImports(db, imports), onProgress);
 }

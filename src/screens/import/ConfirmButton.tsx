@@ -29,7 +29,7 @@ export function ConfirmButton({ plan, songCount: count }: ConfirmButtonProps): R
   const editsSetlists = plan.imports.some(({ kind }) => kind === 'update');
 
   async function importSongs(): Promise<void> {
-    const writePlan = (onProgress: ProgressListener): Promise<void> =>
+    const writePlan = (onProgress: ProgressListener): Promise<unknown> =>
       writeImports(plan.imports, onProgress);
     if (!editsSetlists) {
       await runWithProgress(t('backup.progress.import'), writePlan);

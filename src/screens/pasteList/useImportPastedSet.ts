@@ -1,7 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useProgressDialog } from '../../components/backup/useProgressDialog';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useTranslate } from '../../contexts/TranslationContext';
 import type { TextSet } from '../../exchange/parse/text/buildTextSet';
 import { useAction } from '../../hooks/useAction';
 import { useBusyState } from '../../hooks/useBusyState';
@@ -15,9 +17,11 @@ interface PastedSetImport {
 
 /** Guards unsaved text, and replaces the import screens with the new setlist's page once it is saved. */
 export function useImportPastedSet(isDirty: boolean): PastedSetImport {
+  const t = useTranslate();
   const navigation = useStackNavigation();
   const createPastedSetlist = usePastedSetlistCreator();
   const runAction = useAction();
+  const runWithProgress = useProgressDialog();
   const { isBusy, runWhileBusy } = useBusyState();
   const [setlistId, setSetlistId] = useState<string | null>(null);
   useDiscardGuard(isDirty && setlistId === null);
@@ -34,9 +38,13 @@ export function useImportPastedSet(isDirty: boolean): PastedSetImport {
     }
   }, [navigation, setlistId]);
 
+  async function saveSet(set: TextSet): Promise<void> {
+    const title = t('backup.progress.import');
+    setSetlistId(await runWithProgress(title, onProgress => createPastedSetlist(set, onProgress)));
+  }
+
   return {
     isImporting: isBusy || setlistId !== null,
-    importSet: set =>
-      runAction(() => runWhileBusy(async () => setSetlistId(await createPastedSetlist(set)))),
+    importSet: set => runAction(() => runWhileBusy(() => saveSet(set))),
   };
 }
