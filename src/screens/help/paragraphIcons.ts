@@ -21,6 +21,6 @@ export const PARAGRAPH_ICONS: Record<TopicName, IconName[]> = {
   progress: ['chart-line'],
   songs: ['magnify', 'pencil-outline', 'playlist-plus'],
   gigs: ['calendar-blank-outline', 'format-page-break', 'timer-outline'],
-  perform: ['microphone-variant', 'playlist-music'],
+  perform: ['microphone-variant', 'playlist-music-outline'],
   pedals: ['gesture-swipe-horizontal', 'keyboard-outline'],
 };
