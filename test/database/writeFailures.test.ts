@@ -30,7 +30,6 @@ const WRITE_ARGUMENTS: Record<
   (fixture: Awaited<ReturnType<typeof createFixture>>) => unknown[]
 > = {
   createSetlist: () => [setlistFields],
-  createSetlistWithSongs: () => [setlistFields, [fields], sections],
   saveSetlist: ({ fridayId }) => [fridayId, setlistFields],
   duplicateSetlist: ({ fridayId }) => [fridayId, '(copy)'],
   resetScores: ({ fridayId }) => [fridayId],

@@ -2,7 +2,6 @@ import { moveSetlistItem } from './moveSetlistItem';
 import { createSection, deleteSection, listSections, renameSection } from './sectionQueries';
 import {
   createSetlist,
-  createSetlistWithSongs,
   deleteSetlist,
   duplicateSetlist,
   resetScores,
@@ -36,7 +35,6 @@ export const SETLIST_OPERATIONS = {
   },
   writes: {
     createSetlist,
-    createSetlistWithSongs,
     saveSetlist,
     duplicateSetlist,
     resetScores,

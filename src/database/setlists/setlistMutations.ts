@@ -1,12 +1,10 @@
 import uuid from 'react-native-uuid';
 
-import type { SectionFields } from '../../model/section';
 import { getCopyName, type SetlistFields, setlistFieldsSchema } from '../../model/setlist';
-import type { SongFields } from '../../model/song';
 import { refreshPracticeStates } from '../repertoire/practiceState';
 import { refreshRepertoire } from '../repertoire/refreshRepertoire';
 import { removeFromActiveSession } from '../sessions/activeSessionSync';
-import { appendSongs, appendSongsWithScores } from '../songs/songMutations';
+import { appendSongs } from '../songs/songMutations';
 import { listSongItems, listSongs } from '../songs/songQueries';
 import type { SqlConnection } from '../sqlDriver';
 import { getTimestamp, insertRows, requireRow, updateRow } from '../sqlHelpers';
@@ -25,19 +23,6 @@ function insertSetlist(db: SqlConnection, fields: SetlistFields, position: numbe
 /** Returns the new setlist's id. */
 export function createSetlist(db: SqlConnection, fields: SetlistFields): string {
   return insertSetlist(db, fields, countSetlists(db));
-}
-
-/** Songs that the repertoire has take its score. Returns the new setlist's id. */
-export function createSetlistWithSongs(
-  db: SqlConnection,
-  fields: SetlistFields,
-  songs: readonly SongFields[],
-  sections: readonly SectionFields[],
-): string {
-  const setlistId = createSetlist(db, fields);
-  appendSongsWithScores(db, setlistId, songs);
-  replaceSections(db, setlistId, sections);
-  return setlistId;
 }
 
 export function saveSetlist(db: SqlConnection, setlistId: string, fields: SetlistFields): void {

@@ -29,7 +29,10 @@ export const LIBRARY_ACTIONS: Actions = {
   async pasteSetlist({ store, model, name, date, pickFields, addSongScore, appendStoredSongs }) {
     const songs = Array.from({ length: 4 }, pickFields);
     const section = { name: 'Encore', startPosition: 3 };
-    const id = await store.createSetlistWithSongs({ name, color, date }, songs, [section]);
+    const updates = songs.map(fields => ({ songId: null, fields }));
+    const [id] = await store.importSetlists([
+      { kind: 'createFromUpdates', name, date, updates, sections: [section] },
+    ]);
     const setlist = { id, name, date, items: [] };
     appendStoredSongs(setlist, songs.map(addSongScore));
     insertHeading(setlist, section);
