@@ -76,6 +76,12 @@ test('Up next adds the unit to the tempo of a song with no key', async () => {
   expect(screen.getByText('80 BPM')).toBeOnTheScreen();
 });
 
+test('a tap on the position opens the running order', async () => {
+  await startSession();
+  fireEvent.press(screen.getByText('Song 1 / 3'));
+  expect(getControl('Running order', 'heading')).toBeOnTheScreen();
+});
+
 describe('a hint whose write fails', () => {
   async function showUnsavedHint() {
     const app = await startSession();

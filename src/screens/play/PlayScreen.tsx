@@ -12,8 +12,8 @@ import { TempoSheet } from './tempo/TempoSheet';
 import { useSongMetronome } from './tempo/useSongMetronome';
 import { useHandsFreeControls } from './useHandsFreeControls';
 import { usePlayLayout } from './usePlayLayout';
+import { useStepListener } from './usePlayState';
 import { useSessionActions } from './useSessionActions';
-import { useStepListener } from './useSessionListener';
 import { useSessionReload } from './useSessionReload';
 import { useSongAnnouncement } from './useSongAnnouncement';
 

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useSyncExternalStore } from 'react';
+import type { ReactNode, Ref } from 'react';
 
 import type { PlaySession } from '../../services/playSession/playSession';
 import { MainControls } from './controls/MainControls';
@@ -12,6 +12,7 @@ import type { NotesPager } from './song/SongNotes';
 import { SongView } from './SongView';
 import type { SongMetronome } from './tempo/useSongMetronome';
 import { useHint } from './useHint';
+import { usePlayState } from './usePlayState';
 import type { SessionActions } from './useSessionActions';
 
 interface SessionViewProps {
@@ -32,7 +33,7 @@ export function SessionView({
   notesRef,
   onPressTempo,
 }: SessionViewProps): ReactNode {
-  const state = useSyncExternalStore(session.subscribe, session.getState);
+  const state = usePlayState(session);
   const { song, order, isAtBreak, stepCount } = state;
   const { frame } = playLayout;
   const { isHintVisible, toggleHint } = useHint(session, stepCount);
@@ -54,10 +55,9 @@ export function SessionView({
   const slots = {
     topBar: (
       <PlayTopBar
+        session={session}
         frame={frame}
-        current={order.currentIndex + 1}
         total={order.songOrder.length}
-        color={state.color}
         actions={actions}
       />
     ),

@@ -8,7 +8,7 @@ import { useAccessibilitySetting } from '../../hooks/useAccessibilitySetting';
 import { joinLabels } from '../../locales/formatters';
 import { getCurrentItem, type PlayState } from '../../model/playState';
 import type { PlaySession } from '../../services/playSession/playSession';
-import { useStepListener } from './useSessionListener';
+import { useStepListener } from './usePlayState';
 
 function describeStep(t: TFunction, state: PlayState): string {
   const { order, song, isAtBreak } = state;

@@ -1,17 +1,15 @@
 import type { TFunction } from 'i18next';
-import { type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
-import { useTheme } from 'styled-components/native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/controls/IconButton';
 import { useTranslate } from '../../../contexts/TranslationContext';
-import type { SetlistColor } from '../../../model/setlist';
+import type { PlaySession } from '../../../services/playSession/playSession';
 import { measureTextWidth } from '../../../theme/measureText';
 import { MIN_TARGET_SIZE } from '../../../theme/metrics';
-import { BodyText } from '../../../theme/typography';
-import { type PlayFrame, PROGRESS_BAR_HEIGHT } from '../layout/playFrame';
+import type { PlayFrame } from '../layout/playFrame';
 import type { SessionActions } from '../useSessionActions';
+import { ProgressText, SessionProgressBar } from './SessionProgress';
 
 /** The outer buttons extend into the margins, so that their icons align with the content. */
 const BUTTON_OVERHANG = 12;
@@ -30,31 +28,29 @@ function fitProgressText(
 }
 
 interface PlayTopBarProps {
+  session: PlaySession;
   frame: PlayFrame;
-  current: number;
   total: number;
-  color: SetlistColor | null;
   actions: SessionActions;
 }
 
-export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBarProps): ReactNode {
+export function PlayTopBar({ session, frame, total, actions }: PlayTopBarProps): ReactNode {
   const t = useTranslate();
-  const theme = useTheme();
-  const { hasNoun, isOffset } = useMemo(() => fitProgressText(t, frame, total), [t, frame, total]);
+  const { hasNoun, isOffset } = fitProgressText(t, frame, total);
 
   return (
     <>
       <View style={styles.row}>
         <IconButton icon="close" label={t('play.exit')} onPress={actions.requestExit} />
-        <BodyText
-          size={frame.labelSize}
-          weight="medium"
-          align="center"
-          numberOfLines={1}
-          style={[styles.text, isOffset && styles.offset]}
+        {/* Screen readers and keyboards use the list button, which has the same action. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={actions.showRunningOrder}
+          style={[styles.position, isOffset && styles.offset]}
         >
-          {hasNoun ? t('play.progress', { current, total }) : `${current} / ${total}`}
-        </BodyText>
+          <ProgressText session={session} frame={frame} total={total} hasNoun={hasNoun} />
+        </Pressable>
         {!frame.isPerform && (
           <IconButton icon="pencil-outline" label={t('play.editSong')} onPress={actions.editSong} />
         )}
@@ -64,25 +60,14 @@ export function PlayTopBar({ frame, current, total, color, actions }: PlayTopBar
           onPress={actions.showRunningOrder}
         />
       </View>
-      <Bar
-        // A mounted Bar applies new progress in a second commit. A new one starts with it.
-        key={current}
-        progress={current / total}
-        animated={false}
-        width={frame.columnWidth}
-        height={PROGRESS_BAR_HEIGHT}
-        borderWidth={0}
-        borderRadius={PROGRESS_BAR_HEIGHT / 2}
-        color={color ?? theme.accent}
-        unfilledColor={theme.raised}
-      />
+      <SessionProgressBar session={session} frame={frame} total={total} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -BUTTON_OVERHANG },
-  text: { flex: 1 },
+  position: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   // Balances the pencil, which centres the text on the screen.
   offset: { marginLeft: MIN_TARGET_SIZE },
 });

@@ -11,7 +11,7 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { useTheme } from 'styled-components/native';
 
 import type { PlaySession } from '../../../services/playSession/playSession';
-import { useStepListener } from '../useSessionListener';
+import { useStepListener } from '../usePlayState';
 
 const DURATION_MS = 180;
 const INITIAL_OPACITY = 0.7;

@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { type Metronome, useMetronome } from '../../../components/metronome/useMetronome';
 import { useSettings } from '../../../contexts/SettingsContext';
 import type { PlaySession } from '../../../services/playSession/playSession';
-import { useSessionListener, useStepListener } from '../useSessionListener';
+import { useSessionListener, useStepListener } from '../usePlayState';
 
 export interface PracticeTempo {
   bpm: number;
