@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 
 import { useTranslate } from '../../contexts/TranslationContext';
+import { usePhoneLandscape } from '../../hooks/usePhoneLandscape';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import { PaddedColumn } from '../../theme/layout';
 import { BodyText } from '../../theme/typography';
@@ -34,6 +35,8 @@ export function QuestionDialog<Value>({
 }: QuestionDialogProps<Value>): ReactNode {
   const t = useTranslate();
   const { hasMoreBelow, scrollProps } = useScrollOverflow();
+  // Three buttons would wrap unevenly.
+  const isStacked = !usePhoneLandscape() && answers.length > 1;
 
   return (
     <DialogFrame title={title} placement="center" onCancel={() => onClose(null)}>
@@ -47,7 +50,7 @@ export function QuestionDialog<Value>({
         </MessageScrollView>
         {hasMoreBelow && <OverflowIndicator />}
       </MessageArea>
-      <Answers>
+      <Answers $isStacked={isStacked}>
         <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
         {answers.map(({ value, label, variant }) => (
           <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
@@ -66,7 +69,7 @@ const MessageScrollView = styled.ScrollView`
 `;
 
 // Stacked answers end with Cancel.
-const Answers = styled(ButtonRow)`
-  flex-wrap: wrap-reverse;
+const Answers = styled(ButtonRow)<{ $isStacked: boolean }>`
+  flex-flow: ${({ $isStacked }) => ($isStacked ? 'column-reverse nowrap' : 'row wrap-reverse')};
   margin: 4px 16px 16px;
 `;
