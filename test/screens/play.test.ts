@@ -142,6 +142,15 @@ test('a request plays next and leaves the setlist unchanged', async () => {
   expect(listSongs()).toHaveLength(3);
 });
 
+test('on a small screen, a song change disables Back, Next and the scores', async () => {
+  await startSession();
+  fireEvent.press(getControl('Next'));
+  await advanceTime(0);
+  for (const name of ['Back', 'Next', '4, Solid']) {
+    expect(getControl(name)).toBeDisabled();
+  }
+});
+
 test('an unlocked control reports disabled as false, which Android needs to re-enable it', async () => {
   await startSession();
   expect(getControl('Next').props.accessibilityState.disabled).toBe(false);
