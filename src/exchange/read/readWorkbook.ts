@@ -20,7 +20,7 @@ function getRowBatches(outlineSheet: WorkSheet, { rowBatchesBySheet }: SplitWork
   return rowBatchesBySheet[Number(index)] ?? [];
 }
 
-function* parseTables(workbook: SplitWorkbook): Steps<Table[]> {
+function* parseSheets(workbook: SplitWorkbook): Steps<Table[]> {
   const outline = parseWorkbookXml(workbook.outlineParts);
   yield;
   const date1904 = Boolean(outline.Workbook?.WBProps?.date1904);
@@ -64,5 +64,5 @@ function* parseTables(workbook: SplitWorkbook): Steps<Table[]> {
 export function* readWorkbook(bytes: Uint8Array, batchLength = BATCH_LENGTH): Steps<Table[]> {
   const workbook = splitWorkbook(yield* scaleSteps(unzipWorkbook(bytes), 0, 0.2), batchLength);
   yield* enforceWorkbookLimits(workbook);
-  return yield* scaleSteps(parseTables(workbook), 0.2, 1);
+  return yield* scaleSteps(parseSheets(workbook), 0.2, 1);
 }

@@ -9,7 +9,7 @@ import { createExcerpt, formatProblem } from '../../exchange/messages';
 import type { TextList } from '../../exchange/parse/text/textList';
 import { joinDetails } from '../../locales/formatters';
 import { Caption } from '../../theme/typography';
-import { countDuplicateSongs, type ReviewedLine } from './lineChoices';
+import { countRecurringSongs, type ReviewedLine } from './lineChoices';
 
 interface ListNoticesProps {
   list: TextList;
@@ -36,7 +36,7 @@ export function ListNotices({
   }
   const columns = ignoredColumns.slice(0, MAX_COLUMN_COUNT).map(createExcerpt).join(', ');
   // A list that is repeated unchanged has its own choice.
-  const duplicateCount = repeatedSongCount > 0 ? 0 : countDuplicateSongs(lines);
+  const duplicateCount = repeatedSongCount > 0 ? 0 : countRecurringSongs(lines);
   const warnings = [
     duplicateCount > 0 && t('paste.duplicates', { songCount: duplicateCount }),
     columns !== '' && t('paste.ignoredColumns', { columns }),

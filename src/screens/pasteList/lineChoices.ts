@@ -36,7 +36,7 @@ export function buildReviewedSet(lines: readonly ReviewedLine[]): TextSet {
 }
 
 /** Returns the number of songs that recur, or 0 when they are few enough to be reprises. */
-export function countDuplicateSongs(lines: readonly ReviewedLine[]): number {
+export function countRecurringSongs(lines: readonly ReviewedLine[]): number {
   const groups = [
     ...groupBy(
       lines.filter(line => line.role === 'song'),
