@@ -142,8 +142,9 @@ test('a request plays next and leaves the setlist unchanged', async () => {
   expect(listSongs()).toHaveLength(3);
 });
 
-test('on a small screen, a song change disables Back, Next and the scores', async () => {
-  await startSession();
+test('a song change disables the step buttons when they have no labels', async () => {
+  await startSession([FRIDAY_GIG], { playTextSize: 44 });
+  expect(screen.queryByText('Next')).toBeNull();
   fireEvent.press(getControl('Next'));
   await advanceTime(0);
   for (const name of ['Back', 'Next', '4, Solid']) {
