@@ -106,3 +106,12 @@ test('the controls keep their positions between songs', async ({ app, page }) =>
     await app.tapButtons('Back');
   }
 });
+
+test("the exit dialog's buttons are stacked, with Cancel last", async ({ app, page }) => {
+  await startSession(app);
+  await app.tapButtons('Exit');
+  const getTop = async (name: string) =>
+    (await page.getByRole('dialog').getByRole('button', { name }).boundingBox())!.y;
+  expect(await getTop('Exit')).toBeLessThan(await getTop('Pause'));
+  expect(await getTop('Pause')).toBeLessThan(await getTop('Cancel'));
+});

@@ -2,11 +2,16 @@ import { Children, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 
+interface ButtonRowProps extends ViewProps {
+  /** Gives each button a row of its own. */
+  isStacked?: boolean;
+}
+
 /** Buttons that share a row, and stack when their labels do not fit. */
-export function ButtonRow({ children, style }: ViewProps): ReactNode {
+export function ButtonRow({ isStacked, children, style }: ButtonRowProps): ReactNode {
   return (
     <Container style={style}>
-      {Children.map(children, child => child && <Cell>{child}</Cell>)}
+      {Children.map(children, child => child && <Cell $isStacked={isStacked}>{child}</Cell>)}
     </Container>
   );
 }
@@ -17,7 +22,8 @@ const Container = styled.View`
   gap: 8px;
 `;
 
-const Cell = styled.View`
+const Cell = styled.View<{ $isStacked?: boolean }>`
   flex-grow: 1;
+  width: ${({ $isStacked }) => ($isStacked ? '100%' : 'auto')};
   max-width: 100%;
 `;

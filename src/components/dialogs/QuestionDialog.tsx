@@ -50,7 +50,7 @@ export function QuestionDialog<Value>({
         </MessageScrollView>
         {hasMoreBelow && <OverflowIndicator />}
       </MessageArea>
-      <Answers $isStacked={isStacked}>
+      <Answers isStacked={isStacked}>
         <Button label={cancelLabel ?? t('common.cancel')} onPress={() => onClose(null)} />
         {answers.map(({ value, label, variant }) => (
           <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
@@ -69,7 +69,7 @@ const MessageScrollView = styled.ScrollView`
 `;
 
 // Stacked answers end with Cancel.
-const Answers = styled(ButtonRow)<{ $isStacked: boolean }>`
-  flex-flow: ${({ $isStacked }) => ($isStacked ? 'column-reverse nowrap' : 'row wrap-reverse')};
+const Answers = styled(ButtonRow)`
+  flex-wrap: wrap-reverse;
   margin: 4px 16px 16px;
 `;
