@@ -12,6 +12,7 @@ import { waitFor, waitUntilSettled } from '../bench/screenActions';
 import { measureTask } from '../bench/workMeter';
 import { generateLibrary } from '../library/generateLibrary';
 import { createSqlJsConnection } from '../standIns/sqlJsConnection';
+import { assertEmpty } from './assertEmpty';
 
 type ModuleFactory = (...args: unknown[]) => void;
 type DefineModule = (factory: ModuleFactory, ...args: unknown[]) => void;
@@ -73,9 +74,6 @@ export async function checkLaunchModules(
   const unexpectedPaths = evaluatedPaths.filter(modulePath =>
     ON_DEMAND_MODULE_PATTERNS.some(pattern => pattern.test(modulePath)),
   );
-  assert(
-    unexpectedPaths.length === 0,
-    `Launch evaluated on-demand modules:\n${unexpectedPaths.join('\n')}`,
-  );
+  assertEmpty(unexpectedPaths, 'Launch evaluated on-demand modules');
   console.log(`  Launch evaluates ${evaluatedPaths.length} modules`);
 }

@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { assertEmpty } from './assertEmpty';
 import { checkLaunchModules } from './checkLaunchModules';
 
 const PLATFORMS = ['android', 'ios'] as const;
@@ -31,12 +32,6 @@ function readJson<Content>(filePath: string): Content {
 function runReactNativeScript(script: string, args: string[]): string {
   const scriptPath = path.join(REACT_NATIVE_DIRECTORY, script);
   return execFileSync(process.execPath, [scriptPath, ...args], { encoding: 'utf8' });
-}
-
-function assertEmpty(items: string[], message: string): void {
-  if (items.length > 0) {
-    throw new Error(`${message}:\n${items.join('\n')}`);
-  }
 }
 
 /** Returns the absolute paths of the bundled modules. */

@@ -1,6 +1,9 @@
 import type { ProgressListener } from '../model/runSteps';
 import { waitForPaint } from './waitForPaint';
 
+/** A shorter task shows no dialog, which would only flicker. */
+export const DIALOG_DELAY_MS = 150;
+
 const UPDATE_INTERVAL_MS = 150;
 
 /**

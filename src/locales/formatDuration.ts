@@ -2,9 +2,14 @@ import type { TFunction } from 'i18next';
 
 import type { RunningTime } from '../model/songLength';
 
-/** Returns "43 min" or "1 h 32 min". A positive duration is at least one minute. */
+/** A positive duration is at least one minute. */
+export function roundToMinutes(seconds: number): number {
+  return Math.max(Math.round(seconds / 60), Math.sign(seconds));
+}
+
+/** Returns "43 min" or "1 h 32 min". */
 export function formatDuration(t: TFunction, seconds: number): string {
-  const totalMinutes = Math.max(Math.round(seconds / 60), Math.sign(seconds));
+  const totalMinutes = roundToMinutes(seconds);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   const parts = [

@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 
-import { throttleProgress } from '../../hooks/throttleProgress';
+import { DIALOG_DELAY_MS, throttleProgress } from '../../hooks/throttleProgress';
 import type { ProgressListener } from '../../model/runSteps';
 import { useStackNavigation } from '../../navigation/routes';
 import { PaddedColumn } from '../../theme/layout';
@@ -15,9 +15,6 @@ import { DialogFrame } from '../dialogs/DialogFrame';
 import { useShowDialog } from '../dialogs/DialogProvider';
 import { DialogTitle } from '../dialogs/DialogTitle';
 import { TaskProgressBar } from './TaskProgressBar';
-
-/** A shorter task shows no dialog, which would only flicker. */
-const SHOW_DELAY_MS = 150;
 
 type SetFraction = (fraction: number) => void;
 
@@ -59,7 +56,7 @@ export function useProgressDialog(): RunWithProgress {
         closeDialog = close;
         return <ProgressDialog ref={setFractionRef} title={title} />;
       });
-    }, SHOW_DELAY_MS);
+    }, DIALOG_DELAY_MS);
     return runTask(throttleProgress(fraction => setFractionRef.current?.(fraction))).finally(() => {
       clearTimeout(timer);
       closeDialog?.(null);

@@ -1,12 +1,10 @@
+import { DIALOG_DELAY_MS } from '../../hooks/throttleProgress';
 import { runStepsInSlices } from '../../model/runSteps';
 import type { Steps } from '../../model/steps';
 import { useCancellableTask } from './useCancellableTask';
 
 /** Resolves to null when the user cancels. */
 export type StepRunner = <Result>(steps: Steps<Result>) => Promise<Result | null>;
-
-/** For shorter work, a dialog would only flicker. */
-const DIALOG_DELAY_MS = 150;
 
 /** Starts without pausing, so that no tap intervenes, and continues behind a dialog with `title`. */
 export function useStepRunner(title: string): StepRunner {

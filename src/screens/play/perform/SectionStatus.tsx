@@ -2,6 +2,7 @@ import { type ReactNode, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { subscribeToTicks } from '../../../hooks/subscribeToTicks';
+import { roundToMinutes } from '../../../locales/formatDuration';
 import {
   getCurrentItem,
   getRemainingTime,
@@ -56,7 +57,7 @@ export function SectionStatus({ state, clock, frame }: SectionStatusProps): Reac
       {time ? (
         <TimeLeft
           frame={frame}
-          minutes={Math.max(Math.round(time.seconds / 60), Math.sign(time.seconds))}
+          minutes={roundToMinutes(time.seconds)}
           isEstimate={time.isEstimate}
         />
       ) : (
